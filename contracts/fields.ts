@@ -1,0 +1,91 @@
+/** Parsers for typed input. Each returns the normalised value, or null when the input is invalid. */
+import { getCalendarDate } from './calendar';
+import { MAX_COINS_PER_ENTRY } from './limits';
+
+/** Direction marks, zero-width space and BOM. ZWJ and ZWNJ are excluded: they shape Devanagari. */
+const INVISIBLE_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const SEPARATORS = /[\s().\u200c\u2010-\u2015\u2212-]|\u200d/g;
+/** With the `u` flag the surrogate range matches unpaired surrogates only. */
+const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/u;
+const DEVANAGARI_ZERO = 0x966;
+
+function normaliseDigits(input: string): string {
+  return input
+    .normalize('NFKC')
+    .replace(INVISIBLE_MARKS, '')
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .trim();
+}
+
+export function removeSeparators(input: string): string {
+  return normaliseDigits(input).replace(SEPARATORS, '');
+}
+
+function parseText(input: string, minLength: number, maxLength: number): string | null {
+  const trimmed = input.replace(INVISIBLE_MARKS, '').normalize('NFC').trim();
+  if (CONTROL_CHARACTERS.test(trimmed)) return null;
+  const text = trimmed.replace(/\s+/g, ' ');
+  const codePointCount = Array.from(text).length;
+  return codePointCount >= minLength && codePointCount <= maxLength ? text : null;
+}
+
+export function parsePhone(input: string): string | null {
+  return /^(?:\+910?|0091|091|91|0)?([6-9]\d{9})$/.exec(removeSeparators(input))?.[1] ?? null;
+}
+
+export function parseSignInCode(input: string): string | null {
+  const code = removeSeparators(input);
+  return /^\d{6}$/.test(code) ? code : null;
+}
+
+/** Parses the name of a person, a city or an ingest key. */
+export function parseName(input: string): string | null {
+  return parseText(input, 2, 60);
+}
+
+export function parseTitle(input: string): string | null {
+  return parseText(input, 2, 120);
+}
+
+/** Parses optional free text. Line breaks become spaces. */
+export function parseNote(input: string): string | null {
+  return parseText(input.replace(/[\t\r\n]/g, ' '), 0, 300);
+}
+
+export function parseRegistrationNo(input: string): string | null {
+  const registrationNo = removeSeparators(input).replace(/\//g, '').toUpperCase();
+  return /^[A-Z0-9]{4,20}$/.test(registrationNo) ? registrationNo : null;
+}
+
+/** Detects a long number that a spreadsheet has rounded, such as `8.6E+14`. */
+export function isScientificNotation(input: string): boolean {
+  return /^\d(?:[.,]\d+e\+?|e\+)\d+$/i.test(input.trim());
+}
+
+export function parseDeviceId(input: string): string | null {
+  if (/^\d{1,64}$/.test(input)) return input;
+  const text = normaliseDigits(input);
+  const deviceId = /^[\d\s-]+$/.test(text) ? removeSeparators(text) : text;
+  return /^\w[\w.:-]{0,63}$/.test(deviceId) && !isScientificNotation(deviceId) ? deviceId : null;
+}
+
+export function parseCoins(input: string | number): number | null {
+  const text = normaliseDigits(String(input)).replace(/^₹\s*/, '');
+  if (!/^(?:\d+|\d{1,3}(?:,\d{2,3})*,\d{3})$/.test(text)) return null;
+  const coins = Number(text.replace(/,/g, ''));
+  return coins >= 1 && coins <= MAX_COINS_PER_ENTRY ? coins : null;
+}
+
+export function parseEmiMonth(input: string): string | null {
+  const month = normaliseDigits(input);
+  return /^20\d\d-(?:0[1-9]|1[0-2])$/.test(month) ? month : null;
+}
+
+/** Parses `YYYY-MM-DD` or the Indian order `D/M/YYYY` into `YYYY-MM-DD`. */
+export function parseCalendarDate(input: string): string | null {
+  const parts = normaliseDigits(input).split(/[\s./-]+/);
+  if (parts[0]?.length !== 4) parts.reverse();
+  const date = parts.map((part) => part.padStart(2, '0')).join('-');
+  const timeMs = /^20\d\d-\d\d-\d\d$/.test(date) ? Date.parse(date) : NaN;
+  return !Number.isNaN(timeMs) && getCalendarDate(timeMs) === date ? date : null;
+}

@@ -1,0 +1,43 @@
+import Type, { type Static } from 'typebox';
+import { DOCUMENT_SIDES, DOCUMENT_STATUSES, DOCUMENT_TYPES, REJECT_REASON_CODES } from '../enums';
+import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
+
+export const KycDocument = Type.Object({
+  id: Id,
+  userId: Id,
+  driverName: Type.String(),
+  driverPhone: Nullable(Type.String()),
+  docType: StringEnum(DOCUMENT_TYPES),
+  documentSide: StringEnum(DOCUMENT_SIDES),
+  fileKey: Type.String(),
+  mimeType: Type.String(),
+  sizeBytes: Type.Integer(),
+  status: StringEnum(DOCUMENT_STATUSES),
+  rejectReason: Nullable(Type.String()),
+  rejectReasonCode: Nullable(StringEnum(REJECT_REASON_CODES)),
+  uploadedAt: Timestamp,
+  reviewedBy: Nullable(Id),
+});
+export type KycDocument = Static<typeof KycDocument>;
+
+export const DocumentUploadFields = Type.Object({
+  docType: StringEnum(DOCUMENT_TYPES),
+  documentSide: Type.Optional(StringEnum(DOCUMENT_SIDES)),
+  userId: Type.Optional(Id),
+});
+export type DocumentUploadFields = Static<typeof DocumentUploadFields>;
+
+export const DocumentQuery = Type.Object({
+  ...PageQuery.properties,
+  userId: Type.Optional(Id),
+  // `pending` selects both `uploaded` and `under_review`.
+  status: Type.Optional(StringEnum([...DOCUMENT_STATUSES, 'pending'])),
+});
+export type DocumentQuery = Static<typeof DocumentQuery>;
+
+export const DocumentReview = Type.Object({
+  decision: StringEnum(['approve', 'reject']),
+  reason: Type.Optional(RawText),
+  reasonCode: Type.Optional(StringEnum(REJECT_REASON_CODES)),
+});
+export type DocumentReview = Static<typeof DocumentReview>;

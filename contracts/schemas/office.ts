@@ -1,0 +1,50 @@
+import Type, { type Static } from 'typebox';
+import { AUDIT_ACTIONS, DOCUMENT_TYPES } from '../enums';
+import { Id, Nullable, PageQuery, StringEnum, Timestamp } from './common';
+
+export const FleetConfig = Type.Object({
+  fleetName: Nullable(Type.String()),
+  officePhone: Nullable(Type.String()),
+  mapTileUrl: Nullable(Type.String()),
+  mapAttribution: Nullable(Type.String()),
+});
+export type FleetConfig = Static<typeof FleetConfig>;
+
+export const QueueCounts = Type.Object({
+  documents: Type.Integer(),
+  referrals: Type.Integer(),
+  redemptions: Type.Integer(),
+  agreements: Type.Integer(),
+  deletions: Type.Integer(),
+  heatAlerts: Type.Integer(),
+});
+export type QueueCounts = Static<typeof QueueCounts>;
+
+/** Amounts and enum values only: the audit log never holds typed text. */
+const AuditDetails = Type.Object({
+  coins: Type.Optional(Type.Integer()),
+  emiMonth: Type.Optional(Type.String()),
+  docType: Type.Optional(StringEnum(DOCUMENT_TYPES)),
+  rowCount: Type.Optional(Type.Integer()),
+});
+export type AuditDetails = Static<typeof AuditDetails>;
+
+export const AuditEvent = Type.Object({
+  id: Id,
+  action: StringEnum(AUDIT_ACTIONS),
+  actorId: Nullable(Id),
+  actorName: Nullable(Type.String()),
+  actorPhone: Nullable(Type.String()),
+  userId: Nullable(Id),
+  userName: Nullable(Type.String()),
+  userPhone: Nullable(Type.String()),
+  vehicleId: Nullable(Id),
+  registrationNo: Nullable(Type.String()),
+  recordId: Nullable(Id),
+  details: AuditDetails,
+  createdAt: Timestamp,
+});
+export type AuditEvent = Static<typeof AuditEvent>;
+
+export const AuditQuery = Type.Object({ ...PageQuery.properties, userId: Type.Optional(Id) });
+export type AuditQuery = Static<typeof AuditQuery>;

@@ -1,0 +1,64 @@
+import Type, { type Static } from 'typebox';
+import { HEAT_ALERT_LEVELS, HISTORY_PERIODS } from '../enums';
+import { Id, Nullable, StringEnum, Timestamp } from './common';
+
+const NullableNumber = Nullable(Type.Number());
+const NullableTimestamp = Nullable(Timestamp);
+
+export const Telemetry = Type.Object({
+  vehicleId: Id,
+  registrationNo: Type.String(),
+  socPct: NullableNumber,
+  sohPct: NullableNumber,
+  tempC: NullableNumber,
+  runHours: NullableNumber,
+  odometerKm: NullableNumber,
+  lat: NullableNumber,
+  lng: NullableNumber,
+  fixAt: NullableTimestamp,
+  receivedAt: NullableTimestamp,
+  measuredAt: Type.Object({
+    socPct: NullableTimestamp,
+    sohPct: NullableTimestamp,
+    tempC: NullableTimestamp,
+    runHours: NullableTimestamp,
+    odometerKm: NullableTimestamp,
+  }),
+  isCharging: Nullable(Type.Boolean()),
+  estimatedRangeKm: NullableNumber,
+  estimatedMinutesToFull: NullableNumber,
+});
+export type Telemetry = Static<typeof Telemetry>;
+
+export const HistoryQuery = Type.Object({ period: Type.Optional(StringEnum(HISTORY_PERIODS)) });
+
+const HistoryPoint = Type.Object({ at: Timestamp, value: Type.Number() });
+export type HistoryPoint = Static<typeof HistoryPoint>;
+const Series = Type.Optional(Type.Array(HistoryPoint));
+
+export const History = Type.Object({
+  period: StringEnum(HISTORY_PERIODS),
+  from: Timestamp,
+  to: Timestamp,
+  stepSeconds: Type.Integer({ description: 'A step without reports has no point' }),
+  series: Type.Object({
+    socPct: Series,
+    tempC: Series,
+    distanceKm: Series,
+    runHours: Series,
+    sohPct: Series,
+  }),
+});
+export type History = Static<typeof History>;
+
+export const HeatAlert = Type.Object({
+  id: Id,
+  vehicleId: Id,
+  registrationNo: Type.String(),
+  driverName: Nullable(Type.String()),
+  driverPhone: Nullable(Type.String()),
+  level: StringEnum(HEAT_ALERT_LEVELS),
+  tempC: Type.Number(),
+  raisedAt: Timestamp,
+});
+export type HeatAlert = Static<typeof HeatAlert>;

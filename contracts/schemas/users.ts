@@ -1,0 +1,63 @@
+import Type, { type Static } from 'typebox';
+import { LANGUAGES, ONBOARDING_FILTERS, ROLES } from '../enums';
+import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
+
+const OptionalLanguage = Type.Optional(StringEnum(LANGUAGES));
+
+export const User = Type.Object({
+  id: Id,
+  phone: Type.String(),
+  role: StringEnum(ROLES),
+  name: Type.String(),
+  language: StringEnum(LANGUAGES),
+  vehicleId: Nullable(Id),
+  registrationNo: Nullable(Type.String()),
+  approvedTypeCount: Type.Integer(),
+  hasSignedAgreements: Type.Boolean(),
+  createdAt: Timestamp,
+  deletionRequestedAt: Nullable(Timestamp),
+  deletionDueAt: Nullable(Timestamp),
+});
+export type User = Static<typeof User>;
+
+export const CodeRequest = Type.Object({ phone: RawText, language: OptionalLanguage });
+export type CodeRequest = Static<typeof CodeRequest>;
+
+export const CodeReceipt = Type.Object({ resendAt: Timestamp });
+export type CodeReceipt = Static<typeof CodeReceipt>;
+
+export const CodeVerification = Type.Object({ ...CodeRequest.properties, code: RawText });
+export type CodeVerification = Static<typeof CodeVerification>;
+
+export const Session = Type.Object({ token: Type.String(), user: User });
+export type Session = Static<typeof Session>;
+
+export const ProfileUpdate = Type.Object({
+  name: Type.Optional(RawText),
+  language: OptionalLanguage,
+});
+export type ProfileUpdate = Static<typeof ProfileUpdate>;
+
+export const UserCreation = Type.Object({
+  phone: RawText,
+  name: RawText,
+  role: Type.Optional(StringEnum(ROLES)),
+});
+export type UserCreation = Static<typeof UserCreation>;
+
+export const UserUpdate = Type.Object({
+  phone: Type.Optional(RawText),
+  name: Type.Optional(RawText),
+  role: Type.Optional(StringEnum(ROLES)),
+  replaceEmptyAccount: Type.Optional(Type.Boolean()),
+});
+export type UserUpdate = Static<typeof UserUpdate>;
+
+export const UserQuery = Type.Object({
+  ...PageQuery.properties,
+  query: Type.Optional(RawText),
+  role: Type.Optional(StringEnum(ROLES)),
+  onboarding: Type.Optional(StringEnum(ONBOARDING_FILTERS)),
+  deletionRequested: Type.Optional(Type.Boolean()),
+});
+export type UserQuery = Static<typeof UserQuery>;

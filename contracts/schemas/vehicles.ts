@@ -1,0 +1,78 @@
+import Type, { type Static } from 'typebox';
+import {
+  IMPORT_COLUMNS,
+  VEHICLE_STATUSES,
+  type ImportColumn,
+  type ImportErrorCode,
+} from '../enums';
+import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
+
+export const Vehicle = Type.Object({
+  id: Id,
+  registrationNo: Type.String(),
+  trackerDeviceId: Type.String(),
+  assignedUserId: Nullable(Id),
+  driverName: Nullable(Type.String()),
+  driverPhone: Nullable(Type.String()),
+  socPct: Nullable(Type.Number()),
+  tempC: Nullable(Type.Number()),
+  lat: Nullable(Type.Number()),
+  lng: Nullable(Type.Number()),
+  reportedAt: Nullable(Timestamp),
+});
+export type Vehicle = Static<typeof Vehicle>;
+
+export const VehicleCreation = Type.Object({
+  registrationNo: RawText,
+  trackerDeviceId: RawText,
+  assignedUserId: Type.Optional(Nullable(Id)),
+});
+export type VehicleCreation = Static<typeof VehicleCreation>;
+
+export const VehicleUpdate = Type.Partial(VehicleCreation);
+export type VehicleUpdate = Static<typeof VehicleUpdate>;
+
+export const VehicleQuery = Type.Object({
+  ...PageQuery.properties,
+  query: Type.Optional(RawText),
+  vehicleStatus: Type.Optional(StringEnum(VEHICLE_STATUSES)),
+});
+export type VehicleQuery = Static<typeof VehicleQuery>;
+
+export const VehicleCounts = Type.Object({
+  overheated: Type.Integer(),
+  lowCharge: Type.Integer(),
+  stale: Type.Integer(),
+  unassigned: Type.Integer(),
+});
+export type VehicleCounts = Static<typeof VehicleCounts>;
+
+const ImportChange = Type.Object({
+  rowNumber: Type.Integer(),
+  action: StringEnum(['create', 'update']),
+  registrationNo: Nullable(Type.String()),
+  fields: Type.Array(
+    Type.Object({
+      columnName: StringEnum(IMPORT_COLUMNS),
+      oldValue: Nullable(Type.String()),
+      newValue: Type.String(),
+    }),
+  ),
+});
+export type ImportChange = Static<typeof ImportChange>;
+
+export const ImportResult = Type.Object({
+  createdCount: Type.Integer(),
+  updatedCount: Type.Integer(),
+  unchangedCount: Type.Integer(),
+  ignoredHeaders: Type.Array(Type.String()),
+  changes: Type.Array(ImportChange),
+});
+export type ImportResult = Static<typeof ImportResult>;
+
+export interface ImportError {
+  rowNumber: number;
+  columnName: ImportColumn | null;
+  code: ImportErrorCode;
+  value?: string;
+}

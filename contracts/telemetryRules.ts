@@ -1,0 +1,46 @@
+import { MINUTE_MS } from './calendar';
+
+export const METRICS = ['socPct', 'sohPct', 'tempC', 'runHours', 'odometerKm'] as const;
+export type Metric = (typeof METRICS)[number];
+
+const METRIC_RANGES: Record<Metric, { min: number; max: number }> = {
+  socPct: { min: 0, max: 100 },
+  sohPct: { min: 0, max: 100 },
+  tempC: { min: -30, max: 120 },
+  runHours: { min: 0, max: Number.MAX_VALUE },
+  odometerKm: { min: 0, max: Number.MAX_VALUE },
+};
+
+export const STALE_AFTER_MS = 10 * MINUTE_MS;
+export const WARNING_TEMP_C = 45;
+export const CRITICAL_TEMP_C = 55;
+export const LOW_CHARGE_PCT = 20;
+
+export type TemperatureLevel = 'normal' | 'warning' | 'critical';
+
+export function isInRange(metric: Metric, value: number): boolean {
+  const range = METRIC_RANGES[metric];
+  return value >= range.min && value <= range.max;
+}
+
+export function isStale(measuredAtMs: number, nowMs: number): boolean {
+  return nowMs - measuredAtMs > STALE_AFTER_MS;
+}
+
+export function getTemperatureLevel(tempC: number): TemperatureLevel {
+  if (tempC >= CRITICAL_TEMP_C) return 'critical';
+  return tempC >= WARNING_TEMP_C ? 'warning' : 'normal';
+}
+
+/**
+ * Returns the figure that a card shows, or null for a missing or out-of-range `value`.
+ * Temperature is rounded down to a tenth, so the figure never crosses a threshold before the value.
+ */
+export function getDisplayValue(metric: Metric, value: number | null): number | null {
+  if (value === null || !isInRange(metric, value)) return null;
+  return metric === 'tempC' ? Math.floor(value * 10) / 10 : Math.round(value);
+}
+
+export function isLowCharge(socPct: number): boolean {
+  return Math.round(socPct) <= LOW_CHARGE_PCT;
+}
