@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+export interface LoopbackGateway {
+  url: string;
+  /** Settings that point a production server at this gateway. */
+  settings: Record<string, string>;
+  /** `reject` answers 200 with an error text; `hang` never answers. */
+  mode: 'accept' | 'reject' | 'hang';
+  acceptedRequests: {
+    method?: string;
+    query: URLSearchParams;
+    headers: IncomingHttpHeaders;
+    body: string;
+  }[];
+  getTexts(phone: string): string[];
+  stopGateway(): void;
+}
+
+/** An HTTP SMS gateway on loopback that records what it accepts. */
+export async function startLoopbackGateway(): Promise<LoopbackGateway> {
+  const server = createServer(async (request, response) => {
+    const body = await text(request);
+    if (gateway.mode === 'hang') return;
+    if (gateway.mode === 'accept') {
+      gateway.acceptedRequests.push({
+        method: request.method,
+        query: new URL(request.url ?? '', url).searchParams,
+        headers: request.headers,
+        body,
+      });
+    }
+    response.end(gateway.mode === 'accept' ? 'accepted' : 'error: no credit');
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const gateway: LoopbackGateway = {
+    url,
+    settings: {
+      SMS_GATEWAY_URL: `${url}/send?to={phone}&text={text}`,
+      SMS_GATEWAY_SUCCESS_PATTERN: '^accepted',
+    },
+    mode: 'accept',
+    acceptedRequests: [],
+    getTexts: (phone) =>
+      gateway.acceptedRequests
+        .filter(({ query }) => query.get('to') === phone)
+        .map(({ query }) => query.get('text') ?? ''),
+    stopGateway: () => server.close().closeAllConnections(),
+  };
+  return gateway;
+}

@@ -1,0 +1,55 @@
+import { createDirectoryFileStore } from '../../server/adapters/directoryFileStore';
+import { readFeatureConfig } from '../../server/config/settings';
+import { SettingsReader } from '../../server/config/settingsReader';
+import { createServer } from '../../server/createServer';
+import { migrateDatabase } from '../../server/database/migrate';
+import type { Clock, Dependencies, ServerConfig } from '../../server/dependencies';
+import type { Api } from '../../server/http/api';
+import { createLogger } from '../../server/logger';
+import { SmsInbox } from '../smsInbox';
+import { createFleetFixtures, type FleetFixtures } from './fleetFixtures';
+import { createTestStorage, type TestStorage } from './testStorage';
+
+export interface TestServer extends Dependencies, TestStorage, FleetFixtures {
+  api: Api;
+  url: string;
+  smsGateway: SmsInbox;
+  /** Runs `offsetMs` ahead of the system clock. */
+  clock: Clock & { offsetMs: number };
+  logLines: string[];
+  stopServer(): Promise<void>;
+}
+
+/** Starts the real server in this process, on its own database, without background jobs. */
+export async function startTestServer(
+  configOverrides: Partial<ServerConfig> = {},
+): Promise<TestServer> {
+  const storage = await createTestStorage();
+  const { database, filesDirectory, secretKey } = storage;
+  await migrateDatabase(database, secretKey);
+  const logLines: string[] = [];
+  const clock = { offsetMs: 0, now: (): number => Date.now() + clock.offsetMs };
+  const dependencies = {
+    database,
+    smsGateway: new SmsInbox(),
+    fileStore: createDirectoryFileStore(filesDirectory, secretKey),
+    clock,
+    config: { ...readFeatureConfig(new SettingsReader({})), secretKey, ...configOverrides },
+    logger: createLogger('info', { write: (line) => logLines.push(line) }),
+  };
+  const api = await createServer(dependencies);
+  const url = await api.listen({ host: '127.0.0.1', port: 0 });
+  return {
+    ...storage,
+    ...dependencies,
+    ...(await createFleetFixtures(database, url, clock)),
+    api,
+    url,
+    logLines,
+    async stopServer() {
+      api.server.closeAllConnections();
+      await api.close();
+      await storage.deleteStorage();
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import type { FileStore } from '../dependencies';
+import { AppError } from '../errors';
+import { deriveKey } from '../secrets';
+import { readDecrypted, writeEncrypted } from './fileEncryption';
+
+const PARTIAL_SUFFIX = '.partial';
+const SHARD_NAME = /^[0-9a-f]{2}$/;
+const FILE_NAME = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:\.partial)?$/;
+
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await open(directory, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Stores each file encrypted under its own derived key, at `<first two key characters>/<key>`. */
+export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffer): FileStore {
+  const getFilePath = (fileKey: string): string =>
+    path.join(rootDirectory, fileKey.slice(0, 2), fileKey);
+  const getEncryptionKey = (fileKey: string): Buffer => deriveKey(secretKey, `file:${fileKey}`);
+
+  async function writeDurably(fileKey: string, content: AsyncIterable<Buffer>): Promise<void> {
+    const filePath = getFilePath(fileKey);
+    await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
+    const file = await open(filePath + PARTIAL_SUFFIX, 'ax', 0o600);
+    try {
+      await writeEncrypted(file, getEncryptionKey(fileKey), content);
+      await file.sync();
+    } finally {
+      await file.close();
+    }
+    await rename(filePath + PARTIAL_SUFFIX, filePath);
+    await Promise.all([path.dirname(filePath), rootDirectory].map(syncDirectory));
+  }
+
+  async function* readChunks(fileKey: string): AsyncGenerator<Buffer, void> {
+    const file = await open(getFilePath(fileKey), 'r');
+    try {
+      yield* readDecrypted(file, getEncryptionKey(fileKey));
+    } finally {
+      await file.close();
+    }
+  }
+
+  async function deleteFile(fileKey: string): Promise<void> {
+    await rm(getFilePath(fileKey), { force: true });
+    await rm(getFilePath(fileKey) + PARTIAL_SUFFIX, { force: true });
+  }
+
+  return {
+    deleteFile,
+
+    async writeFile(content) {
+      const fileKey = randomUUID();
+      try {
+        await writeDurably(fileKey, content);
+        return fileKey;
+      } catch (error) {
+        // A failed cleanup must not hide `error`; the orphan sweep retries it.
+        await Promise.allSettled([deleteFile(fileKey)]);
+        throw error instanceof AppError
+          ? error
+          : new AppError('SERVICE_UNAVAILABLE', {}, { cause: error });
+      }
+    },
+
+    async readFile(fileKey) {
+      const chunks = readChunks(fileKey);
+      // Reading the first chunk here reports most damage before any response header is sent.
+      const firstChunk = await chunks.next().catch((error: unknown) => {
+        throw new AppError('FILE_DAMAGED', {}, { cause: error });
+      });
+      const stream = Readable.from(chunks, { objectMode: false });
+      stream.unshift(firstChunk.value);
+      return stream;
+    },
+
+    async *listFileKeys(cutoffMs) {
+      const shards = (await readdir(rootDirectory)).filter((name) => SHARD_NAME.test(name));
+      for (const shard of shards) {
+        const fileNames = await readdir(path.join(rootDirectory, shard));
+        // A file that is deleted during the scan rejects its `stat` and is skipped.
+        const results = await Promise.allSettled(
+          fileNames.map((name) => stat(path.join(rootDirectory, shard, name))),
+        );
+        yield fileNames.flatMap((name, index) => {
+          const result = results[index];
+          const isOld = result?.status === 'fulfilled' && result.value.mtimeMs < cutoffMs;
+          return (isOld && FILE_NAME.exec(name)?.[1]) || [];
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import type { SmsGateway, SmsMessage } from '../dependencies';
+
+export interface HttpSmsGatewayOptions {
+  urlTemplate: string;
+  bodyTemplate?: string;
+  headers?: Record<string, string>;
+  successPattern?: RegExp;
+  encodings: { gsm: string; unicode: string };
+  timeoutMs?: number;
+}
+
+/** The ASCII characters of the basic GSM 03.38 alphabet. */
+const GSM_TEXT = /^[\n\r -Z_a-z]*$/;
+
+function getPlaceholderValues(
+  message: SmsMessage,
+  { encodings }: HttpSmsGatewayOptions,
+): Map<string, string> {
+  return new Map([
+    ['phone', message.phone],
+    ['phoneE164', `+91${message.phone}`],
+    ['text', message.text],
+    ['textHex', Buffer.from(message.text, 'utf16le').swap16().toString('hex')],
+    ['code', message.code ?? ''],
+    ['encoding', GSM_TEXT.test(message.text) ? encodings.gsm : encodings.unicode],
+    ['templateId', message.templateId ?? ''],
+  ]);
+}
+
+function escapeJson(value: string): string {
+  return JSON.stringify(value).slice(1, -1);
+}
+
+function buildRequest(message: SmsMessage, options: HttpSmsGatewayOptions): Request {
+  const values = getPlaceholderValues(message, options);
+  const renderTemplate = (template: string, escapeValue: (value: string) => string): string =>
+    template.replace(/\{(\w+)\}/g, (placeholder, name: string) => {
+      const value = values.get(name);
+      return value === undefined ? placeholder : escapeValue(value);
+    });
+
+  const url = new URL(renderTemplate(options.urlTemplate, encodeURIComponent));
+  const headers = new Headers(options.headers);
+  if (url.username) {
+    const credentials = decodeURIComponent(`${url.username}:${url.password}`);
+    headers.set('authorization', `Basic ${Buffer.from(credentials).toString('base64')}`);
+    url.username = '';
+    url.password = '';
+  }
+  if (options.bodyTemplate === undefined) return new Request(url, { headers });
+
+  const contentType = headers.get('content-type') ?? 'application/json';
+  headers.set('content-type', contentType);
+  const body = renderTemplate(
+    options.bodyTemplate,
+    /urlencoded/i.test(contentType) ? encodeURIComponent : escapeJson,
+  );
+  return new Request(url, { method: 'POST', headers, body });
+}
+
+/** Errors omit the request and the response body: both can hold the code and the phone number. */
+export function createHttpSmsGateway(options: HttpSmsGatewayOptions): SmsGateway {
+  const { successPattern, timeoutMs = 10_000 } = options;
+  return {
+    async sendMessage(message) {
+      const response = await fetch(buildRequest(message, options), {
+        redirect: 'manual',
+        signal: AbortSignal.timeout(timeoutMs),
+      });
+      const body = await response.text();
+      if (!response.ok) throw new Error(`SMS gateway answered with status ${response.status}`);
+      if (successPattern && !successPattern.test(body)) {
+        throw new Error('SMS gateway response does not match SMS_GATEWAY_SUCCESS_PATTERN');
+      }
+    },
+  };
+}

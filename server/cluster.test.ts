@@ -1,0 +1,123 @@
+import { afterAll, expect, it } from 'vitest';
+import { ApiClient } from '../dev/apiClient';
+import { startCluster } from '../dev/harness/cluster';
+import { spawnProductionServer } from '../dev/harness/serverProcess';
+import { getPastTimestamp, runConcurrently } from '../dev/harness/testData';
+import { createTestStorage } from '../dev/harness/testStorage';
+import { runAdminQuery } from '../dev/postgres';
+
+const cluster = await startCluster(2);
+afterAll(() => cluster.stopCluster());
+const { staff, anonymous, tracker, gateway, createUser } = cluster;
+
+const connectTo = (processIndex, { token }) =>
+  new ApiClient(cluster.getProcess(processIndex).url, token);
+const countStatuses = (responses) =>
+  responses.reduce(
+    (counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }),
+    {},
+  );
+
+it('accepts one of 50 concurrent redemptions of 300 against 500', async () => {
+  const driver = await createUser();
+  await cluster.creditReferral(driver);
+  const responses = await runConcurrently(50, (index) =>
+    connectTo(index, staff).post('/redemptions', {
+      userId: driver.id,
+      emiMonth: '2026-08',
+      coins: 300,
+    }),
+  );
+  expect(countStatuses(responses)).toEqual({ 201: 1, 422: 49 });
+  expect((await driver.get('/coins')).body.balance).toBe(200);
+});
+
+it('credits 50 concurrent joins once', async () => {
+  const driver = await createUser();
+  const { id } = await cluster.createReferral(driver);
+  expect(
+    countStatuses(
+      await runConcurrently(50, (index) => connectTo(index, staff).post(`/referrals/${id}/join`)),
+    ),
+  ).toEqual({ 200: 50 });
+  expect((await driver.get('/coins')).body.balance).toBe(500);
+});
+
+it('creates one referral when 50 drivers refer one number', async () => {
+  const drivers = await runConcurrently(50, () => createUser());
+  const referral = {
+    refereeName: 'New Driver',
+    refereePhone: cluster.generatePhone(),
+    city: 'Delhi',
+  };
+  expect(
+    countStatuses(
+      await runConcurrently(50, (index) =>
+        connectTo(index, drivers[index]).post('/referrals', referral),
+      ),
+    ),
+  ).toEqual({ 201: 1, 409: 49 });
+});
+
+it('allows 5 of 50 concurrent guesses, and keeps the lock after a restart', async () => {
+  const phone = cluster.generatePhone();
+  expect(
+    countStatuses(
+      await runConcurrently(50, (index) =>
+        connectTo(index, anonymous).post('/auth/verify', { phone, code: '123456' }),
+      ),
+    ),
+  ).toEqual({ 401: 5, 429: 45 });
+  expect(await cluster.restartProcess('SIGTERM')).toBe(0);
+  expect((await anonymous.post('/auth/code', { phone })).body.code).toBe('SIGN_IN_LOCKED');
+});
+
+it('sends one SMS when both processes receive a temperature that hovers around 55', async () => {
+  const driver = await createUser();
+  const { trackerDeviceId: deviceId } = await cluster.createVehicle({ assignedUserId: driver.id });
+  await runConcurrently(120, (index) =>
+    connectTo(index, tracker).post('/ingest/reports', {
+      deviceId,
+      tempC: 54 + (index % 3),
+      reportedAt: getPastTimestamp(index / 20),
+    }),
+  );
+  await expect
+    .poll(() => cluster.database.selectFrom('heatAlertMessages').selectAll().execute())
+    .toEqual([]);
+  expect(gateway.getTexts(driver.phone)).toEqual([expect.stringContaining('Battery very hot')]);
+});
+
+it('refuses cleartext behind the proxy, except for /health', async () => {
+  const statuses = await Promise.all(
+    ['/config', '/health'].map(async (path) => (await fetch(anonymous.baseUrl + path)).status),
+  );
+  expect(statuses).toEqual([403, 200]);
+});
+
+it("refuses to start with another secret key or another database's files", async () => {
+  await expect(
+    spawnProductionServer(cluster, { ...gateway.settings, SECRET_KEY: '0'.repeat(64) }),
+  ).rejects.toThrow('SECRET_KEY differs');
+  const storage = await createTestStorage();
+  const start = spawnProductionServer(storage, {
+    ...gateway.settings,
+    FILES_DIRECTORY: cluster.filesDirectory,
+  });
+  await expect(start.finally(storage.deleteStorage)).rejects.toThrow('belongs to another database');
+});
+
+it('answers 503 with Retry-After during a database outage, and recovers', async () => {
+  await runAdminQuery(`alter database ${cluster.databaseName} allow_connections false`);
+  await runAdminQuery(
+    'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1 and usename = current_user',
+    [cluster.databaseName],
+  );
+  const responses = [await anonymous.get('/health'), await tracker.post('/ingest/reports', [])];
+  await runAdminQuery(`alter database ${cluster.databaseName} allow_connections true`);
+  expect(responses.map(({ status, headers }) => [status, headers.get('retry-after')])).toEqual([
+    [503, '5'],
+    [503, '5'],
+  ]);
+  await expect.poll(async () => (await staff.get('/me')).status).toBe(200);
+});

@@ -1,0 +1,51 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+/** The database or one of its transactions. */
+export type Executor = Kysely<Tables>;
+
+const POOL_SIZE = 12;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 120_000;
+
+/** Rows carry `bigint` as a number and `timestamptz` as an ISO string, as the API does. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parseDate: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(TIMESTAMPTZ, (text: string) => parseDate(text).toISOString());
+  return parsers;
+}
+
+export class Database extends Kysely<Tables> {
+  /** For the prepared statements of the poll and of ingestion, and for the job queue. */
+  readonly pool: pg.Pool;
+
+  constructor(databaseUrl: string, logger: Logger) {
+    const pool = new pg.Pool({
+      connectionString: databaseUrl,
+      application_name: 'tipahiya',
+      max: POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+      keepAlive: true,
+      // Statements are short index lookups: JIT compilation and parallel workers only add latency.
+      options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
+      types: createTypeParsers(),
+    });
+    const logConnectionError = (error: Error): void =>
+      logger.warn({ err: error }, 'database connection lost');
+    pool.on('error', logConnectionError);
+    // The pool listens to idle clients only; an error on a checked-out client would end the process.
+    pool.on('connect', (client) => client.on('error', logConnectionError));
+    super({
+      dialect: new PostgresDialect({ pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+    this.pool = pool;
+  }
+}

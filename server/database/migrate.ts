@@ -1,0 +1,59 @@
+import { Logger, runMigrations } from 'graphile-worker';
+import { Migrator, sql, type Migration } from 'kysely';
+import { deriveKey } from '../secrets';
+import type { Database } from './database';
+import { accountsSql } from './migrations/001Accounts';
+import { telemetrySql } from './migrations/002Telemetry';
+import { rewardsSql } from './migrations/003Rewards';
+import { documentsSql } from './migrations/004Documents';
+import { acquireTransactionLock } from './queryHelpers';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** Append only: a released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001_accounts': createMigration(accountsSql),
+  '002_telemetry': createMigration(telemetrySql),
+  '003_rewards': createMigration(rewardsSql),
+  '004_documents': createMigration(documentsSql),
+};
+
+async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {
+  const keyFingerprint = deriveKey(secretKey, 'fingerprint');
+  await database
+    .insertInto('installation')
+    .values({ keyFingerprint })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const stored = await database.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+  if (!stored.keyFingerprint.equals(keyFingerprint)) {
+    throw new Error(
+      'SECRET_KEY differs from the key that wrote this database. Restore the original key.',
+    );
+  }
+  return stored.id;
+}
+
+/**
+ * Applies pending migrations, checks `secretKey` and returns the installation's id.
+ * Several processes may call it at once.
+ */
+export async function migrateDatabase(database: Database, secretKey: Buffer): Promise<string> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+  await database.transaction().execute(async (transaction) => {
+    await acquireTransactionLock(transaction, 'worker-migrations');
+    await runMigrations({ pgPool: database.pool, logger: new Logger(() => () => {}) });
+  });
+  return verifyInstallation(database, secretKey);
+}

@@ -1,0 +1,24 @@
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { MAX_COUNT } from '../../contracts/limits';
+import type { Executor } from './database';
+
+/** Blocks until the advisory lock `name` is free and holds it until `transaction` ends. */
+export async function acquireTransactionLock(transaction: Executor, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
+}
+
+/** Binds `ids` as one array parameter; an `in` list is limited to 65,535 parameters. */
+export function matchAnyId(column: string, ids: readonly string[]): RawBuilder<boolean> {
+  return sql<boolean>`${sql.ref(column)} = any(${ids}::uuid[])`;
+}
+
+/** Counts the rows of `query` up to `MAX_COUNT`. */
+export function countCapped<Schema, Table extends keyof Schema>(
+  query: SelectQueryBuilder<Schema, Table, object>,
+): RawBuilder<number> {
+  return sql<number>`(select count(*) from ${query.select(sql`1`.as('one')).limit(MAX_COUNT)} as capped)`;
+}
+
+export async function checkConnection(executor: Executor): Promise<void> {
+  await sql`select 1`.execute(executor);
+}

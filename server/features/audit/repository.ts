@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import type { AuditAction } from '../../../contracts/enums';
+import type { Page } from '../../../contracts/schemas/common';
+import type { AuditDetails, AuditEvent, AuditQuery } from '../../../contracts/schemas/office';
+import type { Executor } from '../../database/database';
+import { fetchSequencePage } from '../../database/pagination';
+
+export interface AuditSubject {
+  userId?: string | null;
+  vehicleId?: string | null;
+  recordId?: string;
+  details?: AuditDetails;
+}
+
+/** Writes one event per subject. `actorId` is null for the admin command. */
+export async function recordAuditEvents(
+  transaction: Executor,
+  actorId: string | null,
+  action: AuditAction,
+  subjects: AuditSubject | AuditSubject[],
+): Promise<void> {
+  await sql`
+    insert into audit_events (action, actor_id, user_id, vehicle_id, record_id, details)
+    select ${action}, ${actorId}, "userId", "vehicleId", "recordId", coalesce(details, '{}')
+    from json_to_recordset(${JSON.stringify([subjects].flat())})
+      as subject("userId" uuid, "vehicleId" uuid, "recordId" uuid, details jsonb)`.execute(
+    transaction,
+  );
+}
+
+export function listAuditEvents(
+  executor: Executor,
+  { userId, ...page }: AuditQuery,
+): Promise<Page<AuditEvent>> {
+  let query = executor
+    .selectFrom('auditEvents')
+    .leftJoin('users as actor', 'actor.id', 'auditEvents.actorId')
+    .leftJoin('users', 'users.id', 'auditEvents.userId')
+    .leftJoin('vehicles', 'vehicles.id', 'auditEvents.vehicleId')
+    .selectAll('auditEvents')
+    .select([
+      'actor.name as actorName',
+      'actor.phone as actorPhone',
+      'users.name as userName',
+      'users.phone as userPhone',
+      'vehicles.registrationNo',
+    ]);
+  if (userId) query = query.where('auditEvents.userId', '=', userId);
+  return fetchSequencePage(query, 'auditEvents', page);
+}

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { toTimestamp } from '../../../contracts/calendar';
+import { SESSION_LIFETIME_MS } from '../../../contracts/limits';
+import type { Actor } from '../../authorization';
+import { createBatchLoader } from '../../database/batchLoader';
+import { encodeByteaArray } from '../../database/binaryArrays';
+import type { Database, Executor } from '../../database/database';
+import type { Clock } from '../../dependencies';
+import { generateToken, hashToken } from '../../secrets';
+
+// The subselect hides the array's length from the planner, which then keeps one generic plan.
+const LOAD_ACTORS_SQL = `
+  select input.ordinality, users.id, users.role
+  from unnest((select $1::bytea[])) with ordinality as input(token_hash)
+  join sessions using (token_hash)
+  join users on users.id = sessions.user_id
+  where sessions.expires_at > (select $2::timestamptz)`;
+
+export function createSessionLoader(
+  { pool }: Database,
+  clock: Clock,
+): (tokenHash: Buffer) => Promise<Actor | undefined> {
+  return createBatchLoader<Buffer, Actor>(async (tokenHashes) => {
+    const values = [encodeByteaArray(tokenHashes), toTimestamp(clock.now())];
+    return (await pool.query({ name: 'load_actors', text: LOAD_ACTORS_SQL, values })).rows;
+  });
+}
+
+/** Returns the bearer token of the new session. */
+export async function createSession(
+  executor: Executor,
+  user: Actor,
+  nowMs: number,
+): Promise<string> {
+  const token = generateToken();
+  const expiresAt = toTimestamp(nowMs + SESSION_LIFETIME_MS[user.role]);
+  await executor
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId: user.id, expiresAt })
+    .execute();
+  return token;
+}
+
+export async function deleteSession(executor: Executor, tokenHash: Buffer): Promise<void> {
+  await executor.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function deleteUserSessions(executor: Executor, userId: string): Promise<void> {
+  await executor.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function applyStaffSessionLifetime(
+  executor: Executor,
+  userId: string,
+  nowMs: number,
+): Promise<void> {
+  await executor
+    .updateTable('sessions')
+    .set({ expiresAt: sql`least(expires_at, ${toTimestamp(nowMs + SESSION_LIFETIME_MS.staff)})` })
+    .where('userId', '=', userId)
+    .execute();
+}

@@ -1,0 +1,13 @@
+import { sql } from 'kysely';
+import type { Executor } from '../../database/database';
+
+export async function findUnreferencedKeys(
+  executor: Executor,
+  fileKeys: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ candidate: string }>`
+    select candidate from unnest(${fileKeys}::uuid[]) as candidate
+    where not exists (select from documents where file_key = candidate)
+      and not exists (select from agreements where file_key = candidate)`.execute(executor);
+  return rows.map((row) => row.candidate);
+}

@@ -1,0 +1,140 @@
+import { IMPORT_COLUMNS, type ImportColumn, type ImportErrorCode } from '../../../contracts/enums';
+import {
+  isScientificNotation,
+  parseDeviceId,
+  parseName,
+  parsePhone,
+  parseRegistrationNo,
+} from '../../../contracts/fields';
+import { MAX_IMPORT_ROWS } from '../../../contracts/limits';
+import type { ImportError } from '../../../contracts/schemas/vehicles';
+import { AppError } from '../../errors';
+import { findHeaderRow, identifyColumns } from './headers';
+import { createImportFailure } from './importErrors';
+import { readTables, type Table } from './readTables';
+
+/** The normalised cells of one row. An empty cell is undefined. */
+export interface ImportRow extends Partial<Record<ImportColumn, string>> {
+  rowNumber: number;
+}
+
+export interface ParsedImport {
+  /** The rows without errors. */
+  rows: ImportRow[];
+  errors: ImportError[];
+  ignoredHeaders: string[];
+}
+
+const CELL_RULES: Record<
+  ImportColumn,
+  { parseValue(text: string): string | null; errorCode: ImportErrorCode }
+> = {
+  registrationNo: { parseValue: parseRegistrationNo, errorCode: 'REGISTRATION_INVALID' },
+  trackerDeviceId: { parseValue: parseDeviceId, errorCode: 'DEVICE_ID_INVALID' },
+  driverPhone: { parseValue: parsePhone, errorCode: 'PHONE_INVALID' },
+  driverName: { parseValue: parseName, errorCode: 'NAME_INVALID' },
+};
+
+const EMPTY_MARKER = /^(?:[-–—]+|#?n\/?a|n\.a\.?|nil|null|none|nan)$/i;
+/** What Hindi becomes when a file is saved in a legacy code page. */
+const LOST_TEXT = /\?\?|\ufffd/;
+
+/** Removes what spreadsheets add to a value: text markers, digit grouping and a zero fraction. */
+function cleanCell(cell: string): string {
+  const text = cell
+    .replace(/\s+/g, ' ')
+    .replace(/[\u200b\u200e\u200f]/g, '')
+    .trim()
+    .replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2');
+  if (EMPTY_MARKER.test(text)) return '';
+  return /^(?:\d+|\d{1,3}(?:,\d{2,3})+)(?:\.0{1,2})?$/.test(text)
+    ? text.replace(/,|\.0+$/g, '')
+    : text;
+}
+
+function selectTable(tables: Table[]): Table {
+  const candidates = tables.filter((table) => {
+    const { rowIndex, columnCount } = findHeaderRow(table);
+    return columnCount >= 2 && table.length > rowIndex + 1;
+  });
+  if (candidates.length > 1)
+    throw createImportFailure([{ rowNumber: 1, columnName: null, code: 'SHEET_AMBIGUOUS' }]);
+  return candidates[0] ?? tables[0] ?? [];
+}
+
+function assertUsableHeader(columns: (ImportColumn | undefined)[], rowNumber: number): void {
+  const hasKeyColumn =
+    columns.includes('registrationNo') ||
+    (columns.includes('driverPhone') && !columns.includes('trackerDeviceId'));
+  const isUsable = hasKeyColumn && new Set(columns.filter(Boolean)).size >= 2;
+  const errors = IMPORT_COLUMNS.flatMap((columnName): ImportError[] => {
+    if (columns.indexOf(columnName) !== columns.lastIndexOf(columnName))
+      return [{ rowNumber, columnName, code: 'COLUMN_AMBIGUOUS' }];
+    const isRequired = columnName === 'registrationNo' || columnName === 'trackerDeviceId';
+    return !isUsable && isRequired && !columns.includes(columnName)
+      ? [{ rowNumber, columnName, code: 'COLUMN_MISSING' }]
+      : [];
+  });
+  if (errors.length > 0) throw createImportFailure(errors);
+}
+
+function parseTable(table: Table): ParsedImport {
+  const { rowIndex: headerIndex } = findHeaderRow(table);
+  const headers = table[headerIndex] ?? [];
+  const columns = identifyColumns(headers);
+  assertUsableHeader(columns, headerIndex + 1);
+  const usedColumns = columns.flatMap((columnName, index) =>
+    columnName ? { columnName, index, seenValues: new Set<string>() } : [],
+  );
+
+  const rows: ImportRow[] = [];
+  const errors: ImportError[] = [];
+  let dataRowCount = 0;
+  table.forEach((cells, rowIndex) => {
+    // A printed list repeats its header on each page.
+    if (
+      rowIndex <= headerIndex ||
+      usedColumns.every(({ index }) => cells[index] === headers[index])
+    )
+      return;
+    const row: ImportRow = { rowNumber: rowIndex + 1 };
+    const previousErrorCount = errors.length;
+    let hasContent = false;
+    for (const { columnName, index, seenValues } of usedColumns) {
+      const text = cells[index] ? cleanCell(cells[index]) : '';
+      if (!text) continue;
+      hasContent = true;
+      const value = LOST_TEXT.test(text) ? null : CELL_RULES[columnName].parseValue(text);
+      if (value !== null && !seenValues.has(value)) {
+        row[columnName] = value;
+        if (columnName !== 'driverName') seenValues.add(value);
+      } else {
+        errors.push({
+          rowNumber: row.rowNumber,
+          columnName,
+          code: value === null ? explainInvalidCell(columnName, text) : 'VALUE_REPEATED',
+          value: text,
+        });
+      }
+    }
+    if (hasContent && ++dataRowCount > MAX_IMPORT_ROWS) throw new AppError('IMPORT_TOO_LARGE');
+    if (hasContent && errors.length === previousErrorCount) rows.push(row);
+  });
+  const ignoredHeaders = headers.filter((header, index) => header.trim() && !columns[index]);
+  return {
+    rows,
+    errors,
+    ignoredHeaders: ignoredHeaders.slice(0, 50).map((header) => header.trim().slice(0, 60)),
+  };
+}
+
+function explainInvalidCell(columnName: ImportColumn, text: string): ImportErrorCode {
+  if (LOST_TEXT.test(text)) return 'TEXT_ENCODING_LOST';
+  return isScientificNotation(text) ? 'NUMBER_ROUNDED' : CELL_RULES[columnName].errorCode;
+}
+
+export async function parseImportFile(content: Buffer): Promise<ParsedImport> {
+  return parseTable(
+    selectTable(await readTables(content, (table) => findHeaderRow(table).columnCount)),
+  );
+}

@@ -1,0 +1,49 @@
+import { IdParams } from '../../../contracts/schemas/common';
+import { History, HistoryQuery, Telemetry } from '../../../contracts/schemas/telemetry';
+import { assertOwnerOrStaff, type Actor } from '../../authorization';
+import type { Dependencies } from '../../dependencies';
+import { requireFound } from '../../errors';
+import type { Api } from '../../http/api';
+import { getHistory } from '../history/service';
+import { presentSnapshot } from './presentSnapshot';
+import { createSnapshotLoader, type Snapshot } from './repository';
+
+function requireReadable(actor: Actor, snapshot: Snapshot | undefined): Snapshot {
+  assertOwnerOrStaff(actor, snapshot?.assignedUserId ?? null);
+  return requireFound(snapshot);
+}
+
+export function registerTelemetryRoutes(api: Api, { database, clock }: Dependencies): void {
+  const loadSnapshot = createSnapshotLoader(database);
+
+  api.get(
+    '/vehicles/:id/telemetry',
+    {
+      config: { access: 'user', isHighVolume: true },
+      schema: {
+        summary: "Get a vehicle's newest values",
+        params: IdParams,
+        response: { 200: Telemetry },
+      },
+    },
+    async ({ actor, params }) =>
+      presentSnapshot(params.id, requireReadable(actor, await loadSnapshot(params.id))),
+  );
+
+  api.get(
+    '/vehicles/:id/history',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: "Get the series of a vehicle's charts",
+        params: IdParams,
+        querystring: HistoryQuery,
+        response: { 200: History },
+      },
+    },
+    async ({ actor, params, query }) => {
+      requireReadable(actor, await loadSnapshot(params.id));
+      return getHistory(database, params.id, query.period ?? 'day', clock.now());
+    },
+  );
+}

@@ -1,0 +1,186 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { ApiClient } from '../../dev/apiClient';
+import { listRoutes } from '../../dev/harness/routeTable';
+import { startSuiteServer } from '../../dev/harness/suiteServer';
+import { createSpecimenPdf } from '../../dev/specimens';
+import { createServer } from '../createServer';
+
+const server = await startSuiteServer({ metricsToken: 'scraper-token' });
+const pdf = await createSpecimenPdf('Access');
+
+// Columns: no token, revoked token, ingest key, owner, another driver, staff.
+const PUBLIC = ['allowed', 'allowed', 'allowed', 'allowed', 'allowed', 'allowed'];
+const USER = [401, 401, 401, 'allowed', 'allowed', 'allowed'];
+const OWNER = [401, 401, 401, 'allowed', 404, 'allowed'];
+const STAFF = [401, 401, 401, 403, 403, 'allowed'];
+const TRACKER = [401, 401, 'allowed', 401, 401, 401];
+
+const EXPECTATIONS = new Map(
+  [
+    [
+      PUBLIC,
+      ['GET /health', 'GET /config', 'GET /openapi.json', 'POST /auth/code', 'POST /auth/verify'],
+    ],
+    [
+      USER,
+      [
+        'POST /auth/sign-out',
+        'GET /me',
+        'PATCH /me',
+        'POST /me/deletion-request',
+        'DELETE /me/deletion-request',
+        'GET /coins',
+        'POST /referrals',
+        'GET /referrals',
+        'POST /documents',
+        'GET /documents',
+        'GET /agreements',
+      ],
+    ],
+    [
+      OWNER,
+      [
+        'GET /vehicles/{id}/telemetry',
+        'GET /vehicles/{id}/history',
+        'GET /documents/{id}',
+        'GET /documents/{id}/file',
+        'DELETE /documents/{id}',
+        'GET /agreements/{id}/file',
+      ],
+    ],
+    [
+      TRACKER,
+      ['POST /ingest/reports', 'POST /ingest/traccar', 'GET /ingest/osmand', 'POST /ingest/osmand'],
+    ],
+    [
+      STAFF,
+      [
+        'GET /metrics',
+        'GET /queue-counts',
+        'GET /audit-events',
+        'GET /users',
+        'POST /users',
+        'GET /users/{id}',
+        'PATCH /users/{id}',
+        'DELETE /users/{id}',
+        'POST /users/{id}/deletion-request',
+        'GET /vehicles',
+        'POST /vehicles',
+        'GET /vehicles/counts',
+        'GET /vehicles/{id}',
+        'PATCH /vehicles/{id}',
+        'DELETE /vehicles/{id}',
+        'POST /imports/vehicles',
+        'GET /ingest-keys',
+        'POST /ingest-keys',
+        'DELETE /ingest-keys/{id}',
+        'GET /diagnostics/trackers',
+        'GET /diagnostics/rejections',
+        'GET /heat-alerts',
+        'POST /heat-alerts/{id}/acknowledge',
+        'POST /referrals/{id}/join',
+        'POST /referrals/{id}/reject',
+        'GET /redemptions',
+        'POST /redemptions',
+        'DELETE /redemptions/{id}',
+        'POST /coins/{id}/convert',
+        'POST /coins/convert',
+        'GET /exports/redemptions',
+        'POST /documents/{id}/start-review',
+        'POST /documents/{id}/review',
+        'POST /agreements',
+        'POST /agreements/{id}/send',
+        'POST /agreements/{id}/signed',
+        'DELETE /agreements/{id}',
+      ],
+    ],
+  ].flatMap(([expected, names]) => names.map((name) => [name, expected])),
+);
+
+async function createRedemption(owner) {
+  await server.creditReferral(owner);
+  return (
+    await server.staff.post('/redemptions', { userId: owner.id, emiMonth: '2026-08', coins: 1 })
+  ).body;
+}
+
+const RECORD_FACTORIES = {
+  users: (owner) => owner,
+  vehicles: (owner) => server.createVehicle({ assignedUserId: owner.id }),
+  referrals: (owner) => server.createReferral(owner),
+  redemptions: createRedemption,
+  coins: createRedemption,
+  documents: async (owner) => (await owner.uploadFile('/documents', pdf, { docType: 'pan' })).body,
+  'ingest-keys': async () => (await server.staff.post('/ingest-keys', { name: 'Spare' })).body,
+  async agreements(owner) {
+    const { body } = await server.staff.post('/agreements', { userId: owner.id, title: 'Loan' });
+    await server.staff.post(`/agreements/${body.id}/send`);
+    return (await server.staff.uploadFile(`/agreements/${body.id}/signed`, pdf)).body;
+  },
+  async 'heat-alerts'(owner) {
+    await server.sendReports(await server.createVehicle({ assignedUserId: owner.id }), {
+      tempC: 60,
+    });
+    return (await server.staff.get('/heat-alerts')).body.items[0];
+  },
+};
+
+const CALLER_FACTORIES = [
+  () => server.anonymous,
+  async (owner) => (await owner.post('/auth/sign-out')) && owner,
+  () => server.tracker,
+  (owner) => owner,
+  () => server.createUser(),
+  () => server.createUser({ role: 'staff' }),
+];
+
+it('has an expectation for exactly the registered routes', () => {
+  expect(
+    listRoutes(server)
+      .map((route) => route.name)
+      .sort(),
+  ).toEqual([...EXPECTATIONS.keys()].sort());
+});
+
+it.each(listRoutes(server))('guards $name', async ({ name, method, path }) => {
+  const outcomes = [];
+  for (const createCaller of CALLER_FACTORIES) {
+    const owner = await server.createUser();
+    const record = path.includes('{id}') ? await RECORD_FACTORIES[path.split('/')[1]](owner) : {};
+    const { status } = await (
+      await createCaller(owner)
+    ).request(method, path.replace('{id}', record.id));
+    outcomes.push([401, 403, 404].includes(status) || status >= 500 ? status : 'allowed');
+  }
+  expect(outcomes).toEqual(EXPECTATIONS.get(name));
+});
+
+it.each(['referrals', 'documents', 'agreements', 'coins'])(
+  "keeps a driver's %s from another driver's list",
+  async (resource) => {
+    const [owner, otherDriver] = [await server.createUser(), await server.createUser()];
+    const { id } = await RECORD_FACTORIES[resource](owner);
+    const listsRecord = async (user, query = '') =>
+      JSON.stringify((await user.get(`/${resource}${query}`)).body).includes(id);
+    expect([
+      await listsRecord(owner),
+      await listsRecord(otherDriver),
+      await listsRecord(server.staff, `?userId=${owner.id}`),
+    ]).toEqual([true, false, true]);
+    expect((await otherDriver.get(`/${resource}?userId=${owner.id}`)).status).toBe(404);
+  },
+);
+
+it('accepts the metrics token for /metrics alone', async () => {
+  const scraper = new ApiClient(server.url, 'scraper-token');
+  await scraper.get(`/users/${randomUUID()}`);
+  expect((await scraper.get('/metrics')).body.toString()).toContain(
+    'route="/users/:id",status="401"',
+  );
+});
+
+it('refuses to register a route that declares no access', async () => {
+  const api = await createServer(server);
+  expect(() => api.get('/undeclared', () => 'open')).toThrow('does not declare config.access');
+});

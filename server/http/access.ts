@@ -1,0 +1,64 @@
+import { timingSafeEqual } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { AppError } from '../errors';
+import { createSessionLoader } from '../features/auth/sessionRepository';
+import { createIngestKeyLoader } from '../features/ingestKeys/repository';
+import { hashToken } from '../secrets';
+import type { Access, Api } from './api';
+
+export function getBearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+export function requireTokenHash(token: unknown): Buffer {
+  if (typeof token !== 'string') throw new AppError('UNAUTHENTICATED');
+  return hashToken(token);
+}
+
+/** Attaches to each route the guard of its `access` declaration. Guards run before the body is read. */
+export function registerAccessControl(api: Api, { database, clock, config }: Dependencies): void {
+  const loadActor = createSessionLoader(database, clock);
+  const loadIngestKey = createIngestKeyLoader(database);
+
+  async function authenticateUser(request: FastifyRequest): Promise<void> {
+    const actor = await loadActor(requireTokenHash(getBearerToken(request)));
+    if (!actor) throw new AppError('UNAUTHENTICATED');
+    request.actor = actor;
+  }
+
+  async function authenticateStaff(request: FastifyRequest): Promise<void> {
+    await authenticateUser(request);
+    if (request.actor.role !== 'staff') throw new AppError('FORBIDDEN');
+  }
+
+  async function authenticateTracker(request: FastifyRequest): Promise<void> {
+    const token = getBearerToken(request) ?? (request.query as { key?: unknown }).key;
+    const ingestKey = await loadIngestKey(requireTokenHash(token));
+    if (!ingestKey) throw new AppError('UNAUTHENTICATED');
+    request.allowedDeviceId = ingestKey.allowedDeviceId;
+  }
+
+  async function authenticateScraper(request: FastifyRequest): Promise<void> {
+    const tokenHash = requireTokenHash(getBearerToken(request));
+    if (config.metricsToken && timingSafeEqual(tokenHash, hashToken(config.metricsToken))) return;
+    await authenticateStaff(request);
+  }
+
+  const guards: Record<Access, ((request: FastifyRequest) => Promise<void>)[]> = {
+    public: [],
+    user: [authenticateUser],
+    staff: [authenticateStaff],
+    ingest: [authenticateTracker],
+    metrics: [authenticateScraper],
+  };
+
+  api.decorateRequest('actor');
+  api.decorateRequest('allowedDeviceId', null);
+  api.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access)
+      throw new Error(`Route ${route.method} ${route.url} does not declare config.access`);
+    route.onRequest = [...guards[access], ...[route.onRequest ?? []].flat()];
+  });
+}

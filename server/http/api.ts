@@ -1,0 +1,41 @@
+import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { TProperties, TSchema } from 'typebox';
+import type { Actor } from '../authorization';
+
+export type Access = 'public' | 'user' | 'staff' | 'ingest' | 'metrics';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route. A route without it fails at start-up. */
+    access?: Access;
+    /** Requests that the handler may process at once before the route answers 503. */
+    maxConcurrency?: number;
+    /** Successful requests are counted in the metrics but not logged. */
+    isHighVolume?: boolean;
+    /** For OpenAPI: the text fields that accompany the multipart `file`. */
+    multipartFields?: { properties: TProperties };
+    /** For OpenAPI: a JSON body that the handler validates itself. */
+    documentedBody?: TSchema;
+  }
+  interface FastifyRequest {
+    /** Set on `user` and `staff` routes. */
+    actor: Actor;
+    /** Set on `ingest` routes: the only device that the key may report for, or null for any. */
+    allowedDeviceId: string | null;
+  }
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  TypeBoxTypeProvider
+>;

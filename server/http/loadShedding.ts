@@ -1,0 +1,32 @@
+import type { Database } from '../database/database';
+import { AppError } from '../errors';
+import type { Api } from './api';
+
+const MAX_QUEUED_QUERIES = 500;
+
+/** Answers 503 when the connection pool's queue or a route's `maxConcurrency` is exhausted. */
+export function registerLoadShedding(api: Api, database: Database): void {
+  api.addHook('onRequest', (_request, _reply, done) => {
+    done(
+      database.pool.waitingCount > MAX_QUEUED_QUERIES
+        ? new AppError('SERVICE_UNAVAILABLE')
+        : undefined,
+    );
+  });
+
+  api.addHook('onRoute', (route) => {
+    const maxConcurrency = route.config?.maxConcurrency;
+    if (!maxConcurrency) return;
+    const { handler } = route;
+    let activeCount = 0;
+    route.handler = async function limitConcurrency(request, reply) {
+      if (activeCount >= maxConcurrency) throw new AppError('SERVICE_UNAVAILABLE');
+      activeCount += 1;
+      try {
+        return await handler.call(this, request, reply);
+      } finally {
+        activeCount -= 1;
+      }
+    };
+  });
+}

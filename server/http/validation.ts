@@ -1,0 +1,42 @@
+import type { FastifySchemaCompiler } from 'fastify';
+import type { Static, TSchema } from 'typebox';
+import { Compile } from 'typebox/compile';
+import Value from 'typebox/value';
+import { createValidationError, type AppError } from '../errors';
+import type { Api } from './api';
+
+function describeFirstError(schema: TSchema, value: unknown): AppError {
+  const [error] = Value.Errors(schema, value);
+  if (error?.keyword === 'required') {
+    return createValidationError(error.params.requiredProperties[0] ?? 'body', 'is required');
+  }
+  return createValidationError(error?.instancePath.split('/')[1] ?? 'body', error?.message);
+}
+
+export function validateValue<Schema extends TSchema>(
+  schema: Schema,
+  value: unknown,
+): Static<Schema> {
+  if (!Value.Check(schema, value)) throw describeFirstError(schema, value);
+  return value;
+}
+
+/** Converts query strings to their declared types. Bodies are never coerced: `true` is not 1 coin. */
+export const compileValidator: FastifySchemaCompiler<TSchema> = ({ schema, httpPart }) => {
+  const validator = Compile(schema);
+  return (input: unknown) => {
+    const value = httpPart === 'querystring' ? validator.Convert({ ...(input as object) }) : input;
+    return validator.Check(value) ? { value } : { error: describeFirstError(schema, value) };
+  };
+};
+
+/** Accepts an empty body, which many clients send with a JSON Content-Type to routes that take none. */
+export function registerJsonParser(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeContentTypeParser(['application/json', 'text/plain']);
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+}

@@ -1,0 +1,51 @@
+import { expect, it } from 'vitest';
+import { DAY_MS } from '../../contracts/calendar';
+import { startSuiteServer } from '../../dev/harness/suiteServer';
+import { createSpecimenPdf } from '../../dev/specimens';
+import { deleteOrphanedFiles } from '../features/files/service';
+import { refreshInsights } from '../features/insights/service';
+import { deleteExpiredRecords, deleteExpiredSummaries } from './deleteExpiredRecords';
+
+const server = await startSuiteServer();
+
+it('deletes only expired records and old unreferenced files', async () => {
+  const driver = await server.createUser();
+  const pdf = await createSpecimenPdf('PAN');
+  const { body: document } = await driver.uploadFile(
+    '/documents',
+    pdf,
+    { docType: 'pan' },
+    { 'idempotency-key': 'key-1' },
+  );
+  await server.fileStore.writeFile([pdf]);
+  await server.anonymous.post('/auth/code', { phone: driver.phone });
+  await server.sendReports(await server.createVehicle(), { socPct: 50 }, { deviceId: 'stranger' });
+  await refreshInsights(server);
+
+  async function runMaintenance() {
+    await Promise.all(
+      [deleteExpiredRecords, deleteExpiredSummaries, deleteOrphanedFiles].map((runJob) =>
+        runJob(server),
+      ),
+    );
+    const tables = [
+      'sessions',
+      'signInCodes',
+      'signInStates',
+      'idempotencyKeys',
+      'reportRejections',
+      'dailySummaries',
+    ];
+    return Promise.all(
+      tables.map(
+        async (table) => (await server.database.selectFrom(table).selectAll().execute()).length,
+      ),
+    );
+  }
+
+  expect(await runMaintenance()).toEqual([2, 1, 1, 1, 1, 1]);
+  expect(await server.listFilePaths()).toHaveLength(2);
+  server.clock.offsetMs = 401 * DAY_MS;
+  expect(await runMaintenance()).toEqual([0, 0, 0, 0, 0, 0]);
+  expect(await server.listFilePaths()).toEqual([expect.stringContaining(document.fileKey)]);
+});

@@ -1,0 +1,61 @@
+import { Logger, run, type AddJobFunction, type Runner } from 'graphile-worker';
+import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
+import type { Dependencies } from '../dependencies';
+import { deleteOrphanedFiles } from '../features/files/service';
+import { sendHeatAlerts } from '../features/heatAlerts/delivery';
+import { maintainHistoryPartitions } from '../features/history/partitions';
+import { refreshInsights } from '../features/insights/service';
+import { deleteExpiredRecords, deleteExpiredSummaries } from './deleteExpiredRecords';
+
+const FREQUENT_TASK_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Times are UTC; 21:00 is 02:30 in India. `fill` runs a job that was missed during downtime. */
+const CRONTAB = `
+* * * * * scheduleFrequentTasks ?max=1
+7 * * * * deleteExpiredRecords ?fill=1h&max=3
+17 * * * * maintainHistoryPartitions ?max=3
+27 21 * * * deleteExpiredSummaries ?fill=1d&max=3
+37 21 * * * deleteOrphanedFiles ?fill=1d&max=3`;
+
+/** Cron resolves minutes only. The job keys keep several processes from multiplying the runs. */
+async function scheduleFrequentTasks(addJob: AddJobFunction): Promise<void> {
+  const firstSlot = Math.floor(Date.now() / FREQUENT_TASK_INTERVAL_MS) + 1;
+  for (let slot = firstSlot; slot <= firstSlot + MINUTE_MS / FREQUENT_TASK_INTERVAL_MS; slot += 1) {
+    for (const task of ['sendHeatAlerts', 'refreshInsights']) {
+      await addJob(
+        task,
+        {},
+        {
+          runAt: new Date(slot * FREQUENT_TASK_INTERVAL_MS),
+          jobKey: `${task}:${slot}`,
+          maxAttempts: 3,
+        },
+      );
+    }
+  }
+}
+
+export async function startWorker(dependencies: Dependencies): Promise<Runner> {
+  const { database, clock, logger } = dependencies;
+  const runner = await run({
+    pgPool: database.pool,
+    concurrency: 4,
+    noHandleSignals: true,
+    crontab: CRONTAB,
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error' || level === 'warning')
+        logger.error({ err: new Error(message) }, 'background job failed');
+    }),
+    taskList: {
+      scheduleFrequentTasks: (_payload, { addJob }) => scheduleFrequentTasks(addJob),
+      sendHeatAlerts: () => sendHeatAlerts(dependencies),
+      refreshInsights: () => refreshInsights(dependencies),
+      deleteExpiredRecords: () => deleteExpiredRecords(dependencies),
+      deleteExpiredSummaries: () => deleteExpiredSummaries(dependencies),
+      deleteOrphanedFiles: () => deleteOrphanedFiles(dependencies),
+      maintainHistoryPartitions: () => maintainHistoryPartitions(database, clock.now()),
+    },
+  });
+  await scheduleFrequentTasks(runner.addJob);
+  return runner;
+}

@@ -1,0 +1,47 @@
+import { fileURLToPath } from 'node:url';
+import { claimDirectory } from './adapters/claimDirectory';
+import { createDirectoryFileStore } from './adapters/directoryFileStore';
+import { createHttpSmsGateway } from './adapters/httpSmsGateway';
+import { readSettings } from './config/settings';
+import { loadEnvironment } from './config/settingsReader';
+import { createServer } from './createServer';
+import { Database } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import type { Dependencies } from './dependencies';
+import { exitWithError } from './exitWithError';
+import { createLogger } from './logger';
+import { startServer } from './startServer';
+
+async function runServer(): Promise<void> {
+  const { databaseUrl, filesDirectory, address, smsGateway, config } =
+    readSettings(loadEnvironment());
+  const logger = createLogger('info');
+  const dependencies: Dependencies = {
+    database: new Database(databaseUrl, logger),
+    smsGateway: createHttpSmsGateway(smsGateway),
+    fileStore: createDirectoryFileStore(filesDirectory, config.secretKey),
+    clock: Date,
+    config: { ...config, appDirectory: fileURLToPath(new URL('../app', import.meta.url)) },
+    logger,
+  };
+  await claimDirectory(
+    filesDirectory,
+    await migrateDatabase(dependencies.database, config.secretKey),
+  );
+  const stopSignal = new Promise<string>((resolve) =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
+  const { workerExit, stopServer } = await startServer(
+    await createServer(dependencies),
+    dependencies,
+    address,
+  );
+
+  const signal = await Promise.race([stopSignal, workerExit]);
+  // Without the worker no heat alert is sent, so the process exits for its supervisor to restart it.
+  if (!signal) throw new Error('The background worker stopped unexpectedly');
+  logger.info({ signal }, 'shutting down');
+  await stopServer();
+}
+
+await runServer().catch(exitWithError);

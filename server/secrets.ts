@@ -1,0 +1,26 @@
+import { createHmac, hash, hkdfSync, randomBytes } from 'node:crypto';
+
+/** Derives an independent 256-bit key. Stored data depends on each `purpose` string. */
+export function deriveKey(secretKey: Buffer, purpose: string): Buffer {
+  return Buffer.from(hkdfSync('sha256', secretKey, 'tipahiya', purpose, 32));
+}
+
+/** Keyed hash for guessable values, such as phone numbers and sign-in codes. */
+export function computeKeyedHash(
+  secretKey: Buffer,
+  purpose: 'phone' | 'code' | 'address' | 'referee' | 'request',
+  value: string,
+): Buffer {
+  return createHmac('sha256', deriveKey(secretKey, `hash:${purpose}`))
+    .update(value)
+    .digest();
+}
+
+export function generateToken(): string {
+  return randomBytes(24).toString('base64url');
+}
+
+/** A token has 192 random bits, so an unkeyed hash is sufficient. */
+export function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}
