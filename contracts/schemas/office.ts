@@ -20,11 +20,12 @@ export const QueueCounts = Type.Object({
 });
 export type QueueCounts = Static<typeof QueueCounts>;
 
-/** Amounts and enum values only: the audit log never holds typed text. */
+/** Facts that outlive their record. They never identify a person. */
 const AuditDetails = Type.Object({
   coins: Type.Optional(Type.Integer()),
   emiMonth: Type.Optional(Type.String()),
   docType: Type.Optional(StringEnum(DOCUMENT_TYPES)),
+  registrationNo: Type.Optional(Type.String()),
   rowCount: Type.Optional(Type.Integer()),
 });
 export type AuditDetails = Static<typeof AuditDetails>;

@@ -18,6 +18,7 @@ export const Vehicle = Type.Object({
   tempC: Nullable(Type.Number()),
   lat: Nullable(Type.Number()),
   lng: Nullable(Type.Number()),
+  fixAt: Nullable(Timestamp),
   reportedAt: Nullable(Timestamp),
 });
 export type Vehicle = Static<typeof Vehicle>;

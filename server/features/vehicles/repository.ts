@@ -18,6 +18,7 @@ export function selectVehicles(executor: Executor) {
       'lat',
       'lng',
     ])
+    .select(sql<string | null>`to_timestamp(fix_at_ms / 1000::float8)`.as('fixAt'))
     .select(sql<string | null>`to_timestamp(reported_at_ms / 1000::float8)`.as('reportedAt'));
 }
 

@@ -97,11 +97,12 @@ export function deleteVehicle(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockFleet(transaction);
-    const { assignedUserId } = await getVehicle(transaction, vehicleId);
+    const { assignedUserId, registrationNo } = await getVehicle(transaction, vehicleId);
     await deleteVehicleRows(transaction, vehicleId);
     await recordAuditEvents(transaction, actorId, 'vehicle_deleted', {
       vehicleId,
       userId: assignedUserId,
+      details: { registrationNo },
     });
   });
 }

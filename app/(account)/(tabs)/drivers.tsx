@@ -1,0 +1,1 @@
+export { DriversScreen as default } from '../../../src/screens/drivers/DriversScreen';

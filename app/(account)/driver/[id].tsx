@@ -1,0 +1,1 @@
+export { DriverScreen as default } from '../../../src/screens/drivers/DriverDetail';

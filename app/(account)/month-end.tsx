@@ -1,0 +1,1 @@
+export { MonthEndScreen as default } from '../../src/screens/office/MonthEndScreen';

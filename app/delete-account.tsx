@@ -1,0 +1,1 @@
+export { DeletionGuideScreen as default } from '../src/screens/info/TextScreens';

@@ -1,0 +1,5 @@
+/** Metro turns an imported asset into a reference that `Image` and `expo-font` accept. */
+declare module '*.png' {
+  const assetReference: number;
+  export default assetReference;
+}

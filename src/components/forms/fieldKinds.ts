@@ -1,0 +1,32 @@
+import type { TextInputProps } from 'react-native';
+import {
+  parseCalendarDate,
+  parseCoins,
+  parseDeviceId,
+  parseName,
+  parseNote,
+  parsePhone,
+  parseRegistrationNo,
+  parseTitle,
+} from '../../../contracts/fields';
+
+interface FieldKindDefinition {
+  /** The same parser that the server applies. */
+  parseValue(input: string): string | number | null;
+  inputProps?: TextInputProps;
+}
+
+const DEFINITIONS = {
+  name: { parseValue: parseName, inputProps: { autoCapitalize: 'words' } },
+  phone: { parseValue: parsePhone, inputProps: { inputMode: 'tel' } },
+  coins: { parseValue: parseCoins, inputProps: { inputMode: 'numeric' } },
+  registrationNo: { parseValue: parseRegistrationNo, inputProps: { autoCapitalize: 'characters' } },
+  deviceId: { parseValue: parseDeviceId, inputProps: { autoCapitalize: 'none' } },
+  title: { parseValue: parseTitle },
+  note: { parseValue: parseNote },
+  reason: { parseValue: (input) => parseNote(input) || null },
+  date: { parseValue: parseCalendarDate, inputProps: { keyboardType: 'numbers-and-punctuation' } },
+} satisfies Record<string, FieldKindDefinition>;
+
+export type FieldKind = keyof typeof DEFINITIONS;
+export const FIELD_KINDS: Record<FieldKind, FieldKindDefinition> = DEFINITIONS;

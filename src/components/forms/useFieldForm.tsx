@@ -1,0 +1,114 @@
+import type { ParseKeys } from 'i18next';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useTask } from '../../hooks/useTask';
+import { toClientError, type ClientErrorCode } from '../../utils/clientError';
+import { ErrorNotice } from '../ui/Notice';
+import { TextField } from '../ui/TextField';
+import { FIELD_KINDS, type FieldKind } from './fieldKinds';
+
+interface FieldDefinition {
+  kind: FieldKind;
+  label: string;
+  initialValue?: string;
+  /** Server refusals that are shown at this field. */
+  errorCodes?: ClientErrorCode[];
+}
+
+export interface FieldFormOptions<Name extends string> {
+  fields: Record<Name, FieldDefinition>;
+  /** Receives the normalised values. */
+  onSubmit(values: Record<Name, string>): Promise<unknown>;
+  onChange?(typedValues: Record<string, string>): void;
+}
+
+interface FieldForm {
+  /** The inputs, followed by any error that belongs to none of them. */
+  inputs: ReactNode;
+  isDirty: boolean;
+  isPending: boolean;
+  submitForm(): void;
+}
+
+export function useFieldForm<Name extends string>({
+  fields,
+  onSubmit,
+  onChange,
+}: FieldFormOptions<Name>): FieldForm {
+  const { t } = useTranslation();
+  const entries = Object.entries<FieldDefinition>(fields);
+  const { control, handleSubmit, setError, setFocus, getValues, formState } = useForm<
+    Record<string, string>
+  >({
+    defaultValues: Object.fromEntries(
+      entries.map(([name, field]) => [name, field.initialValue ?? '']),
+    ),
+  });
+
+  function findRefusedField(failure: Error): [string, FieldDefinition] | undefined {
+    const { code, details } = toClientError(failure);
+    return entries.find(
+      ([name, field]) => details.field === name || field.errorCodes?.includes(code),
+    );
+  }
+
+  // An error's message is its translation key, so that it follows a change of language.
+  const { runTask, isPending, error } = useTask(onSubmit, (failure) => {
+    const [name, field] = findRefusedField(failure) ?? [];
+    const { code } = toClientError(failure);
+    if (name && field)
+      setError(name, {
+        message: code === 'VALIDATION_FAILED' ? `fieldErrors.${field.kind}` : `errors.${code}`,
+      });
+  });
+
+  const submitForm = (): void =>
+    void handleSubmit((values) => {
+      const parsedEntries = entries.map(([name, { kind }]) => [
+        name,
+        String(FIELD_KINDS[kind].parseValue(values[name] ?? '')),
+      ]);
+      runTask(Object.fromEntries(parsedEntries));
+    })();
+
+  const inputs = entries.map(([name, { kind, label }], index) => {
+    const nextName = entries[index + 1]?.[0];
+    return (
+      <Controller
+        key={name}
+        name={name}
+        control={control}
+        rules={{
+          validate: (value) =>
+            FIELD_KINDS[kind].parseValue(value) !== null || `fieldErrors.${kind}`,
+          onChange: () => onChange?.(getValues()),
+        }}
+        render={({ field, fieldState }) => (
+          <TextField
+            {...FIELD_KINDS[kind].inputProps}
+            ref={field.ref}
+            label={label}
+            value={field.value}
+            onChangeText={field.onChange}
+            errorMessage={fieldState.error && t(fieldState.error.message as ParseKeys)}
+            enterKeyHint={nextName ? 'next' : 'done'}
+            onSubmitEditing={() => (nextName ? setFocus(nextName) : submitForm())}
+          />
+        )}
+      />
+    );
+  });
+
+  return {
+    inputs: (
+      <>
+        {inputs}
+        <ErrorNotice error={error && !findRefusedField(error) ? error : null} />
+      </>
+    ),
+    isDirty: formState.isDirty,
+    isPending,
+    submitForm,
+  };
+}

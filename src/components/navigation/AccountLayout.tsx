@@ -1,0 +1,57 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AccountProvider, useAccount } from '../../contexts/AccountContext';
+import { useSession } from '../../contexts/DeviceContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useCaptureRecovery } from '../../hooks/useCaptureRecovery';
+import { useFleetConfig } from '../../hooks/useFleetConfig';
+import { useQueueCounts } from '../../hooks/useOffice';
+import { useProfileSync } from '../../hooks/useProfile';
+import { Row } from '../ui/Layout';
+import { SideBar } from './SideBar';
+
+const STAFF_ROUTES = [
+  'review/[id]',
+  'vehicle/[id]',
+  'driver/[id]',
+  'import',
+  'trackers',
+  'month-end',
+  'audit',
+];
+
+function AccountNavigator(): ReactNode {
+  const { colors, isWide } = useTheme();
+  const { user } = useAccount();
+  useProfileSync();
+  useQueueCounts({ isPolled: true });
+  useCaptureRecovery();
+  // Caches the office's number before a screen needs it offline.
+  useFleetConfig();
+  return (
+    <Row grows gap="none" style={{ alignItems: 'stretch' }}>
+      {isWide && <SideBar />}
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screen } }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={user.role === 'staff'}>
+          {STAFF_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </Stack>
+    </Row>
+  );
+}
+
+export function AccountLayout(): ReactNode {
+  const session = useSession();
+  return (
+    session && (
+      <AccountProvider key={session.token} session={session}>
+        <AccountNavigator />
+      </AccountProvider>
+    )
+  );
+}

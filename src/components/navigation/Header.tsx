@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useRefresh } from '../../hooks/useRefresh';
+import { usePreferences } from '../../stores/preferencesStore';
+import { radii, spacing } from '../../theme/tokens';
+import { goBack } from '../../utils/goBack';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
+
+export interface HeaderProps {
+  title: string;
+  hasBackButton: boolean;
+  hasRefreshButton?: boolean;
+}
+
+function LanguageButton(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const language = i18n.language === 'hi' ? 'en' : 'hi';
+  return (
+    <Touchable onPress={() => usePreferences.setState({ language })} style={styles.languageTarget}>
+      <AppText
+        variant="label"
+        tone="brand"
+        isCentered
+        style={[
+          styles.languageLabel,
+          { backgroundColor: colors.inset, borderColor: colors.divider },
+        ]}
+      >
+        {t('common.languageName', { lng: language })}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function Header({ title, hasBackButton, hasRefreshButton }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { isRefreshing, refreshScreen } = useRefresh();
+  return (
+    <Row
+      role="banner"
+      gap="none"
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top + spacing.xs,
+          paddingLeft: hasBackButton ? spacing.xs : spacing.md,
+          backgroundColor: colors.bar,
+          borderColor: colors.divider,
+        },
+      ]}
+    >
+      {hasBackButton && (
+        <Button
+          isIconOnly
+          variant="plain"
+          icon="arrow-back"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+      )}
+      <AppText variant="title" role="heading" aria-level={1} style={styles.title}>
+        {title}
+      </AppText>
+      {hasRefreshButton && (
+        <Button
+          isIconOnly
+          variant="plain"
+          icon="refresh-outline"
+          label={t('common.refresh')}
+          isBusy={isRefreshing}
+          onPress={refreshScreen}
+        />
+      )}
+      <LanguageButton />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingRight: spacing.md, paddingBottom: spacing.xs, borderBottomWidth: 1 },
+  title: { flex: 1 },
+  languageTarget: { justifyContent: 'center', marginLeft: spacing.xs },
+  languageLabel: {
+    borderWidth: 1,
+    borderRadius: radii.md,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+});

@@ -1,0 +1,41 @@
+import type { ParseKeys } from 'i18next';
+import type { IconName } from '../ui/Icon';
+
+export interface Destination {
+  path: string;
+  icon: IconName;
+  labelKey: ParseKeys;
+}
+
+export const SETTINGS_TAB: Destination = {
+  path: '/settings',
+  icon: 'settings-outline',
+  labelKey: 'settings.title',
+};
+
+export const DRIVER_TABS: Destination[] = [
+  { path: '/home', icon: 'speedometer-outline', labelKey: 'home.title' },
+  { path: '/map', icon: 'location-outline', labelKey: 'map.title' },
+  { path: '/rewards', icon: 'gift-outline', labelKey: 'rewards.title' },
+  { path: '/documents', icon: 'document-text-outline', labelKey: 'documents.title' },
+];
+
+export const STAFF_TABS: Destination[] = [
+  { path: '/staff', icon: 'file-tray-full-outline', labelKey: 'staff.tab' },
+  { path: '/fleet', icon: 'bus-outline', labelKey: 'fleet.title' },
+  { path: '/drivers', icon: 'people-outline', labelKey: 'drivers.title' },
+];
+
+export const OFFICE_TOOLS: Destination[] = [
+  { path: '/import', icon: 'cloud-upload-outline', labelKey: 'import.title' },
+  { path: '/trackers', icon: 'radio-outline', labelKey: 'trackers.title' },
+  { path: '/month-end', icon: 'calendar-outline', labelKey: 'monthEnd.title' },
+  { path: '/audit', icon: 'list-outline', labelKey: 'audit.title' },
+];
+
+export const INFO_PAGES: Destination[] = [
+  { path: '/support', icon: 'help-circle-outline', labelKey: 'support.title' },
+  { path: '/privacy', icon: 'shield-checkmark-outline', labelKey: 'privacy.title' },
+  { path: '/terms', icon: 'reader-outline', labelKey: 'terms.title' },
+  { path: '/about', icon: 'information-circle-outline', labelKey: 'about.title' },
+];

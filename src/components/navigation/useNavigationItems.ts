@@ -1,0 +1,53 @@
+import { router, usePathname } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../contexts/AccountContext';
+import { useQueueCounts } from '../../hooks/useOffice';
+import {
+  DRIVER_TABS,
+  OFFICE_TOOLS,
+  SETTINGS_TAB,
+  STAFF_TABS,
+  type Destination,
+} from './destinations';
+
+export interface NavigationItem extends Destination {
+  label: string;
+  isActive: boolean;
+  badgeCount: number;
+  openDestination(): void;
+}
+
+/** Staff who open one of their own driver screens get the driver's tabs until they return. */
+export function useNavigationItems(): { tabs: NavigationItem[]; tools: NavigationItem[] } {
+  const { t } = useTranslation();
+  const pathname = usePathname();
+  const { user } = useAccount();
+  const { data: counts } = useQueueCounts();
+  const isCurrent = ({ path }: Destination): boolean => path === pathname;
+  const [isDriving, setIsDriving] = useState(false);
+  if ((isDriving ? STAFF_TABS : DRIVER_TABS).some(isCurrent)) setIsDriving(!isDriving);
+
+  const badgeCounts: Record<string, number> = counts
+    ? {
+        '/staff': counts.documents + counts.referrals + counts.deletions,
+        '/fleet': counts.heatAlerts,
+      }
+    : {};
+  const buildItem = (destination: Destination): NavigationItem => ({
+    ...destination,
+    label: t(destination.labelKey),
+    isActive: isCurrent(destination),
+    badgeCount: badgeCounts[destination.path] ?? 0,
+    openDestination() {
+      if (isCurrent(destination)) return;
+      if (router.canDismiss()) router.dismissTo(destination.path);
+      else router.navigate(destination.path);
+    },
+  });
+  const isOffice = user.role === 'staff' && !isDriving;
+  return {
+    tabs: [...(isOffice ? STAFF_TABS : DRIVER_TABS), SETTINGS_TAB].map(buildItem),
+    tools: isOffice ? OFFICE_TOOLS.map(buildItem) : [],
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Ledger } from '../../../contracts/schemas/rewards';
+import { formatNumber } from '../../utils/format';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { IconTile } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+
+export function BalanceCard({ ledger }: { ledger: Ledger }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row>
+        <Column grows gap="none">
+          <AppText variant="label">{t('rewards.balance')}</AppText>
+          <AppText variant="figure">{formatNumber(ledger.balance)}</AppText>
+          <AppText variant="small" tone="brand">
+            {t('rewards.rupeeValue', { rupees: formatNumber(ledger.balance) })}
+          </AppText>
+        </Column>
+        <IconTile name="wallet-outline" size={48} />
+      </Row>
+      <Row style={{ alignItems: 'flex-start' }}>
+        {(['totalEarned', 'totalRedeemed'] as const).map((total) => (
+          <Column key={total} grows gap="none">
+            <AppText variant="small">{t(`rewards.${total}`)}</AppText>
+            <AppText variant="title">{formatNumber(ledger[total])}</AppText>
+          </Column>
+        ))}
+      </Row>
+      {ledger.pendingCoins > 0 && (
+        <Chip
+          tone="brand"
+          icon="time-outline"
+          label={t('rewards.pendingCoins', { coins: formatNumber(ledger.pendingCoins) })}
+        />
+      )}
+    </Card>
+  );
+}

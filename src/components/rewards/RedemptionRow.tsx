@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Redemption } from '../../../contracts/schemas/rewards';
+import { useAccount } from '../../contexts/AccountContext';
+import { useRewardActions } from '../../hooks/useRewards';
+import { formatDate, formatNumber, formatPerson, joinCaption } from '../../utils/format';
+import { AppText } from '../ui/AppText';
+import { ConfirmButton } from '../ui/ConfirmDialog';
+import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+
+/** A pending redemption with its two decisions. */
+export function RedemptionRow({ redemption }: { redemption: Redemption }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { cancelRedemption, convertRedemptions } = useRewardActions();
+  const details = {
+    name: formatPerson(t, redemption.driverName, redemption.driverPhone),
+    coins: formatNumber(redemption.coins),
+    month: formatDate(t, redemption.emiMonth ?? redemption.createdAt, 'month'),
+  };
+  return (
+    <ListRow
+      icon="calendar-outline"
+      title={details.name}
+      caption={joinCaption(details.month, redemption.registrationNo, redemption.note)}
+      trailing={<AppText variant="title">{`₹${details.coins}`}</AppText>}
+    >
+      {redemption.userId === user.id ? (
+        <AppText variant="small">{t('errors.OWN_RECORD')}</AppText>
+      ) : (
+        <Row wraps>
+          <ConfirmButton
+            grows
+            variant="dangerOutline"
+            label={t('redemptions.cancel')}
+            message={t('redemptions.cancelQuestion', details)}
+            successMessage={t('common.saved')}
+            onConfirm={() => cancelRedemption(redemption.id)}
+          />
+          <ConfirmButton
+            grows
+            variant="secondary"
+            label={t('redemptions.convert')}
+            message={t('redemptions.convertQuestion', details)}
+            successMessage={t('common.saved')}
+            onConfirm={() => convertRedemptions([redemption.id])}
+          />
+        </Row>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Vehicle } from '../../../contracts/schemas/vehicles';
+import {
+  getDisplayValue,
+  getTemperatureLevel,
+  isLowCharge,
+  isStale,
+} from '../../../contracts/telemetryRules';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatAge, formatNumber, formatPerson, joinCaption } from '../../utils/format';
+import { TEMPERATURE_TONES } from '../telemetry/MetricCard';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+
+export function VehicleRow({
+  vehicle,
+  ...rowProps
+}: { vehicle: Vehicle } & Pick<ListRowProps, 'onPress' | 'isSelected'>): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useServerTime();
+  const { socPct, tempC, reportedAt } = vehicle;
+  const level = getTemperatureLevel(tempC ?? 0);
+  const chips = [
+    level !== 'normal' && (
+      <Chip
+        key="heat"
+        tone={TEMPERATURE_TONES[level]}
+        icon="thermometer-outline"
+        label={joinCaption(
+          t(`home.heatLevel.${level}`),
+          `${formatNumber(getDisplayValue('tempC', tempC))} °C`,
+        )}
+      />
+    ),
+    socPct !== null && isLowCharge(socPct) && (
+      <Chip
+        key="charge"
+        tone="warning"
+        icon="battery-dead-outline"
+        label={t('fleet.filters.low_charge')}
+      />
+    ),
+    (reportedAt === null || isStale(Date.parse(reportedAt), nowMs)) && (
+      <Chip
+        key="stale"
+        tone="neutral"
+        icon="time-outline"
+        label={
+          reportedAt
+            ? joinCaption(t('home.stale'), formatAge(t, reportedAt, nowMs))
+            : t('trackers.tabs.never_reported')
+        }
+      />
+    ),
+  ].filter(Boolean);
+  return (
+    <ListRow
+      {...rowProps}
+      icon="bus-outline"
+      tone={TEMPERATURE_TONES[level]}
+      title={vehicle.registrationNo}
+      caption={
+        vehicle.assignedUserId
+          ? formatPerson(t, vehicle.driverName, vehicle.driverPhone)
+          : t('fleet.filters.unassigned')
+      }
+      chips={chips.length > 0 && chips}
+      trailing={
+        socPct !== null && (
+          <AppText variant="strong">{`${getDisplayValue('socPct', socPct)}%`}</AppText>
+        )
+      }
+    />
+  );
+}

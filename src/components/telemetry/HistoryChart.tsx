@@ -1,0 +1,149 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Path, Rect, Svg } from 'react-native-svg';
+import type { History } from '../../../contracts/schemas/telemetry';
+import { CRITICAL_TEMP_C, LOW_CHARGE_PCT, WARNING_TEMP_C } from '../../../contracts/telemetryRules';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { Tone } from '../../theme/colors';
+import { buildBarPath, buildLinePath, createChartScale } from '../../utils/chartGeometry';
+import { formatDate, formatNumber } from '../../utils/format';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
+
+export type SeriesName = keyof History['series'];
+
+interface ChartDefinition {
+  unit: 'percent' | 'celsius' | 'km' | 'hours';
+  /** Labelled values; the axis extends beyond them to fit the data. A bar chart has none. */
+  ticks?: number[];
+  bands?: [from: number, to: number, tone: Tone][];
+}
+
+const CHARTS: Record<SeriesName, ChartDefinition> = {
+  socPct: {
+    unit: 'percent',
+    ticks: [0, LOW_CHARGE_PCT, 60, 100],
+    bands: [[0, LOW_CHARGE_PCT, 'warning']],
+  },
+  tempC: {
+    unit: 'celsius',
+    ticks: [15, 30, WARNING_TEMP_C, CRITICAL_TEMP_C, 65],
+    bands: [
+      [WARNING_TEMP_C, CRITICAL_TEMP_C, 'warning'],
+      [CRITICAL_TEMP_C, Infinity, 'danger'],
+    ],
+  },
+  sohPct: { unit: 'percent', ticks: [70, 80, 90, 100] },
+  distanceKm: { unit: 'km' },
+  runHours: { unit: 'hours' },
+};
+const AXIS_DATE_STYLES = { day: 'time', month: 'dayMonth', year: 'month' } as const;
+const HEIGHT_PX = 140;
+const AXIS_WIDTH_PX = 34;
+
+export function HistoryChart({
+  history,
+  seriesName,
+}: {
+  history: History;
+  seriesName: SeriesName;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const { unit, ticks: lineTicks, bands = [] } = CHARTS[seriesName];
+  const points = history.series[seriesName] ?? [];
+  const values = points.map((point) => point.value);
+  const barTop = Math.ceil(Math.max(1, ...values) / 10) * 10;
+  const ticks = lineTicks ?? [0, barTop / 2, barTop];
+  const maxValue = Math.max(...ticks, ...values);
+  const scale = createChartScale(
+    history,
+    [Math.min(...ticks, ...values), maxValue],
+    width,
+    HEIGHT_PX,
+  );
+  const [fromMs, toMs] = [Date.parse(history.from), Date.parse(history.to)];
+  const formatValue = (value: number): string =>
+    `${formatNumber(value)}${unit === 'percent' ? '' : ' '}${t(`units.${unit}`)}`;
+  const summary = lineTicks
+    ? t('history.lowestHighest', {
+        lowest: formatValue(Math.min(...values)),
+        highest: formatValue(Math.max(...values)),
+      })
+    : t('history.total', {
+        total: formatValue(Math.round(values.reduce((total, value) => total + value, 0))),
+      });
+
+  return (
+    <Card>
+      <View>
+        <AppText variant="strong" role="heading" aria-level={2}>
+          {t(`history.series.${seriesName}`)}
+        </AppText>
+        <AppText variant="small">{points.length > 0 ? summary : t('history.empty')}</AppText>
+      </View>
+      <View
+        aria-hidden
+        style={styles.plot}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Svg width={width} height={HEIGHT_PX + 2} viewBox={`0 -1 ${width} ${HEIGHT_PX + 2}`}>
+          {bands.map(([from, to, tone]) => {
+            const top = scale.getY(Math.min(to, maxValue));
+            return (
+              <Rect
+                key={tone}
+                width={width}
+                y={top}
+                height={scale.getY(from) - top}
+                fill={colors.tones[tone].tint}
+              />
+            );
+          })}
+          <Path
+            d={ticks.map((tick) => `M0 ${scale.getY(tick)}H${width}`).join('')}
+            stroke={colors.divider}
+          />
+          <Path
+            d={lineTicks ? buildLinePath(points, scale) : buildBarPath(points, scale)}
+            fill="none"
+            stroke={colors.tones.brand.text}
+            strokeWidth={lineTicks ? 2 : scale.getX(fromMs) * 1.4}
+            strokeLinecap={lineTicks ? 'round' : 'butt'}
+            strokeLinejoin="round"
+          />
+        </Svg>
+        {ticks.map((tick) => (
+          <AppText
+            key={tick}
+            variant="caption"
+            style={[styles.tick, { top: scale.getY(tick) - 8 }]}
+          >
+            {tick}
+          </AppText>
+        ))}
+        <Row style={styles.timeAxis}>
+          {[fromMs, (fromMs + toMs) / 2, toMs].map((timeMs) => (
+            <AppText key={timeMs} variant="caption" isCentered>
+              {formatDate(t, timeMs, AXIS_DATE_STYLES[history.period])}
+            </AppText>
+          ))}
+        </Row>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { marginLeft: AXIS_WIDTH_PX, marginTop: 8 },
+  tick: {
+    position: 'absolute',
+    left: -AXIS_WIDTH_PX - 10,
+    width: AXIS_WIDTH_PX + 4,
+    textAlign: 'right',
+  },
+  timeAxis: { justifyContent: 'space-between', alignItems: 'flex-start', marginTop: 4 },
+});

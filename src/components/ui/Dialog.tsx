@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../contexts/ThemeContext';
+import { solidColors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Row } from './Layout';
+
+interface DialogProps {
+  title: string;
+  actions: ReactNode;
+  /** Called for Escape and Android's back button. */
+  onClose(): void;
+}
+
+/** The one modal of the app. It is open for as long as it is mounted. */
+export function Dialog({
+  title,
+  actions,
+  onClose,
+  children,
+}: PropsWithChildren<DialogProps>): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.panel,
+            {
+              backgroundColor: colors.card,
+              borderColor: colors.divider,
+              marginTop: insets.top + spacing.md,
+              marginBottom: insets.bottom + spacing.md,
+            },
+          ]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText variant="title" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <Row wraps style={styles.actions}>
+            {actions}
+          </Row>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    backgroundColor: solidColors.scrim,
+  },
+  panel: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1, borderRadius: radii.xl },
+  content: { padding: spacing.md, gap: 12 },
+  actions: { padding: spacing.md, paddingTop: spacing.sm },
+});

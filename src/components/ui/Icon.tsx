@@ -1,0 +1,39 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { Tone } from '../../theme/colors';
+import { radii } from '../../theme/tokens';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+}
+
+/** Decorative: the text or label beside an icon carries its meaning. */
+export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.tones[tone].text} />;
+}
+
+export function IconTile({ name, size = 36, tone = 'brand' }: Omit<IconProps, 'color'>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size > 36 ? radii.lg : radii.md,
+        backgroundColor: colors.tones[tone].tint,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} size={Math.round(size * 0.55)} tone={tone} />
+    </View>
+  );
+}

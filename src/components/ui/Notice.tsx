@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { Tone } from '../../theme/colors';
+import { radii } from '../../theme/tokens';
+import { toClientError } from '../../utils/clientError';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle-outline',
+  brand: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Notice({
+  message,
+  tone = 'brand',
+  icon = TONE_ICONS[tone],
+  children,
+}: PropsWithChildren<NoticeProps>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column gap="sm" style={[styles.notice, { backgroundColor: colors.tones[tone].tint }]}>
+      <Row role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+        <Icon name={icon} tone={tone} />
+        <AppText variant={tone === 'danger' || tone === 'warning' ? 'label' : 'small'} tone={tone}>
+          {message}
+        </AppText>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
+  const { t } = useTranslation();
+  return error && <Notice tone="danger" message={t(`errors.${toClientError(error).code}`)} />;
+}
+
+const styles = StyleSheet.create({ notice: { borderRadius: radii.md, padding: 12 } });

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii } from '../../theme/tokens';
+import { toClientError } from '../../utils/clientError';
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+import { TaskButton } from './TaskButton';
+
+interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+export function Skeleton(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Column gap="sm" role="progressbar" aria-label={t('common.loading')}>
+      {[1, 0.7, 0.4].map((opacity) => (
+        <View
+          key={opacity}
+          style={{ height: 72, borderRadius: radii.lg, backgroundColor: colors.inset, opacity }}
+        />
+      ))}
+    </Column>
+  );
+}
+
+/** Shows a query's data, also when it is cached and the last request failed; else a skeleton or a retry. */
+export function QueryView<Data>({
+  query,
+  children: renderData,
+}: {
+  query: QueryState<Data>;
+  children(data: Data): ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const errorCode = query.error && toClientError(query.error).code;
+  if (query.data !== undefined && errorCode !== 'NOT_FOUND') return renderData(query.data);
+  if (!errorCode) return <Skeleton />;
+  return (
+    <EmptyState icon="cloud-offline-outline" tone="neutral" title={t(`errors.${errorCode}`)}>
+      <TaskButton
+        variant="secondary"
+        icon="refresh-outline"
+        label={t('common.retry')}
+        onPress={() => query.refetch()}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,64 @@
+import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useConnection } from '../../stores/connectionStore';
+import { spacing } from '../../theme/tokens';
+import { Header, type HeaderProps } from '../navigation/Header';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+interface ScreenProps extends Omit<HeaderProps, 'hasBackButton'> {
+  /** A `tab` sits above the tab bar, a `page` has a back button, and an `entry` has neither. */
+  kind?: 'tab' | 'page' | 'entry';
+  /** Forces the offline banner, for a screen whose own poll has failed. */
+  hasFailedPoll?: boolean;
+}
+
+export function Screen({
+  kind = 'page',
+  hasFailedPoll,
+  children,
+  ...headerProps
+}: PropsWithChildren<ScreenProps>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isOffline =
+    useConnection((state) => !state.hasNetwork || !state.isServerReachable) || hasFailedPoll;
+  // An inactive tab stays mounted; hiding it keeps it out of the keyboard's focus order.
+  const isHidden = !useIsFocused() && kind === 'tab';
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.screen }, isHidden && styles.hidden]}
+    >
+      <Header {...headerProps} hasBackButton={kind === 'page'} />
+      {isOffline && (
+        <Row
+          role="status"
+          aria-live="polite"
+          style={[styles.banner, { backgroundColor: colors.tones.warning.tint }]}
+        >
+          <Icon name="cloud-offline-outline" size={18} tone="warning" />
+          <AppText variant="label" tone="warning">
+            {t('common.offline')}
+          </AppText>
+        </Row>
+      )}
+      <View role="main" style={[styles.fill, kind !== 'tab' && { paddingBottom: insets.bottom }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  banner: { justifyContent: 'center', padding: spacing.xs },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSpeech } from '../../hooks/useSpeech';
+import { TaskButton } from './TaskButton';
+
+/** Hidden where the device has no voice for the current language. */
+export function SpeakButton({
+  text,
+  isIconOnly,
+}: {
+  text: string;
+  isIconOnly?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const speakText = useSpeech();
+  return (
+    speakText && (
+      <TaskButton
+        isIconOnly={isIconOnly}
+        variant="secondary"
+        icon="volume-high-outline"
+        label={t('common.readAloud')}
+        onPress={() => speakText(text)}
+      />
+    )
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { fontFamilies, radii, spacing, TOUCH_TARGET_PX } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  errorMessage,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, textScale } = useTheme();
+  return (
+    <Column gap="xs">
+      <AppText variant="label">{label}</AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.caption}
+        autoCorrect={false}
+        {...inputProps}
+        style={[
+          styles.input,
+          {
+            fontSize: 16 * textScale,
+            color: colors.strong,
+            backgroundColor: colors.card,
+            borderColor: errorMessage ? colors.tones.danger.text : colors.outline,
+          },
+          style,
+        ]}
+      />
+      {errorMessage !== undefined && (
+        <Row gap="xs" role="alert" aria-live="polite">
+          <Icon name="alert-circle-outline" size={16} tone="danger" />
+          <AppText variant="small" tone="danger">
+            {errorMessage}
+          </AppText>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: TOUCH_TARGET_PX,
+    borderWidth: 1,
+    borderRadius: radii.md,
+    paddingHorizontal: 12,
+    paddingVertical: spacing.sm,
+    fontFamily: fontFamilies.regular,
+  },
+});

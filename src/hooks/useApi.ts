@@ -1,0 +1,113 @@
+/** The bases of the resource hooks: one record, a paged list, and a change. */
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+import type { Page, PageQuery } from '../../contracts/schemas/common';
+import { useAccount } from '../contexts/AccountContext';
+import type { HttpClient } from '../services/api/httpClient';
+
+export const POLL_INTERVAL_MS = 30_000;
+
+interface ApiQueryOptions {
+  enabled?: boolean;
+  /** Keeps the result on the device. Only the user's own records qualify. */
+  isPersisted?: boolean;
+  isPolled?: boolean;
+}
+
+export interface PagedQuery<Item, FirstPage = Page<Item>> {
+  /** The items of all loaded pages; undefined until the first page is available. */
+  data: Item[] | undefined;
+  firstPage: FirstPage | undefined;
+  error: Error | null;
+  hasNextPage: boolean;
+  fetchNextPage(): Promise<unknown>;
+  refetch(): Promise<unknown>;
+}
+
+/** A query runs only while its screen has the focus, and runs again when the focus returns. */
+function useSharedOptions({
+  enabled = true,
+  isPersisted = false,
+  isPolled = false,
+}: ApiQueryOptions): {
+  enabled: boolean;
+  meta: { isPersisted: boolean };
+  refetchInterval: number | false;
+  gcTime?: number;
+} {
+  return {
+    enabled: useIsFocused() && enabled,
+    meta: { isPersisted },
+    refetchInterval: isPolled && POLL_INTERVAL_MS,
+    gcTime: isPersisted ? Infinity : undefined,
+  };
+}
+
+export function useApiQuery<Result>(
+  queryKey: unknown[],
+  fetchResult: (http: HttpClient) => Promise<Result>,
+  options: ApiQueryOptions = {},
+): UseQueryResult<Result> {
+  const { http } = useAccount();
+  return useQuery({ queryKey, queryFn: () => fetchResult(http), ...useSharedOptions(options) });
+}
+
+/** A list that is filtered to the signed-in user's own `userId` is persisted. */
+export function usePagedQuery<
+  Filter extends PageQuery & { userId?: string },
+  Result extends Page<unknown>,
+>(
+  resource: string,
+  fetchPage: (http: HttpClient, filter: Filter) => Promise<Result>,
+  filter: Filter,
+  options: ApiQueryOptions = {},
+): PagedQuery<Result['items'][number], Result> {
+  const { http, user } = useAccount();
+  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: [resource, filter],
+    queryFn: ({ pageParam }) => fetchPage(http, { ...filter, cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    ...useSharedOptions({ isPersisted: filter.userId === user.id, ...options }),
+  });
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  return {
+    data: items,
+    firstPage: data?.pages[0],
+    error,
+    hasNextPage,
+    fetchNextPage: () => fetchNextPage({ cancelRefetch: false }),
+    refetch,
+  };
+}
+
+type BoundAction<Action> = Action extends (
+  http: HttpClient,
+  ...parameters: infer Parameters
+) => infer Result
+  ? (...parameters: Parameters) => Result
+  : never;
+
+/** The functions `Name` of an API module, as `useAction` returns them. */
+export type Actions<Module, Name extends keyof Module> = {
+  [Key in Name]: BoundAction<Module[Key]>;
+};
+
+/** Binds `sendChange` to the account. Afterwards every query is stale, also after a conflict. */
+export function useAction<Parameters extends unknown[], Result>(
+  sendChange: (http: HttpClient, ...parameters: Parameters) => Promise<Result>,
+): (...parameters: Parameters) => Promise<Result> {
+  const { http } = useAccount();
+  const queryClient = useQueryClient();
+  return useCallback(
+    (...parameters) =>
+      sendChange(http, ...parameters).finally(() => void queryClient.invalidateQueries()),
+    [sendChange, http, queryClient],
+  );
+}

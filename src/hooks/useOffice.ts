@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { AuditEvent, AuditQuery, QueueCounts } from '../../contracts/schemas/office';
+import { useAccount } from '../contexts/AccountContext';
+import { fetchAuditEvents, fetchQueueCounts } from '../services/api/office';
+import { useApiQuery, usePagedQuery, type PagedQuery } from './useApi';
+
+export function useQueueCounts({ isPolled = false } = {}): UseQueryResult<QueueCounts> {
+  return useApiQuery(['queueCounts'], fetchQueueCounts, {
+    enabled: useAccount().user.role === 'staff',
+    isPolled,
+  });
+}
+
+export function useAuditEvents(filter: AuditQuery): PagedQuery<AuditEvent> {
+  return usePagedQuery('auditEvents', fetchAuditEvents, filter, { isPersisted: false });
+}

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useAccount } from '../contexts/AccountContext';
+import { useDevice } from '../contexts/DeviceContext';
+import type { LocalFile } from '../platform/types';
+import { pickPdf, pickPhoto, pickTable, recoverPhoto } from '../services/filePicker';
+import { withPendingCapture, type UploadTarget } from '../services/pendingCapture';
+
+const PICKERS = { pdf: pickPdf, table: pickTable, recovery: recoverPhoto };
+
+export type PickRequest =
+  { source: keyof typeof PICKERS } | { source: 'camera' | 'gallery'; target: UploadTarget };
+
+interface PickedFile {
+  file: LocalFile | null;
+  error: Error | null;
+  /** The source that is open or still being processed. */
+  pendingSource: PickRequest['source'] | undefined;
+  pickFile(request: PickRequest): void;
+  clearFile(): void;
+}
+
+/** Holds one picked file, and deletes its temporary copy when it is replaced or no longer shown. */
+export function usePickedFile(onPicked?: (file: LocalFile) => void): PickedFile {
+  const { files } = useDevice();
+  const { user } = useAccount();
+  const [file, setFile] = useState<LocalFile | null>(null);
+  const { mutate, error, isPending, variables } = useMutation({
+    mutationFn: (request: PickRequest) =>
+      'target' in request
+        ? withPendingCapture(user.id, request.target, () => pickPhoto(files, request.source))
+        : PICKERS[request.source](files),
+    onSuccess(pickedFile) {
+      if (!pickedFile) return;
+      setFile(pickedFile);
+      onPicked?.(pickedFile);
+    },
+  });
+
+  useEffect(() => () => void (file && files.releaseUri(file.uri)), [file, files]);
+
+  return {
+    file,
+    error,
+    pendingSource: isPending ? variables.source : undefined,
+    pickFile: mutate,
+    clearFile: () => setFile(null),
+  };
+}

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { HistoryPeriod } from '../../contracts/enums';
+import type { History, Telemetry } from '../../contracts/schemas/telemetry';
+import { useAccount } from '../contexts/AccountContext';
+import { fetchHistory, fetchTelemetry } from '../services/api/vehicles';
+import { useApiQuery } from './useApi';
+import { useProfileSync } from './useProfile';
+
+export function useTelemetry(vehicleId: string | null): UseQueryResult<Telemetry> {
+  const isPersisted = vehicleId === useAccount().user.vehicleId;
+  return useApiQuery(['telemetry', vehicleId], (http) => fetchTelemetry(http, vehicleId ?? ''), {
+    enabled: vehicleId !== null,
+    isPolled: true,
+    isPersisted,
+  });
+}
+
+/** Polls the user's vehicle, or without one their profile, so that a new link appears by itself. */
+export function useOwnTelemetry(): UseQueryResult<Telemetry> {
+  const { vehicleId } = useAccount().user;
+  useProfileSync({ isPolled: vehicleId === null });
+  return useTelemetry(vehicleId);
+}
+
+export function useHistory(vehicleId: string, period: HistoryPeriod): UseQueryResult<History> {
+  const isPersisted = vehicleId === useAccount().user.vehicleId;
+  return useApiQuery(
+    ['history', vehicleId, period],
+    (http) => fetchHistory(http, vehicleId, period),
+    { isPersisted },
+  );
+}

@@ -1,0 +1,19 @@
+.leaflet-container .map-city {
+  padding: 0;
+  margin-top: 3px;
+  border: 0;
+  background: none;
+  box-shadow: none;
+  color: inherit;
+}
+.leaflet-container .map-city::before {
+  display: none;
+}
+.map-grid .leaflet-tile {
+  box-shadow: inset 1px 1px rgb(131 136 154 / 15%);
+}
+.leaflet-container.leaflet-touch .leaflet-bar a {
+  width: 48px;
+  height: 48px;
+  line-height: 48px;
+}

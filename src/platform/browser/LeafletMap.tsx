@@ -1,0 +1,147 @@
+import 'leaflet/dist/leaflet.css';
+import './LeafletMap.css';
+import {
+  control,
+  divIcon,
+  latLngBounds,
+  map as createMap,
+  marker as createMarker,
+  tileLayer,
+  type Map as MapInstance,
+} from 'leaflet';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { useTranslation } from 'react-i18next';
+import { MarkerBadge, MARKER_SIZE_PX } from '../../components/telemetry/MarkerBadge';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useFleetConfig } from '../../hooks/useFleetConfig';
+import { fontFamilies } from '../../theme/tokens';
+import type { MapMarker, MapViewProps } from '../types';
+import { addBaseMap, createTextElement } from './baseMap';
+import { MapScale } from './MapScale';
+
+const STREET_ZOOM = 16;
+/** A tile at this level spans about 35 km. */
+const CITY_ZOOM = 10;
+
+interface LeafletMarkerProps extends Pick<MapViewProps, 'onMarkerPress'> {
+  map: MapInstance;
+  marker: MapMarker;
+}
+
+function LeafletMarker({
+  map,
+  marker: { id, lat, lng, label, subject, tone },
+  onMarkerPress,
+}: LeafletMarkerProps): ReactNode {
+  const [element] = useState(() => document.createElement('div'));
+  const handleClick = useEffectEvent(() => onMarkerPress?.(id));
+  useEffect(() => {
+    const icon = divIcon({
+      html: element,
+      className: '',
+      iconSize: [MARKER_SIZE_PX, MARKER_SIZE_PX],
+    });
+    const layer = createMarker([lat, lng], { icon, title: label })
+      .on('click keypress', () => handleClick())
+      .addTo(map);
+    return () => void layer.remove();
+  }, [map, element, lat, lng, label]);
+  return createPortal(<MarkerBadge subject={subject} tone={tone} />, element);
+}
+
+export function LeafletMap({ markers, focus, onUserMove, onMarkerPress }: MapViewProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const { mapTileUrl, mapAttribution } = useFleetConfig();
+  const [map, setMap] = useState<MapInstance>();
+  // Street-level tile requests would tell the tile server where the phone is.
+  const isShowingPhone = markers.some((marker) => marker.subject === 'phone');
+  const focusZoom = mapTileUrl && !isShowingPhone ? STREET_ZOOM : CITY_ZOOM;
+
+  const attachMap = useCallback((container: HTMLDivElement) => {
+    const instance = createMap(container, {
+      center: [22, 80],
+      zoom: 4,
+      minZoom: 3,
+      maxZoom: 18,
+      zoomControl: false,
+      attributionControl: false,
+      zoomAnimation: false,
+    });
+    const resizeObserver = new ResizeObserver(
+      () => container.clientHeight > 0 && instance.invalidateSize(),
+    );
+    resizeObserver.observe(container);
+    setMap(instance);
+    return () => {
+      resizeObserver.disconnect();
+      instance.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (focus)
+      map?.fitBounds(latLngBounds(focus), {
+        maxZoom: focusZoom,
+        padding: [MARKER_SIZE_PX, MARKER_SIZE_PX],
+        animate: false,
+      });
+  }, [map, focus, focusZoom]);
+
+  useEffect(() => map && addBaseMap(map, colors, i18n.language), [map, colors, i18n.language]);
+
+  useEffect(() => {
+    if (!map || !mapTileUrl) return;
+    const tiles = tileLayer(mapTileUrl, {
+      zIndex: 400,
+      maxNativeZoom: isShowingPhone ? CITY_ZOOM : undefined,
+    }).addTo(map);
+    const attribution = control
+      .attribution({ prefix: createTextElement(mapAttribution ?? '').innerHTML })
+      .addTo(map);
+    return () => {
+      tiles.remove();
+      attribution.remove();
+    };
+  }, [map, mapTileUrl, mapAttribution, isShowingPhone]);
+
+  useEffect(() => {
+    const zoomControl =
+      map &&
+      control
+        .zoom({
+          position: 'topright',
+          zoomInTitle: t('viewer.zoomIn'),
+          zoomOutTitle: t('viewer.zoomOut'),
+        })
+        .addTo(map);
+    return () => void zoomControl?.remove();
+  }, [map, t]);
+
+  return (
+    <>
+      <div
+        ref={attachMap}
+        role="region"
+        aria-label={t('map.title')}
+        onPointerDownCapture={onUserMove}
+        onWheelCapture={onUserMove}
+        onKeyDownCapture={onUserMove}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          zIndex: 0,
+          background: colors.tones.brand.tint,
+          color: colors.body,
+          fontFamily: fontFamilies.regular,
+        }}
+      />
+      {map && <MapScale map={map} />}
+      {map &&
+        markers.map((marker) => (
+          <LeafletMarker key={marker.id} map={map} marker={marker} onMarkerPress={onMarkerPress} />
+        ))}
+    </>
+  );
+}

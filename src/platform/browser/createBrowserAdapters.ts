@@ -1,0 +1,56 @@
+import { lazy } from 'react';
+import { i18n } from '../../i18n';
+import { applyPositionTimeout, getAppleMapsUrl, getGeoUri } from '../geography';
+import type { Coordinates, PlatformAdapters } from '../types';
+import { createBrowserFiles } from './browserFiles';
+import { PullToRefresh } from './PullToRefresh';
+import { ScrollZoomArea } from './ScrollZoomArea';
+
+const SESSION_KEY = 'tipahiya.session';
+
+function requestPosition(): Promise<Coordinates | 'denied'> {
+  return new Promise((resolve, reject) => {
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      (error) =>
+        error.code === error.PERMISSION_DENIED
+          ? resolve('denied')
+          : reject(new Error(error.message)),
+      { maximumAge: 0 },
+    );
+  });
+}
+
+function getMapsAppUrl(position: Coordinates): string {
+  if (/Android/.test(navigator.userAgent)) return getGeoUri(position);
+  if (/iPhone|iPad|Macintosh/.test(navigator.userAgent)) return getAppleMapsUrl(position);
+  return `https://www.google.com/maps/search/?api=1&query=${position.lat},${position.lng}`;
+}
+
+export function createBrowserAdapters(apiUrl: string): PlatformAdapters {
+  i18n.on('languageChanged', (language) => {
+    document.documentElement.lang = language;
+    document.title = i18n.t('common.appName');
+  });
+  // Another tab that signs out must not leave this one showing the account.
+  window.addEventListener('storage', ({ key, newValue }) => {
+    if (key === SESSION_KEY && newValue === null) window.location.reload();
+  });
+
+  return {
+    apiUrl,
+    sessionStorage: {
+      readSecret: async () => localStorage.getItem(SESSION_KEY),
+      writeSecret: async (value) => localStorage.setItem(SESSION_KEY, value),
+      deleteSecret: async () => localStorage.removeItem(SESSION_KEY),
+    },
+    files: createBrowserFiles(),
+    getPhonePosition: () => applyPositionTimeout(requestPosition()),
+    getMapsAppUrl,
+    restartApp: () => window.location.assign(`${process.env.EXPO_BASE_URL ?? ''}/`),
+    MapView: lazy(async () => ({ default: (await import('./LeafletMap')).LeafletMap })),
+    PdfView: lazy(async () => ({ default: (await import('./CanvasPdf')).CanvasPdf })),
+    ZoomArea: ScrollZoomArea,
+    RefreshControl: PullToRefresh,
+  };
+}

@@ -1,0 +1,49 @@
+import { reloadAppAsync } from 'expo';
+import * as Location from 'expo-location';
+import * as SecureStore from 'expo-secure-store';
+import { Linking, Platform, RefreshControl } from 'react-native';
+import { applyPositionTimeout, getAppleMapsUrl, getGeoUri } from '../geography';
+import type { Coordinates, PlatformAdapters } from '../types';
+import { NativeMap } from './NativeMap';
+import { NativePdf } from './NativePdf';
+import { createPhoneFiles } from './phoneFiles';
+import { PinchZoomArea } from './PinchZoomArea';
+
+const SESSION_KEY = 'tipahiya.session';
+
+async function getPhonePosition(mayPrompt: boolean): Promise<Coordinates | 'denied'> {
+  const permission = await (mayPrompt
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
+  if (!permission.granted) return 'denied';
+  const { coords } = await applyPositionTimeout(
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: mayPrompt,
+    }),
+  );
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
+  return {
+    apiUrl: apiUrl.replace(/\/$/, ''),
+    sessionStorage: {
+      readSecret: () => SecureStore.getItemAsync(SESSION_KEY),
+      writeSecret: (value) =>
+        SecureStore.setItemAsync(SESSION_KEY, value, {
+          keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        }),
+      deleteSecret: () => SecureStore.deleteItemAsync(SESSION_KEY),
+    },
+    files: createPhoneFiles(),
+    getPhonePosition,
+    openSystemSettings: () => Linking.openSettings(),
+    getMapsAppUrl: Platform.OS === 'ios' ? getAppleMapsUrl : getGeoUri,
+    restartApp: () => void reloadAppAsync(),
+    MapView: NativeMap,
+    PdfView: NativePdf,
+    ZoomArea: PinchZoomArea,
+    RefreshControl,
+  };
+}

@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+import { AppProviders } from './contexts/AppProviders';
+import type { PlatformAdapters } from './platform/types';
+import { subscribeToDeviceEvents } from './services/deviceEvents';
+
+/** Starts the app on `adapters`. `Overlay` is drawn above every screen. */
+export function registerApp(adapters: PlatformAdapters, Overlay?: ComponentType): void {
+  const routes = require.context('../app');
+  void preventAutoHideAsync();
+  subscribeToDeviceEvents(adapters.apiUrl);
+
+  registerRootComponent(function App(): ReactNode {
+    return (
+      <AppProviders adapters={adapters}>
+        <ExpoRoot context={routes} />
+        {Overlay && <Overlay />}
+      </AppProviders>
+    );
+  });
+}

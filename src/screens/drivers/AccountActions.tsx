@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { User } from '../../../contracts/schemas/users';
+import { NameDialog } from '../../components/account/NameDialog';
+import { FormDialog } from '../../components/forms/FormDialog';
+import { CompleteDeletionButton } from '../../components/staff/DeletionControls';
+import { Button } from '../../components/ui/Button';
+import { ConfirmButton, ConfirmDialog, DialogButton } from '../../components/ui/ConfirmDialog';
+import { Column } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { useUserActions } from '../../hooks/useUsers';
+import { toClientError } from '../../utils/clientError';
+import { formatPerson, formatPhone } from '../../utils/format';
+
+/** Asks again when the new number has already made an empty account, which the move replaces. */
+function PhoneDialog({ userId, onClose }: { userId: string; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { updateUser } = useUserActions();
+  const [occupiedPhone, setOccupiedPhone] = useState<string>();
+
+  async function movePhone({ phone }: { phone: string }): Promise<void> {
+    try {
+      await updateUser(userId, { phone });
+    } catch (error) {
+      if (toClientError(error).details.isReplaceable) setOccupiedPhone(phone);
+      throw error;
+    }
+  }
+
+  return occupiedPhone ? (
+    <ConfirmDialog
+      title={t('driver.changePhone')}
+      message={t('driver.replaceQuestion', { phone: formatPhone(occupiedPhone) })}
+      confirmLabel={t('driver.replace')}
+      successMessage={t('common.saved')}
+      onConfirm={() => updateUser(userId, { phone: occupiedPhone, replaceEmptyAccount: true })}
+      onClose={onClose}
+    />
+  ) : (
+    <FormDialog
+      title={t('driver.changePhone')}
+      fields={{
+        phone: { kind: 'phone', label: t('fields.newPhone'), errorCodes: ['PHONE_IN_USE'] },
+      }}
+      onSubmit={movePhone}
+      onClose={onClose}
+    >
+      <Notice message={t('driver.changePhoneHint')} />
+    </FormDialog>
+  );
+}
+
+export function AccountActions({ user, onDeleted }: { user: User; onDeleted(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { updateUser, requestUserDeletion } = useUserActions();
+  const role = user.role === 'staff' ? 'driver' : 'staff';
+  return (
+    <Column gap="sm">
+      <DialogButton
+        variant="secondary"
+        icon="create-outline"
+        label={t('settings.editName')}
+        renderDialog={(closeDialog) => (
+          <NameDialog
+            name={user.name}
+            onSubmit={(values) => updateUser(user.id, values)}
+            onClose={closeDialog}
+          />
+        )}
+      />
+      <DialogButton
+        variant="secondary"
+        icon="swap-horizontal-outline"
+        label={t('driver.changePhone')}
+        renderDialog={(closeDialog) => <PhoneDialog userId={user.id} onClose={closeDialog} />}
+      />
+      <ConfirmButton
+        variant="secondary"
+        icon="briefcase-outline"
+        label={t(`driver.setRole.${role}`)}
+        message={t(`driver.roleQuestion.${role}`)}
+        successMessage={t('common.saved')}
+        onConfirm={() => updateUser(user.id, { role })}
+      />
+      <Button
+        variant="secondary"
+        icon="list-outline"
+        label={t('audit.title')}
+        onPress={() => router.navigate(`/audit?userId=${user.id}`)}
+      />
+      {user.deletionRequestedAt ? (
+        <CompleteDeletionButton user={user} onDeleted={onDeleted} />
+      ) : (
+        <ConfirmButton
+          variant="dangerOutline"
+          icon="trash-outline"
+          label={t('deletion.record')}
+          message={t('deletion.recordQuestion', { name: formatPerson(t, user.name, user.phone) })}
+          successMessage={t('common.saved')}
+          onConfirm={() => requestUserDeletion(user.id)}
+        />
+      )}
+    </Column>
+  );
+}

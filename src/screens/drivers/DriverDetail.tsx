@@ -1,0 +1,74 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CallButton } from '../../components/account/CallButton';
+import { DocumentChecklist } from '../../components/documents/DocumentChecklist';
+import { DeletionDueChip } from '../../components/staff/DeletionControls';
+import { AppText } from '../../components/ui/AppText';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { Column, Row } from '../../components/ui/Layout';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { useUser } from '../../hooks/useUsers';
+import { formatPhone, joinCaption } from '../../utils/format';
+import { goBack } from '../../utils/goBack';
+import { AccountActions } from './AccountActions';
+import { AgreementSection, CoinSection, ReferralSection, VehicleLink } from './DriverSections';
+
+const SECTIONS = ['documents', 'agreements', 'coins', 'referrals', 'account'] as const;
+
+export function DriverDetail({
+  userId,
+  onDeleted,
+}: {
+  userId: string;
+  onDeleted(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('documents');
+  return (
+    <ScrollBody>
+      <QueryView query={useUser(userId)}>
+        {(user) => (
+          <>
+            <Row wraps>
+              <Column gap="none" style={{ flexGrow: 1, flexBasis: 180 }}>
+                <AppText variant="heading" role="heading" aria-level={2}>
+                  {user.name || t('common.noName')}
+                </AppText>
+                <AppText>{joinCaption(formatPhone(user.phone), t(`roles.${user.role}`))}</AppText>
+                <DeletionDueChip dueAt={user.deletionDueAt} />
+              </Column>
+              <CallButton phone={user.phone} />
+            </Row>
+            <VehicleLink user={user} />
+            <ChoiceGroup
+              role="tab"
+              label={t('roles.driver')}
+              values={SECTIONS}
+              selected={section}
+              onSelect={setSection}
+              getLabel={(value) => t(`driver.sections.${value}`)}
+            />
+            {section === 'documents' && <DocumentChecklist userId={userId} />}
+            {section === 'agreements' && <AgreementSection user={user} />}
+            {section === 'coins' && <CoinSection user={user} />}
+            {section === 'referrals' && <ReferralSection user={user} />}
+            {section === 'account' && <AccountActions user={user} onDeleted={onDeleted} />}
+          </>
+        )}
+      </QueryView>
+    </ScrollBody>
+  );
+}
+
+export function DriverScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title={t('roles.driver')} hasRefreshButton>
+      <DriverDetail userId={id} onDeleted={() => goBack('/drivers')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { User } from '../../../contracts/schemas/users';
+import { FormDialog } from '../../components/forms/FormDialog';
+import { BalanceCard } from '../../components/rewards/BalanceCard';
+import { LedgerRow } from '../../components/rewards/LedgerRow';
+import { RedemptionDialog } from '../../components/rewards/RedemptionDialog';
+import { ReferralRow } from '../../components/rewards/ReferralRow';
+import { VehiclePickerDialog } from '../../components/staff/PickerDialogs';
+import { StaffAgreementRow } from '../../components/staff/StaffAgreementRow';
+import { DialogButton } from '../../components/ui/ConfirmDialog';
+import { InlineList } from '../../components/ui/InlineList';
+import { ListRow } from '../../components/ui/ListRow';
+import { useAgreementActions, useAgreements } from '../../hooks/useAgreements';
+import { useLedger, useReferrals } from '../../hooks/useRewards';
+import { useVehicleActions } from '../../hooks/useVehicles';
+
+interface DriverSectionProps {
+  user: User;
+}
+
+export function VehicleLink({ user }: DriverSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { updateVehicle } = useVehicleActions();
+  if (user.registrationNo)
+    return (
+      <ListRow
+        icon="bus-outline"
+        title={user.registrationNo}
+        onPress={() => router.navigate(`/vehicle/${user.vehicleId}`)}
+      />
+    );
+  return (
+    <DialogButton
+      variant="secondary"
+      icon="link-outline"
+      label={t('driver.linkVehicle')}
+      renderDialog={(closeDialog) => (
+        <VehiclePickerDialog
+          title={t('driver.linkVehicle')}
+          vehicleStatus="unassigned"
+          onPick={({ id }) => updateVehicle(id, { assignedUserId: user.id })}
+          onClose={closeDialog}
+        />
+      )}
+    />
+  );
+}
+
+export function AgreementSection({ user }: DriverSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { createAgreement } = useAgreementActions();
+  return (
+    <>
+      <DialogButton
+        icon="add"
+        label={t('agreements.create')}
+        renderDialog={(closeDialog) => (
+          <FormDialog
+            title={t('agreements.create')}
+            fields={{ title: { kind: 'title', label: t('fields.title') } }}
+            onSubmit={({ title }) => createAgreement({ userId: user.id, title })}
+            onClose={closeDialog}
+          />
+        )}
+      />
+      <InlineList
+        query={useAgreements({ userId: user.id })}
+        emptyText={t('agreements.empty')}
+        renderItem={(agreement) => <StaffAgreementRow agreement={agreement} />}
+      />
+    </>
+  );
+}
+
+export function CoinSection({ user }: DriverSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const ledger = useLedger(user.id);
+  return (
+    <>
+      {ledger.firstPage && <BalanceCard ledger={ledger.firstPage} />}
+      <DialogButton
+        label={t('redemptions.redeem')}
+        renderDialog={(closeDialog) => <RedemptionDialog driver={user} onClose={closeDialog} />}
+      />
+      <InlineList
+        query={ledger}
+        emptyText={t('rewards.emptyLedger')}
+        renderItem={(entry) => <LedgerRow entry={entry} />}
+      />
+    </>
+  );
+}
+
+export function ReferralSection({ user }: DriverSectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <InlineList
+      query={useReferrals({ userId: user.id })}
+      emptyText={t('referrals.empty')}
+      renderItem={(referral) => <ReferralRow isForStaff referral={referral} />}
+    />
+  );
+}

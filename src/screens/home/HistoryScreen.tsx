@@ -1,0 +1,38 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HISTORY_PERIODS } from '../../../contracts/enums';
+import { HistoryChart, type SeriesName } from '../../components/telemetry/HistoryChart';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { useHistory } from '../../hooks/useTelemetry';
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ id: string; period?: string }>();
+  const period = HISTORY_PERIODS.find((candidate) => candidate === params.period) ?? 'day';
+  const query = useHistory(params.id, period);
+  return (
+    <Screen title={t('history.title')}>
+      <ScrollBody>
+        <ChoiceGroup
+          role="tab"
+          label={t('history.title')}
+          values={HISTORY_PERIODS}
+          selected={period}
+          getLabel={(value) => t(`history.periods.${value}`)}
+          onSelect={(value) => router.setParams({ period: value })}
+        />
+        <QueryView query={query}>
+          {(history) =>
+            (Object.keys(history.series) as SeriesName[]).map((seriesName) => (
+              <HistoryChart key={seriesName} history={history} seriesName={seriesName} />
+            ))
+          }
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

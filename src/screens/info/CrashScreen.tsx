@@ -1,0 +1,27 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Column } from '../../components/ui/Layout';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useTheme } from '../../contexts/ThemeContext';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { restartApp } = useDevice();
+  return (
+    <Column grows role="alert" style={{ backgroundColor: colors.screen }}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('errors.INTERNAL_ERROR')}
+        hint={t('common.crashHint')}
+      >
+        <Button label={t('common.restart')} onPress={restartApp} />
+        <Button variant="secondary" label={t('common.retry')} onPress={retry} />
+      </EmptyState>
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/ui/AppText';
+import { ConfirmDialog, DialogButton } from '../../components/ui/ConfirmDialog';
+import { TaskButton } from '../../components/ui/TaskButton';
+import { useDevice } from '../../contexts/DeviceContext';
+
+export function LocationExplainer({ onRetry }: { onRetry(): Promise<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useDevice();
+  const buttonProps = { icon: 'settings-outline', label: t('common.openSettings') } as const;
+  return (
+    <>
+      <AppText variant="small">{t('map.explainer')}</AppText>
+      {openSystemSettings ? (
+        <TaskButton {...buttonProps} onPress={openSystemSettings} />
+      ) : (
+        <DialogButton
+          {...buttonProps}
+          renderDialog={(closeDialog) => (
+            <ConfirmDialog
+              title={t('map.states.denied')}
+              message={t('map.browserSteps')}
+              confirmLabel={t('common.retry')}
+              onConfirm={onRetry}
+              onClose={closeDialog}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { REFERRAL_REWARD_COINS } from '../../../contracts/limits';
+import { OutboxRow } from '../../components/account/OutboxRow';
+import { BalanceCard } from '../../components/rewards/BalanceCard';
+import { LedgerRow } from '../../components/rewards/LedgerRow';
+import { ReferralRow } from '../../components/rewards/ReferralRow';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { useAccount } from '../../contexts/AccountContext';
+import { useOutboxItems } from '../../hooks/useOutbox';
+import { useLedger, useReferrals } from '../../hooks/useRewards';
+import { formatDate, formatNumber, formatPhone, joinCaption } from '../../utils/format';
+
+const SEGMENTS = ['ledger', 'emiMonths', 'referrals'] as const;
+
+export function RewardsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const userId = useAccount().user.id;
+  const params = useLocalSearchParams<{ segment?: string }>();
+  const segment = SEGMENTS.find((candidate) => candidate === params.segment) ?? 'ledger';
+  const ledger = useLedger(userId);
+  const referrals = useReferrals({ userId });
+  const unsentItems = useOutboxItems('referrals');
+  const hint = t('referrals.offer', { coins: REFERRAL_REWARD_COINS });
+
+  const header = (
+    <>
+      {ledger.firstPage && <BalanceCard ledger={ledger.firstPage} />}
+      <Button
+        icon="person-add-outline"
+        label={t('referrals.refer')}
+        onPress={() => router.navigate('/refer')}
+      />
+      {unsentItems.map((item) => {
+        const { refereeName = '', refereePhone = '', city } = item.fields;
+        return (
+          <OutboxRow
+            key={item.id}
+            item={item}
+            icon="person-add-outline"
+            title={refereeName}
+            caption={joinCaption(formatPhone(refereePhone), city)}
+            onEdit={() => router.navigate(`/refer?itemId=${item.id}`)}
+          />
+        );
+      })}
+      <ChoiceGroup
+        role="tab"
+        label={t('rewards.title')}
+        values={SEGMENTS}
+        selected={segment}
+        getLabel={(value) => t(`rewards.segments.${value}`)}
+        onSelect={(value) => router.setParams({ segment: value })}
+      />
+    </>
+  );
+
+  const lists = {
+    ledger: (
+      <PagedList
+        header={header}
+        query={ledger}
+        emptyState={{ icon: 'wallet-outline', title: t('rewards.emptyLedger'), hint }}
+        renderItem={(entry) => <LedgerRow entry={entry} />}
+      />
+    ),
+    emiMonths: (
+      <PagedList
+        header={header}
+        query={{
+          ...ledger,
+          hasNextPage: false,
+          data: ledger.firstPage?.emiMonths.map((month) => ({ ...month, id: month.emiMonth })),
+        }}
+        emptyState={{
+          icon: 'calendar-outline',
+          title: t('rewards.emptyMonths'),
+          hint: t('rewards.emptyMonthsHint'),
+        }}
+        renderItem={({ emiMonth, coins }) => (
+          <ListRow
+            icon="calendar-outline"
+            title={formatDate(t, emiMonth, 'month')}
+            trailing={<AppText variant="title">{`₹${formatNumber(coins)}`}</AppText>}
+          />
+        )}
+      />
+    ),
+    referrals: (
+      <PagedList
+        header={header}
+        query={referrals}
+        emptyState={
+          unsentItems.length > 0
+            ? null
+            : { icon: 'people-outline', title: t('referrals.empty'), hint }
+        }
+        renderItem={(referral) => <ReferralRow referral={referral} />}
+      />
+    ),
+  };
+  return (
+    <Screen kind="tab" title={t('rewards.title')} hasRefreshButton>
+      {lists[segment]}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeletionNotice } from '../../components/account/DeletionNotice';
+import { InstallPrompt } from '../../components/account/InstallNotices';
+import { NameDialog } from '../../components/account/NameDialog';
+import { DestinationRows } from '../../components/navigation/DestinationRows';
+import {
+  INFO_PAGES,
+  OFFICE_TOOLS,
+  type Destination,
+} from '../../components/navigation/destinations';
+import { ConfirmButton, DialogButton } from '../../components/ui/ConfirmDialog';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { Section } from '../../components/ui/Section';
+import { useAccount } from '../../contexts/AccountContext';
+import { useOutboxItems } from '../../hooks/useOutbox';
+import { useDeletionRequest, useProfileActions, useProfileSync } from '../../hooks/useProfile';
+import { formatPhone, joinCaption } from '../../utils/format';
+import { PreferenceSections } from './PreferenceSections';
+
+const STAFF_SCREENS: Destination = {
+  path: '/staff',
+  icon: 'file-tray-full-outline',
+  labelKey: 'staff.title',
+};
+const OWN_DRIVER_SCREENS: Destination = {
+  path: '/home',
+  icon: 'speedometer-outline',
+  labelKey: 'settings.driverScreens',
+};
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { user, signOut } = useAccount();
+  const { updateProfile } = useProfileActions();
+  const requestDeletion = useDeletionRequest();
+  const unsentCount = useOutboxItems().length;
+  useProfileSync();
+  const unsentWarning = unsentCount > 0 && (
+    <Notice tone="warning" message={t('settings.unsentWarning', { count: unsentCount })} />
+  );
+
+  return (
+    <Screen kind="tab" title={t('settings.title')}>
+      <ScrollBody>
+        <DeletionNotice />
+        <ListRow
+          icon="person-outline"
+          title={user.name || t('common.noName')}
+          caption={joinCaption(
+            formatPhone(user.phone),
+            t(`roles.${user.role}`),
+            user.registrationNo,
+          )}
+          trailing={
+            <DialogButton
+              isIconOnly
+              variant="secondary"
+              icon="create-outline"
+              label={t('settings.editName')}
+              renderDialog={(closeDialog) => (
+                <NameDialog name={user.name} onSubmit={updateProfile} onClose={closeDialog} />
+              )}
+            />
+          }
+        />
+        {user.role === 'staff' && (
+          <Section title={t('settings.office')}>
+            <DestinationRows destinations={[STAFF_SCREENS, ...OFFICE_TOOLS, OWN_DRIVER_SCREENS]} />
+          </Section>
+        )}
+        <PreferenceSections />
+        <InstallPrompt />
+        <Section title={t('settings.information')}>
+          <DestinationRows destinations={INFO_PAGES} />
+        </Section>
+        <Section title={t('settings.account')}>
+          <ConfirmButton
+            variant="secondary"
+            icon="log-out-outline"
+            label={t('settings.signOut')}
+            message={t('settings.signOutQuestion')}
+            onConfirm={signOut}
+          >
+            {unsentWarning}
+          </ConfirmButton>
+          {!user.deletionRequestedAt && (
+            <ConfirmButton
+              variant="dangerOutline"
+              icon="trash-outline"
+              label={t('deletion.request')}
+              message={t('deletion.requestQuestion')}
+              successMessage={t('deletion.received')}
+              onConfirm={requestDeletion}
+            >
+              {unsentWarning}
+            </ConfirmButton>
+          )}
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type {
+  Agreement,
+  AgreementCreation,
+  AgreementQuery,
+} from '../../../contracts/schemas/agreements';
+import type { Page } from '../../../contracts/schemas/common';
+import type { LocalFile } from '../../platform/types';
+import type { HttpClient } from './httpClient';
+
+export function fetchAgreements(http: HttpClient, query: AgreementQuery): Promise<Page<Agreement>> {
+  return http.get('/agreements', query);
+}
+
+export function createAgreement(http: HttpClient, creation: AgreementCreation): Promise<Agreement> {
+  return http.post('/agreements', creation);
+}
+
+export function sendAgreement(http: HttpClient, agreementId: string): Promise<Agreement> {
+  return http.post(`/agreements/${agreementId}/send`);
+}
+
+export function signAgreement(
+  http: HttpClient,
+  agreementId: string,
+  file: LocalFile,
+  signedAt: string,
+): Promise<Agreement> {
+  return http.uploadFile(`/agreements/${agreementId}/signed`, file, { signedAt });
+}
+
+export function deleteAgreement(http: HttpClient, agreementId: string): Promise<void> {
+  return http.delete(`/agreements/${agreementId}`);
+}

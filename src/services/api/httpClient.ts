@@ -1,0 +1,132 @@
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { ErrorCode } from '../../../contracts/errorCodes';
+import type { Bytes, FileAdapter, LocalFile } from '../../platform/types';
+import { useConnection } from '../../stores/connectionStore';
+import { ClientError } from '../../utils/clientError';
+import { synchroniseClock } from '../serverClock';
+
+const JSON_TIMEOUT_MS = 15_000;
+const TRANSFER_STALL_TIMEOUT_MS = 60_000;
+/** For responses without a JSON error body: downloads, and a proxy's own pages. */
+const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
+  404: 'NOT_FOUND',
+  413: 'FILE_TOO_LARGE',
+  500: 'INTERNAL_ERROR',
+};
+
+interface WriteOptions {
+  idempotencyKey?: string;
+  onProgress?(fraction: number): void;
+}
+
+/** Every method rejects with a `ClientError`. */
+export interface HttpClient {
+  get<Result>(url: string, params?: object): Promise<Result>;
+  post<Result>(url: string, data?: object, options?: WriteOptions): Promise<Result>;
+  patch<Result>(url: string, data: object): Promise<Result>;
+  delete<Result>(url: string): Promise<Result>;
+  uploadFile<Result>(
+    url: string,
+    file: LocalFile,
+    fields?: Record<string, string>,
+    options?: WriteOptions,
+  ): Promise<Result>;
+  downloadFile(url: string, params?: object): Promise<Bytes>;
+}
+
+interface HttpClientOptions {
+  apiUrl: string;
+  files: FileAdapter;
+  token?: string;
+  onRefusal?(status: number): void;
+}
+
+function recordResponse(response: AxiosResponse | undefined): void {
+  if (response) synchroniseClock(response.headers.date);
+  useConnection.setState({
+    isServerReachable:
+      response !== undefined && (response.status < 502 || response.data?.code === 'SMS_FAILED'),
+  });
+}
+
+export function createHttpClient({
+  apiUrl,
+  files,
+  token,
+  onRefusal,
+}: HttpClientOptions): HttpClient {
+  const axios = create({
+    baseURL: apiUrl,
+    timeout: JSON_TIMEOUT_MS,
+    headers: { Accept: '*/*', Authorization: token && `Bearer ${token}` },
+  });
+
+  async function sendRequest<Result>(
+    config: AxiosRequestConfig,
+    { idempotencyKey }: WriteOptions = {},
+  ): Promise<Result> {
+    try {
+      const response = await axios.request<Result>({
+        ...config,
+        headers: { ...config.headers, 'Idempotency-Key': idempotencyKey },
+      });
+      recordResponse(response);
+      return response.data;
+    } catch (error) {
+      if (!isAxiosError(error)) throw error;
+      const { response } = error;
+      recordResponse(response);
+      if (!response)
+        throw new ClientError(error.code === 'ERR_NETWORK' ? 'UNREACHABLE' : 'TIMEOUT');
+      onRefusal?.(response.status);
+      throw new ClientError(
+        response.data?.code ?? STATUS_ERROR_CODES[response.status] ?? 'SERVICE_UNAVAILABLE',
+        response.status,
+        response.data?.code && response.data,
+      );
+    }
+  }
+
+  /** A transfer has no overall timeout; it is aborted when no bytes move for a while. */
+  function sendTransfer<Result>(
+    config: AxiosRequestConfig,
+    options: WriteOptions = {},
+  ): Promise<Result> {
+    const controller = new AbortController();
+    let stallTimer: ReturnType<typeof setTimeout> | undefined;
+    function restartStallTimer(): void {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(() => controller.abort(), TRANSFER_STALL_TIMEOUT_MS);
+    }
+    restartStallTimer();
+    const transferConfig: AxiosRequestConfig = {
+      ...config,
+      timeout: 0,
+      signal: controller.signal,
+      onDownloadProgress: restartStallTimer,
+      onUploadProgress({ progress = 0 }) {
+        restartStallTimer();
+        options.onProgress?.(progress);
+      },
+    };
+    return sendRequest<Result>(transferConfig, options).finally(() => clearTimeout(stallTimer));
+  }
+
+  return {
+    get: (url, params) => sendRequest({ url, params }),
+    post: (url, data = {}, options = {}) => sendRequest({ method: 'POST', url, data }, options),
+    patch: (url, data) => sendRequest({ method: 'PATCH', url, data }),
+    delete: (url) => sendRequest({ method: 'DELETE', url }),
+    async uploadFile(url, file, fields = {}, options = {}) {
+      const data = new FormData();
+      for (const [name, value] of Object.entries(fields)) data.append(name, value);
+      await files.appendToForm(data, file);
+      return sendTransfer(
+        { method: 'POST', url, data, headers: { 'Content-Type': 'multipart/form-data' } },
+        options,
+      );
+    },
+    downloadFile: async (url, params) =>
+      new Uint8Array(await sendTransfer<ArrayBuffer>({ url, params, responseType: 'arraybuffer' })),
+  };
+}

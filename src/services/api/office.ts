@@ -1,0 +1,20 @@
+import type { Page } from '../../../contracts/schemas/common';
+import type {
+  AuditEvent,
+  AuditQuery,
+  FleetConfig,
+  QueueCounts,
+} from '../../../contracts/schemas/office';
+import type { HttpClient } from './httpClient';
+
+export function fetchFleetConfig(http: HttpClient): Promise<FleetConfig> {
+  return http.get('/config');
+}
+
+export function fetchQueueCounts(http: HttpClient): Promise<QueueCounts> {
+  return http.get('/queue-counts');
+}
+
+export function fetchAuditEvents(http: HttpClient, query: AuditQuery): Promise<Page<AuditEvent>> {
+  return http.get('/audit-events', query);
+}

@@ -1,0 +1,65 @@
+import type { Page } from '../../../contracts/schemas/common';
+import type {
+  CodeReceipt,
+  CodeRequest,
+  CodeVerification,
+  ProfileUpdate,
+  Session,
+  User,
+  UserCreation,
+  UserQuery,
+  UserUpdate,
+} from '../../../contracts/schemas/users';
+import type { HttpClient } from './httpClient';
+
+export function requestCode(http: HttpClient, request: CodeRequest): Promise<CodeReceipt> {
+  return http.post('/auth/code', request);
+}
+
+export function verifyCode(http: HttpClient, verification: CodeVerification): Promise<Session> {
+  return http.post('/auth/verify', verification);
+}
+
+export function revokeSession(http: HttpClient): Promise<void> {
+  return http.post('/auth/sign-out');
+}
+
+export function fetchProfile(http: HttpClient): Promise<User> {
+  return http.get('/me');
+}
+
+export function updateProfile(http: HttpClient, update: ProfileUpdate): Promise<User> {
+  return http.patch('/me', update);
+}
+
+export function requestOwnDeletion(http: HttpClient): Promise<User> {
+  return http.post('/me/deletion-request');
+}
+
+export function cancelOwnDeletion(http: HttpClient): Promise<User> {
+  return http.delete('/me/deletion-request');
+}
+
+export function fetchUsers(http: HttpClient, query: UserQuery): Promise<Page<User>> {
+  return http.get('/users', query);
+}
+
+export function fetchUser(http: HttpClient, userId: string): Promise<User> {
+  return http.get(`/users/${userId}`);
+}
+
+export function createUser(http: HttpClient, creation: UserCreation): Promise<User> {
+  return http.post('/users', creation);
+}
+
+export function updateUser(http: HttpClient, userId: string, update: UserUpdate): Promise<User> {
+  return http.patch(`/users/${userId}`, update);
+}
+
+export function requestUserDeletion(http: HttpClient, userId: string): Promise<User> {
+  return http.post(`/users/${userId}/deletion-request`);
+}
+
+export function completeDeletion(http: HttpClient, userId: string): Promise<void> {
+  return http.delete(`/users/${userId}`);
+}

@@ -1,0 +1,69 @@
+import type { HistoryPeriod } from '../../../contracts/enums';
+import type { Page, PageQuery } from '../../../contracts/schemas/common';
+import type { HeatAlert, History, Telemetry } from '../../../contracts/schemas/telemetry';
+import type {
+  ImportResult,
+  Vehicle,
+  VehicleCounts,
+  VehicleCreation,
+  VehicleQuery,
+  VehicleUpdate,
+} from '../../../contracts/schemas/vehicles';
+import type { LocalFile } from '../../platform/types';
+import type { HttpClient } from './httpClient';
+
+export function fetchTelemetry(http: HttpClient, vehicleId: string): Promise<Telemetry> {
+  return http.get(`/vehicles/${vehicleId}/telemetry`);
+}
+
+export function fetchHistory(
+  http: HttpClient,
+  vehicleId: string,
+  period: HistoryPeriod,
+): Promise<History> {
+  return http.get(`/vehicles/${vehicleId}/history`, { period });
+}
+
+export function fetchVehicles(http: HttpClient, query: VehicleQuery): Promise<Page<Vehicle>> {
+  return http.get('/vehicles', query);
+}
+
+export function fetchVehicle(http: HttpClient, vehicleId: string): Promise<Vehicle> {
+  return http.get(`/vehicles/${vehicleId}`);
+}
+
+export function fetchVehicleCounts(http: HttpClient): Promise<VehicleCounts> {
+  return http.get('/vehicles/counts');
+}
+
+export function createVehicle(http: HttpClient, creation: VehicleCreation): Promise<Vehicle> {
+  return http.post('/vehicles', creation);
+}
+
+export function updateVehicle(
+  http: HttpClient,
+  vehicleId: string,
+  update: VehicleUpdate,
+): Promise<Vehicle> {
+  return http.patch(`/vehicles/${vehicleId}`, update);
+}
+
+export function deleteVehicle(http: HttpClient, vehicleId: string): Promise<void> {
+  return http.delete(`/vehicles/${vehicleId}`);
+}
+
+export function importVehicles(
+  http: HttpClient,
+  file: LocalFile,
+  isDryRun: boolean,
+): Promise<ImportResult> {
+  return http.uploadFile(`/imports/vehicles?dryRun=${isDryRun}`, file);
+}
+
+export function fetchHeatAlerts(http: HttpClient, query: PageQuery): Promise<Page<HeatAlert>> {
+  return http.get('/heat-alerts', query);
+}
+
+export function acknowledgeHeatAlert(http: HttpClient, alertId: string): Promise<void> {
+  return http.post(`/heat-alerts/${alertId}/acknowledge`);
+}

@@ -1,0 +1,105 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { MAX_FILE_BYTES, MAX_PHOTO_EDGE_PX } from '../../contracts/limits';
+import type { FileAdapter, LocalFile } from '../platform/types';
+import { ClientError } from '../utils/clientError';
+
+const JPEG_QUALITY = 0.75;
+/** A small PNG is usually a screenshot or has transparency, which JPEG would turn black. */
+const MAX_LOSSLESS_BYTES = 500_000;
+const PDF_SIGNATURE = '%PDF';
+const TABLE_MIME_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+/** Decoding applies the EXIF orientation, and encoding writes no EXIF. */
+async function reencodePhoto({
+  uri,
+  mimeType,
+  fileSize = Infinity,
+}: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > MAX_PHOTO_EDGE_PX) {
+    context.resize(
+      original.width > original.height
+        ? { width: MAX_PHOTO_EDGE_PX }
+        : { height: MAX_PHOTO_EDGE_PX },
+    );
+  }
+  const resized = await context.renderAsync();
+  const format =
+    mimeType === 'image/png' && fileSize <= MAX_LOSSLESS_BYTES ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await resized.saveAsync({ format, compress: JPEG_QUALITY });
+  for (const nativeObject of [original, resized, context]) nativeObject.release();
+  return { uri: saved.uri, name: `photo.${format}`, mimeType: `image/${format}` };
+}
+
+async function preparePhoto(
+  files: FileAdapter,
+  asset: ImagePicker.ImagePickerAsset | undefined,
+): Promise<LocalFile | null> {
+  return asset ? reencodePhoto(asset).finally(() => files.releaseUri(asset.uri)) : null;
+}
+
+/** Each picker resolves with null when the user cancels. */
+export async function pickPhoto(
+  files: FileAdapter,
+  source: 'camera' | 'gallery',
+): Promise<LocalFile | null> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+    throw new ClientError('CAMERA_DENIED');
+  const launchPicker =
+    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  try {
+    return await preparePhoto(
+      files,
+      (await launchPicker({ mediaTypes: 'images', quality: 1 })).assets?.[0],
+    );
+  } catch (error) {
+    throw new ClientError('FILE_TYPE_UNSUPPORTED', 0, { cause: error });
+  }
+}
+
+export async function recoverPhoto(files: FileAdapter): Promise<LocalFile | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? preparePhoto(files, result.assets?.[0]) : null;
+}
+
+async function pickDocument(files: FileAdapter, type: string[]): Promise<LocalFile | null> {
+  const asset = (await getDocumentAsync({ type, base64: false })).assets?.[0];
+  if (!asset) return null;
+  if ((asset.size ?? 0) > MAX_FILE_BYTES) {
+    files.releaseUri(asset.uri);
+    throw new ClientError('FILE_TOO_LARGE');
+  }
+  return {
+    uri: asset.uri,
+    name: asset.name,
+    mimeType: asset.mimeType || 'application/octet-stream',
+  };
+}
+
+export async function pickPdf(files: FileAdapter): Promise<LocalFile | null> {
+  const file = await pickDocument(files, ['application/pdf']);
+  if (!file) return null;
+  // A photo named .pdf would otherwise be uploaded with its EXIF.
+  if (
+    String.fromCharCode(...(await files.readBytes(file.uri)).subarray(0, PDF_SIGNATURE.length)) !==
+    PDF_SIGNATURE
+  ) {
+    files.releaseUri(file.uri);
+    throw new ClientError('FILE_TYPE_UNSUPPORTED');
+  }
+  return { ...file, mimeType: 'application/pdf' };
+}
+
+export function pickTable(files: FileAdapter): Promise<LocalFile | null> {
+  return pickDocument(files, TABLE_MIME_TYPES);
+}

@@ -1,0 +1,142 @@
+import { createStore } from 'zustand/vanilla';
+import type { LocalFile } from '../../platform/types';
+import { ClientError } from '../../utils/clientError';
+import type { HttpClient } from '../api/httpClient';
+import type { OutboxItem, OutboxStorage } from './outboxStorage';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+interface OutboxState {
+  items: OutboxItem[];
+  upload?: { itemId: string; fraction: number };
+}
+
+export type OutboxRequest = Pick<OutboxItem, 'id' | 'resource' | 'fields' | 'createdAt'>;
+
+/** One account's writes: stored first, then sent in order, each with its idempotency key. */
+export class Outbox {
+  readonly store = createStore<OutboxState>(() => ({ items: [] }));
+  private isRunning = false;
+  private failureCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private lastFlush: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly storage: OutboxStorage,
+    private readonly http: Pick<HttpClient, 'post' | 'uploadFile'>,
+    private readonly onSent: (item: OutboxItem, record: { id: string }) => void,
+  ) {}
+
+  startSending(): void {
+    this.isRunning = true;
+    void this.flushItems();
+  }
+
+  stopSending(): void {
+    this.isRunning = false;
+    clearTimeout(this.retryTimer);
+  }
+
+  /** Resolves once the item and its file are stored. */
+  async enqueueItem(request: OutboxRequest, file?: LocalFile): Promise<void> {
+    await this.changeStorage((items) => {
+      const sequenceNo = (items.at(-1)?.sequenceNo ?? 0) + 1;
+      return this.storage.saveItem(
+        {
+          ...request,
+          formatVersion: 1,
+          sequenceNo,
+          file: file && { name: file.name, mimeType: file.mimeType },
+        },
+        file?.uri,
+      );
+    });
+    void this.flushItems();
+  }
+
+  async discardItem(itemId: string): Promise<void> {
+    await this.changeStorage(() => this.storage.deleteItem(itemId));
+  }
+
+  async discardAllItems(): Promise<void> {
+    await this.changeStorage((items) =>
+      Promise.all(items.map((item) => this.storage.deleteItem(item.id))),
+    );
+  }
+
+  /** Resolves when the sending pass that is under way has ended. */
+  waitForFlush(): Promise<void> {
+    return this.lastFlush;
+  }
+
+  /** Sends the queued items now, without waiting for the retry delay. */
+  flushItems(): Promise<void> {
+    this.lastFlush = this.lastFlush
+      .then(() => this.sendQueuedItems())
+      .catch((error: unknown) => this.scheduleRetry(error));
+    return this.lastFlush;
+  }
+
+  /** Serialises storage changes and publishes the stored items after each one. */
+  private changeStorage(applyChange: (items: OutboxItem[]) => unknown): Promise<OutboxItem[]> {
+    const write = this.lastWrite.then(async () => {
+      await applyChange(await this.storage.loadItems());
+      const items = await this.storage.loadItems();
+      this.store.setState({ items });
+      return items;
+    });
+    this.lastWrite = Promise.allSettled([write]);
+    return write;
+  }
+
+  private async sendQueuedItems(): Promise<void> {
+    clearTimeout(this.retryTimer);
+    for (;;) {
+      const item = (await this.changeStorage(() => undefined)).find(
+        (candidate) => !candidate.errorCode,
+      );
+      if (!item || !this.isRunning) return;
+      await this.sendItem(item);
+      this.failureCount = 0;
+    }
+  }
+
+  private async sendItem(item: OutboxItem): Promise<void> {
+    const url = `/${item.resource}`;
+    const options = {
+      idempotencyKey: item.id,
+      onProgress: (fraction: number) =>
+        this.store.setState({ upload: { itemId: item.id, fraction } }),
+    };
+    try {
+      const record = await this.storage.withFile<{ id: string }>(item, (file) =>
+        file
+          ? this.http.uploadFile(url, file, item.fields, options)
+          : this.http.post(url, item.fields, options),
+      );
+      // A proxy's maintenance page can arrive with status 200.
+      if (!record.id) throw new ClientError('UNREACHABLE');
+      await this.discardItem(item.id);
+      this.onSent(item, record);
+    } catch (error) {
+      if (!(error instanceof ClientError) || error.isTransient || error.status === 401) throw error;
+      await this.changeStorage(
+        (items) =>
+          items.some(({ id }) => id === item.id) &&
+          this.storage.saveItem({ ...item, errorCode: error.code }),
+      );
+    } finally {
+      this.store.setState({ upload: undefined });
+    }
+  }
+
+  private scheduleRetry(error: unknown): void {
+    if (!(error instanceof ClientError)) console.warn('Outbox pass failed:', error);
+    else if (error.status === 401) this.stopSending();
+    if (!this.isRunning) return;
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
+    this.retryTimer = setTimeout(() => void this.flushItems(), delayMs);
+  }
+}

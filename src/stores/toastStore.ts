@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger' | 'brand';
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
+  useToast.setState({ toast: { message, tone } });
+}

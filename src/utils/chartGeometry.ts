@@ -1,0 +1,50 @@
+import type { History, HistoryPoint } from '../../contracts/schemas/telemetry';
+
+/** Trackers that report every few minutes still draw a line; a longer silence is a gap. */
+const MIN_GAP_MS = 20 * 60_000;
+
+export interface ChartScale {
+  getX(timeMs: number): number;
+  getY(value: number): number;
+  stepMs: number;
+}
+
+export function createChartScale(
+  history: Pick<History, 'from' | 'to' | 'stepSeconds'>,
+  [minValue, maxValue]: [number, number],
+  width: number,
+  height: number,
+): ChartScale {
+  const stepMs = history.stepSeconds * 1000;
+  const fromMs = Date.parse(history.from);
+  const stepCount = Math.floor((Date.parse(history.to) - fromMs) / stepMs) + 1;
+  return {
+    stepMs,
+    getX: (timeMs) => (((timeMs - fromMs) / stepMs + 0.5) / stepCount) * width,
+    getY: (value) => (1 - (value - minValue) / (maxValue - minValue)) * height,
+  };
+}
+
+/** Returns an SVG path that is interrupted at each gap. An isolated point draws as a dot. */
+export function buildLinePath(points: HistoryPoint[], { getX, getY, stepMs }: ChartScale): string {
+  let previousMs = -Infinity;
+  return points
+    .map(({ at, value }) => {
+      const timeMs = Date.parse(at);
+      const position = `${getX(timeMs).toFixed(1)} ${getY(value).toFixed(1)}`;
+      const isGap = timeMs - previousMs > Math.max(stepMs, MIN_GAP_MS);
+      previousMs = timeMs;
+      return isGap ? `M${position}h0.1` : `L${position}`;
+    })
+    .join('');
+}
+
+/** Returns an SVG path of vertical strokes. A zero keeps one pixel, unlike a day without data. */
+export function buildBarPath(points: HistoryPoint[], { getX, getY }: ChartScale): string {
+  return points
+    .map(
+      ({ at, value }) =>
+        `M${getX(Date.parse(at)).toFixed(1)} ${getY(0)}V${Math.min(getY(value), getY(0) - 1).toFixed(1)}`,
+    )
+    .join('');
+}

@@ -1,0 +1,67 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { TFunction } from 'i18next';
+import { FLEET_TIME_ZONE } from '../../contracts/calendar';
+import { MAX_COUNT } from '../../contracts/limits';
+
+export const MISSING_VALUE = '—';
+
+const DATE_STYLES = {
+  date: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  month: { month: 'long', year: 'numeric' },
+  time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  dateTime: {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const numberFormat = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 1 });
+/** Constructing a formatter takes milliseconds on a slow phone. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+export function formatNumber(value: number | null): string {
+  return value === null ? MISSING_VALUE : numberFormat.format(value);
+}
+
+export function formatCappedCount(count: number): string {
+  return count >= MAX_COUNT ? `${MAX_COUNT - 1}+` : String(count);
+}
+
+export function formatPhone(phone: string | null): string {
+  return phone ? `${phone.slice(0, 5)}\u00a0${phone.slice(5)}` : '';
+}
+
+/** Formats an ISO time, a date or a `YYYY-MM` month in Asia/Kolkata. */
+export function formatDate(t: TFunction, time: string | number, style: DateStyle = 'date'): string {
+  const locale = t('common.locale');
+  const format =
+    dateFormats.get(locale + style) ??
+    new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: FLEET_TIME_ZONE });
+  dateFormats.set(locale + style, format);
+  return format.format(new Date(time));
+}
+
+export function formatAge(t: TFunction, time: string, nowMs: number): string {
+  const minutes = differenceInMinutes(nowMs, time);
+  if (minutes < 1) return t('age.justNow');
+  if (minutes < 60) return t('age.minutes', { count: minutes });
+  const hours = Math.floor(minutes / 60);
+  return hours < 24
+    ? t('age.hours', { count: hours })
+    : t('age.days', { count: Math.floor(hours / 24) });
+}
+
+/** Names a person by name, else by number; an erased account has neither. */
+export function formatPerson(t: TFunction, name: string | null, phone: string | null): string {
+  return name || formatPhone(phone) || t('common.erasedAccount');
+}
+
+export function joinCaption(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
