@@ -34,7 +34,10 @@ export interface FleetFixtures {
 export async function createFleetFixtures(
   database: Database,
   url: string,
-  clock: Clock = Date,
+  {
+    clock = Date,
+    staffFields,
+  }: { clock?: Clock; staffFields?: { phone: string; name: string } } = {},
 ): Promise<FleetFixtures> {
   let sequenceNo = 0;
   const generatePhone = (): string => String(6_000_000_000 + ++sequenceNo);
@@ -66,7 +69,7 @@ export async function createFleetFixtures(
       }),
     );
 
-  const staff = await createUser({ role: 'staff', name: 'Office Clerk' });
+  const staff = await createUser({ role: 'staff', name: 'Office Clerk', ...staffFields });
   const { key } = await requireSuccess(
     staff.post<IngestKeySecret>('/ingest-keys', { name: 'Test trackers' }),
   );

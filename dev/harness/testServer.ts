@@ -42,7 +42,7 @@ export async function startTestServer(
   return {
     ...storage,
     ...dependencies,
-    ...(await createFleetFixtures(database, url, clock)),
+    ...(await createFleetFixtures(database, url, { clock })),
     api,
     url,
     logLines,

@@ -1,0 +1,23 @@
+/** The test logins and the simulator's controls, shared by the dev server and the dev panel. */
+export const TEST_LOGINS = {
+  driver: { phone: '9000000001', name: 'डेमो ड्राइवर 1' },
+  staff: { phone: '9000000000', name: 'Demo Clerk' },
+};
+
+export const SIMULATOR_COMMANDS = {
+  drive: 'Drive normally',
+  charge: 'Start a charge',
+  lowCharge: 'Charge 15%',
+  warm: '48 °C',
+  critical: '57 °C',
+  spike: 'Start a spike',
+  staleFix: 'Fix 20 min old',
+  noFix: 'No fix',
+  unlink: 'Unlink vehicle',
+} as const;
+export type SimulatorCommand = keyof typeof SIMULATOR_COMMANDS;
+
+export interface DevState {
+  lastSms: { phone: string; text: string; code?: string } | null;
+  isOffline: boolean;
+}

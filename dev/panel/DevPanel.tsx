@@ -1,0 +1,96 @@
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppText } from '../../src/components/ui/AppText';
+import { Button } from '../../src/components/ui/Button';
+import { Dialog } from '../../src/components/ui/Dialog';
+import { Row } from '../../src/components/ui/Layout';
+import { Notice } from '../../src/components/ui/Notice';
+import { Section } from '../../src/components/ui/Section';
+import { TaskButton } from '../../src/components/ui/TaskButton';
+import { Touchable } from '../../src/components/ui/Touchable';
+import { useDevice, useSession } from '../../src/contexts/DeviceContext';
+import { SIMULATOR_COMMANDS, TEST_LOGINS, type DevState } from '../demoFleet';
+
+export function DevPanel(): ReactNode {
+  const { apiUrl } = useDevice();
+  const isSignedIn = useSession() !== null;
+  const [isOpen, setIsOpen] = useState(false);
+  // Plain fetch keeps these calls from affecting the app's offline banner.
+  const { data: state } = useQuery({
+    queryKey: ['devState'],
+    queryFn: async (): Promise<DevState> => (await fetch(`${apiUrl}/dev/state`)).json(),
+    refetchInterval: 1000,
+    enabled: isOpen || !isSignedIn,
+  });
+  const lastSms = state?.lastSms;
+
+  async function sendCommand(path: string): Promise<void> {
+    const response = await fetch(`${apiUrl}/dev/${path}`, { method: 'POST' });
+    if (!response.ok) throw new Error(`POST /dev/${path} answered ${response.status}`);
+    setIsOpen(false);
+    focusManager.onFocus();
+  }
+
+  return (
+    <View style={styles.anchor}>
+      <Touchable aria-label="Dev panel" onPress={() => setIsOpen(true)} style={styles.handle}>
+        <AppText variant="chip" style={styles.handleText}>
+          {!isSignedIn && lastSms?.code ? `DEV · code ${lastSms.code}` : 'DEV'}
+        </AppText>
+      </Touchable>
+      {isOpen && (
+        <SafeAreaProvider>
+          <Dialog
+            title="Dev panel"
+            onClose={() => setIsOpen(false)}
+            actions={<Button grows label="Close" onPress={() => setIsOpen(false)} />}
+          >
+            <AppText
+              selectable
+            >{`Driver: ${TEST_LOGINS.driver.phone}\nStaff: ${TEST_LOGINS.staff.phone}\nAny other number makes a new driver.`}</AppText>
+            <Notice
+              icon="chatbox-outline"
+              message={lastSms ? `${lastSms.phone}: ${lastSms.text}` : 'No SMS yet'}
+            />
+            <Section title="The test driver's vehicle">
+              <Row wraps>
+                {Object.entries(SIMULATOR_COMMANDS).map(([command, label]) => (
+                  <TaskButton
+                    key={command}
+                    grows
+                    variant="secondary"
+                    label={label}
+                    onPress={() => sendCommand(`simulator/${command}`)}
+                  />
+                ))}
+              </Row>
+            </Section>
+            <Section title="Network">
+              <TaskButton
+                variant="secondary"
+                label={state?.isOffline ? 'Go back online' : 'Go offline'}
+                onPress={() => sendCommand('toggle-offline')}
+              />
+            </Section>
+          </Dialog>
+        </SafeAreaProvider>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', right: 0, bottom: 240 },
+  handle: {
+    minWidth: 0,
+    minHeight: 28,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderTopLeftRadius: 8,
+    borderBottomLeftRadius: 8,
+    backgroundColor: '#374151',
+  },
+  handleText: { color: '#ffffff' },
+});

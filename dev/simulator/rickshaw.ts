@@ -1,0 +1,80 @@
+import { DAY_MS, getDayStartMs, HOUR_MS, MINUTE_MS, toTimestamp } from '../../contracts/calendar';
+import { getRoutePosition } from './streetGrid';
+
+const BATTERY_WH = 5120;
+const CONSUMPTION_WH_PER_KM = 55;
+const SPEED_KM_PER_HOUR = 25;
+const CHARGE_PCT_PER_HOUR = 25;
+const DAILY_DISTANCE_KM = 80;
+const MODE_TEMPERATURES_C = { driving: 36, charging: 39, parked: 27 };
+
+export interface Rickshaw {
+  deviceId: string;
+  routeIndex: number;
+  mode: keyof typeof MODE_TEMPERATURES_C;
+  socPct: number;
+  sohPct: number;
+  tempC: number;
+  runHours: number;
+  odometerKm: number;
+  /** Overrides the temperature that the battery approaches. */
+  targetTempC?: number;
+  hasLostGps?: boolean;
+}
+
+export function advanceRickshaw(rickshaw: Rickshaw, elapsedMs: number): void {
+  const hours = elapsedMs / HOUR_MS;
+  if (rickshaw.mode === 'driving') {
+    const distanceKm = SPEED_KM_PER_HOUR * hours;
+    rickshaw.odometerKm += distanceKm;
+    rickshaw.runHours += hours;
+    rickshaw.socPct = Math.max(
+      0,
+      rickshaw.socPct - (100 * distanceKm * CONSUMPTION_WH_PER_KM) / BATTERY_WH,
+    );
+  } else if (rickshaw.mode === 'charging') {
+    rickshaw.socPct = Math.min(100, rickshaw.socPct + CHARGE_PCT_PER_HOUR * hours);
+  }
+  const targetTempC = rickshaw.targetTempC ?? MODE_TEMPERATURES_C[rickshaw.mode];
+  const timeConstantMs = rickshaw.targetTempC ? MINUTE_MS / 4 : 40 * MINUTE_MS;
+  rickshaw.tempC += (targetTempC - rickshaw.tempC) * (1 - Math.exp(-elapsedMs / timeConstantMs));
+}
+
+export function buildReport(rickshaw: Rickshaw, timeMs: number): object {
+  const { deviceId, socPct, sohPct, tempC, runHours, odometerKm } = rickshaw;
+  return {
+    deviceId,
+    reportedAt: toTimestamp(timeMs),
+    socPct: socPct.toFixed(2),
+    sohPct: sohPct.toFixed(1),
+    tempC: tempC.toFixed(0),
+    runHours: runHours.toFixed(2),
+    odometerKm: odometerKm.toFixed(2),
+    isCharging: rickshaw.mode === 'charging',
+    ...(!rickshaw.hasLostGps && getRoutePosition(rickshaw.routeIndex, odometerKm)),
+  };
+}
+
+/** Simulates `dayCount` days of two shifts and a charge, ending an hour into a new shift at `endMs`. */
+export function simulateHistory(rickshaw: Rickshaw, dayCount: number, endMs: number): object[] {
+  const stepMs = 5 * MINUTE_MS;
+  const startMs = endMs - HOUR_MS - dayCount * DAY_MS;
+  const reports: object[] = [];
+  for (let daysAgo = 364; daysAgo > dayCount; daysAgo -= 1) {
+    reports.push({
+      deviceId: rickshaw.deviceId,
+      reportedAt: toTimestamp(endMs - daysAgo * DAY_MS),
+      sohPct: rickshaw.sohPct + (daysAgo - dayCount) / 70,
+    });
+  }
+  for (let timeMs = startMs; timeMs <= endMs; timeMs += stepMs) {
+    const cycleHour = ((timeMs - startMs) % DAY_MS) / HOUR_MS;
+    const shiftHours =
+      (DAILY_DISTANCE_KM / SPEED_KM_PER_HOUR / 2) * (0.95 + 0.15 * Math.sin(getDayStartMs(timeMs)));
+    if (cycleHour < 8 && cycleHour % 4 < shiftHours) rickshaw.mode = 'driving';
+    else rickshaw.mode = cycleHour >= 12 && rickshaw.socPct < 100 ? 'charging' : 'parked';
+    advanceRickshaw(rickshaw, stepMs);
+    reports.push(buildReport(rickshaw, timeMs));
+  }
+  return reports;
+}
