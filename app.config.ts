@@ -27,6 +27,9 @@ export default function configureRelease({ config }: ConfigContext): ExpoConfig 
   return withInfoPlist(androidConfig, (plistConfig) => {
     assertSecureApiUrl();
     plistConfig.modResults.NSAppTransportSecurity = { NSAllowsArbitraryLoads: false };
+    // Added for the development client, which a release does not contain.
+    delete plistConfig.modResults.NSLocalNetworkUsageDescription;
+    delete plistConfig.modResults.NSBonjourServices;
     return plistConfig;
   });
 }

@@ -16,7 +16,12 @@ export async function startBundler(
       cwd: import.meta.dirname,
       stdio: ['ignore', 'inherit', 'inherit'],
       // Metro cannot serve a lazy chunk from outside its project root, which is dev/.
- env: { ...process.env, EXPO_PUBLIC_DEV_API_URL: apiUrl, EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_METRO_LAZY: '1' },
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_DEV_API_URL: apiUrl,
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_NO_METRO_LAZY: '1',
+      },
     },
   );
 }

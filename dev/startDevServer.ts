@@ -67,7 +67,7 @@ export async function startDevServer({
     smsInbox,
     runCommand: (command) => simulator.runCommand(command),
   });
-  const { stopServer } = await startServer(api, dependencies, address);
+  const stopServer = await startServer(api, dependencies, address);
   const loopbackUrl = `http://127.0.0.1:${address.port}`;
 
   if (storage.needsSeed) {

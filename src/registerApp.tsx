@@ -5,18 +5,18 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 import { AppProviders } from './contexts/AppProviders';
 import type { PlatformAdapters } from './platform/types';
+import { routeContext } from './routeContext';
 import { subscribeToDeviceEvents } from './services/deviceEvents';
 
 /** Starts the app on `adapters`. `Overlay` is drawn above every screen. */
 export function registerApp(adapters: PlatformAdapters, Overlay?: ComponentType): void {
-  const routes = require.context('../app');
   void preventAutoHideAsync();
   subscribeToDeviceEvents(adapters.apiUrl);
 
   registerRootComponent(function App(): ReactNode {
     return (
       <AppProviders adapters={adapters}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={routeContext} />
         {Overlay && <Overlay />}
       </AppProviders>
     );

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { listFilePaths } from '../../scripts/listFilePaths';
 import { Database } from '../../server/database/database';
 import { createLogger } from '../../server/logger';
 import { createDatabase, dropDatabase, generateDatabaseName, getDatabaseUrl } from '../postgres';
@@ -31,12 +32,7 @@ export async function createTestStorage(): Promise<TestStorage> {
     database,
     filesDirectory,
     secretKey: randomBytes(32),
-    async listFilePaths() {
-      const entries = await readdir(filesDirectory, { recursive: true, withFileTypes: true });
-      return entries
-        .filter((entry) => entry.isFile())
-        .map((entry) => path.join(entry.parentPath, entry.name));
-    },
+    listFilePaths: () => listFilePaths(filesDirectory),
     async dumpDatabase() {
       const tables = await database.pool.query(
         'select relid::regclass as name from pg_stat_user_tables',

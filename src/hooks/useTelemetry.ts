@@ -16,10 +16,16 @@ export function useTelemetry(vehicleId: string | null): UseQueryResult<Telemetry
 }
 
 /** Polls the user's vehicle, or without one their profile, so that a new link appears by itself. */
-export function useOwnTelemetry(): UseQueryResult<Telemetry> {
+export function useOwnTelemetry(): {
+  query: UseQueryResult<Telemetry>;
+  hasAskedServer: boolean;
+  isAskingServer: boolean;
+} {
   const { vehicleId } = useAccount().user;
-  useProfileSync({ isPolled: vehicleId === null });
-  return useTelemetry(vehicleId);
+  const profileQuery = useProfileSync({ isPolled: vehicleId === null });
+  const query = useTelemetry(vehicleId);
+  const { isFetchedAfterMount, isFetching } = vehicleId ? query : profileQuery;
+  return { query, hasAskedServer: isFetchedAfterMount, isAskingServer: isFetching };
 }
 
 export function useHistory(vehicleId: string, period: HistoryPeriod): UseQueryResult<History> {

@@ -31,7 +31,8 @@ export function VirtualList<Item>({
     <FlashList
       data={items}
       keyExtractor={getKey}
-      // The key keeps a recycled cell from carrying an open dialog over to another item.
+      // A recycled cell would keep another item's open dialog and its position in the focus order.
+      maxItemsInRecyclePool={0}
       renderItem={({ item, index }) => (
         <View key={getKey(item, index)} style={styles.cell}>
           {renderItem(item)}

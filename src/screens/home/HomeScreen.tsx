@@ -19,7 +19,7 @@ import { useOwnTelemetry } from '../../hooks/useTelemetry';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const query = useOwnTelemetry();
+  const { query } = useOwnTelemetry();
   const { updateProfile } = useProfileActions();
   return (
     <Screen kind="tab" title={t('home.title')} hasRefreshButton hasFailedPoll={query.isError}>

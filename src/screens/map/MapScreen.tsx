@@ -8,7 +8,6 @@ import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { TaskButton } from '../../components/ui/TaskButton';
-import { useAccount } from '../../contexts/AccountContext';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { usePhonePosition } from '../../hooks/usePhonePosition';
@@ -23,17 +22,16 @@ export function MapScreen(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getMapsAppUrl } = useDevice();
-  const { vehicleId } = useAccount().user;
   const nowMs = useServerTime();
-  const telemetry = useOwnTelemetry();
+  const { query: telemetry, hasAskedServer, isAskingServer } = useOwnTelemetry();
   const { lat = null, lng = null, fixAt = null } = telemetry.data ?? {};
   const fix =
     lat !== null && lng !== null && fixAt !== null
       ? { lat, lng, age: formatAge(t, fixAt, nowMs), isFresh: !isStale(Date.parse(fixAt), nowMs) }
       : null;
   // A cached fix is usually old, so the permission prompt waits for the server's answer.
-  const needsFallback = !fix?.isFresh && (vehicleId === null || telemetry.isFetchedAfterMount);
-  const phone = usePhonePosition(needsFallback && !telemetry.isFetching);
+  const needsFallback = !fix?.isFresh && hasAskedServer;
+  const phone = usePhonePosition(needsFallback && !isAskingServer);
   const phoneResult = needsFallback && !phone.isError ? phone.data : undefined;
 
   const markers: MapMarker[] = [];

@@ -68,7 +68,7 @@ export function createHttpClient({
     try {
       const response = await axios.request<Result>({
         ...config,
-        headers: { ...config.headers, 'Idempotency-Key': idempotencyKey },
+        headers: { 'Idempotency-Key': idempotencyKey },
       });
       recordResponse(response);
       return response.data;
@@ -121,10 +121,7 @@ export function createHttpClient({
       const data = new FormData();
       for (const [name, value] of Object.entries(fields)) data.append(name, value);
       await files.appendToForm(data, file);
-      return sendTransfer(
-        { method: 'POST', url, data, headers: { 'Content-Type': 'multipart/form-data' } },
-        options,
-      );
+      return sendTransfer({ method: 'POST', url, data }, options);
     },
     downloadFile: async (url, params) =>
       new Uint8Array(await sendTransfer<ArrayBuffer>({ url, params, responseType: 'arraybuffer' })),

@@ -1,0 +1,67 @@
+import path from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { buildContextOptions } from '../../dev/harness/chromium';
+import { TEST_BUILD_DIRECTORY } from '../../dev/harness/serverProcess';
+import { startTestServer } from '../../dev/harness/testServer';
+
+export const APP_DIRECTORY = path.join(TEST_BUILD_DIRECTORY, 'app');
+export const FLEET_CONFIG = {
+  fleetName: null,
+  officePhone: '01100000000',
+  mapTileUrl: null,
+  mapAttribution: null,
+};
+
+export const test = base.extend({
+  serverConfig: [{}, { option: true }],
+
+  async server({ serverConfig }, provide) {
+    const server = await startTestServer({
+      appDirectory: APP_DIRECTORY,
+      fleet: FLEET_CONFIG,
+      ...serverConfig,
+    });
+    await provide(server);
+    await server.stopServer();
+  },
+
+  /** Opens the app in a new browser context. A page error or a foreign request fails the test. */
+  async openApp({ browser, server }, provide) {
+    const contexts = [];
+    const problems = [];
+    await provide(
+      async (
+        user,
+        route = '',
+        { preferences, initScript, hasFakeClock, ...contextOptions } = {},
+      ) => {
+        const options = {
+          ...buildContextOptions(user ?? server.staff, preferences),
+          serviceWorkers: 'block',
+          ...contextOptions,
+        };
+        const context = await browser.newContext(
+          user ? options : { ...options, storageState: undefined },
+        );
+        contexts.push(context);
+        context.on('weberror', (failure) => problems.push(failure.error().stack));
+        context.on(
+          'console',
+          (message) =>
+            message.text().includes('Content Security Policy') && problems.push(message.text()),
+        );
+        context.on('request', (request) => {
+          if (![new URL(options.baseURL).origin, 'null'].includes(new URL(request.url()).origin))
+            problems.push(request.url());
+        });
+        if (initScript) await context.addInitScript(initScript);
+        if (hasFakeClock) await context.clock.install();
+        const page = await context.newPage();
+        await page.goto(route);
+        return page;
+      },
+    );
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(problems).toEqual([]);
+  },
+});

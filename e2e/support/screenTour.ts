@@ -1,0 +1,153 @@
+import { ApiClient } from '../../dev/apiClient';
+import { TEST_LOGINS } from '../../dev/demoFleet';
+import { seedDemoFleet } from '../../dev/seedDemoFleet';
+import { drawSpecimenCard } from '../../dev/specimens';
+import { createSession } from '../../server/features/auth/sessionRepository';
+import { findUserByPhone } from '../../server/features/users/repository';
+import { en } from '../../src/i18n/locales/en';
+import { hi } from '../../src/i18n/locales/hi';
+import { chooseFile, findButton, findRow, requestCode } from './actions';
+
+const photo = await drawSpecimenCard('PAN').jpeg().toBuffer();
+const selectTab = (name) => (page) => page.getByRole('main').getByRole('tab', { name }).click();
+const pressButton = (name) => (page) => findButton(page, name).first().click();
+const pressRow = (name) => (page) => findRow(page, name).click();
+const pickFile = (button, name, content) => (page) =>
+  chooseFile(page, button, name, Buffer.from(content));
+
+/** Each stop is a name, a route and the steps that lead to the state. */
+function listStops(text, server, { vehicleId, id: driverId }) {
+  return {
+    visitor: [
+      ['sign-in', 'sign-in'],
+      ['sign-in-code', 'sign-in', (page) => requestCode(page, server.generatePhone())],
+      ...['privacy', 'terms', 'support', 'about', 'licences', 'delete-account', 'missing'].map(
+        (route) => [route, route],
+      ),
+    ],
+    newDriver: [
+      ['home-no-vehicle', 'home'],
+      ['map-denied', 'map'],
+      ['rewards-empty', 'rewards'],
+    ],
+    driver: [
+      ...['home', 'map', 'rewards', 'documents', 'agreements', 'settings'].map((route) => [
+        route,
+        route,
+      ]),
+      ...['day', 'month', 'year'].map((period) => [
+        `history-${period}`,
+        `history/${vehicleId}?period=${period}`,
+      ]),
+      ['rewards-referrals', 'rewards?segment=referrals'],
+      ['refer-errors', 'refer', pressButton(text.referrals.submit)],
+      ['document-aadhaar', 'document/aadhaar'],
+      ['document-rejected', 'document/address_proof'],
+      [
+        'document-preview',
+        'document/pan',
+        pickFile(text.documents.gallery, 'pan.jpg', photo),
+        (page) => page.getByRole('dialog').waitFor(),
+      ],
+      [
+        'viewer-pdf',
+        'agreements',
+        pressRow('Vehicle loan'),
+        (page) => page.locator('canvas[width="1600"]').first().waitFor(),
+      ],
+      ['deletion-dialog', 'settings', pressButton(text.deletion.request)],
+    ],
+    staff: [
+      ...['staff', 'fleet', 'drivers', 'month-end', 'audit', 'trackers'].map((route) => [
+        route,
+        route,
+      ]),
+      ['review', 'staff', pressRow(text.documents.types.photo)],
+      [
+        'review-reject',
+        'staff',
+        pressRow(text.documents.types.photo),
+        pressButton(text.review.reject),
+      ],
+      ...['referrals', 'redemptions', 'agreements'].map((queue) => [
+        `queue-${queue}`,
+        'staff',
+        selectTab(text.staff.queues[queue]),
+      ]),
+      [
+        'queue-deletions',
+        'staff',
+        selectTab(text.staff.queues.deletions),
+        pressButton(text.deletion.complete),
+      ],
+      [
+        'redemption-entry',
+        'staff',
+        selectTab(text.staff.queues.redemptionEntry),
+        pressRow('Demo Driver 2'),
+      ],
+      ['vehicle-hot', 'fleet', pressRow('DL1ER0002')],
+      ['driver', `driver/${driverId}`],
+      ['driver-account', `driver/${driverId}`, selectTab(text.driver.sections.account)],
+      [
+        'import-preview',
+        'import',
+        pickFile(text.import.choose, 'demo.csv', 'Vehicle,IMEI\nDL1ER0007,77\nDL1ER0009,99'),
+      ],
+      [
+        'import-errors',
+        'import',
+        pickFile(text.import.choose, 'demo.csv', 'Vehicle,IMEI\nDL1ER0009,8.6E+14'),
+      ],
+      ['trackers-silent', 'trackers', selectTab(text.trackers.tabs.silent)],
+      ['trackers-refused', 'trackers', selectTab(text.trackers.tabs.rejections)],
+    ],
+  };
+}
+
+export async function seedTour(server) {
+  await seedDemoFleet(server, server);
+  await server.sendReports({ trackerDeviceId: 'demo-2' }, { tempC: 57 });
+  const user = await findUserByPhone(server.database, TEST_LOGINS.driver.phone);
+  const driver = Object.assign(
+    new ApiClient(server.url, await createSession(server.database, user, Date.now())),
+    user,
+  );
+  return {
+    visitor: { baseUrl: server.url },
+    newDriver: await server.createUser({ name: '' }),
+    driver,
+    staff: server.staff,
+  };
+}
+
+async function waitUntilSettled(page, loadingLabel) {
+  let previousText;
+  for (
+    let text = '';
+    text === '' || text !== previousText;
+    text = await page.locator('body').innerText()
+  ) {
+    previousText = text;
+    await page.waitForTimeout(200);
+    await page
+      .locator(`[aria-label="${loadingLabel}"]:visible, [aria-busy="true"]`)
+      .first()
+      .waitFor({ state: 'hidden' });
+  }
+}
+
+/** Opens every screen and calls `inspectScreen` with the page and the screen's name. */
+export async function tourScreens(server, users, language, openPage, inspectScreen) {
+  const text = { en, hi }[language];
+  for (const [userName, stops] of Object.entries(listStops(text, server, users.driver))) {
+    const page = await openPage(users[userName]);
+    for (const [name, route, ...steps] of stops) {
+      await page.goto(route);
+      for (const runStep of steps) await runStep(page);
+      await waitUntilSettled(page, text.common.loading);
+      await inspectScreen(page, name);
+    }
+    await page.close();
+  }
+}

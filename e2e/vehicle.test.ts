@@ -1,0 +1,231 @@
+import { expect } from '@playwright/test';
+import { getPastTimestamp } from '../dev/harness/testData';
+import { findButton, findRow, findText, openTab } from './support/actions';
+import { FLEET_CONFIG, test } from './support/fixtures';
+
+const MUMBAI_PHONE = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: 19.0761, longitude: 72.8777 },
+};
+let driver;
+let vehicle;
+test.beforeEach(async ({ server }) => {
+  driver = await server.createUser();
+  vehicle = await server.createVehicle({ assignedUserId: driver.id });
+});
+
+async function expectCentredOn(page, markerName) {
+  await expect(async () => {
+    const [map, marker] = [
+      await page.getByRole('region', { name: 'Map' }).boundingBox(),
+      await page.getByTitle(markerName, { exact: true }).boundingBox(),
+    ];
+    expect(
+      Math.hypot(
+        marker.x + (marker.width - map.width) / 2 - map.x,
+        marker.y + (marker.height - map.height) / 2 - map.y,
+      ),
+    ).toBeLessThan(4);
+  }).toPass({ timeout: 20_000 });
+}
+
+test('the temperature card is neutral, amber at 48 and red at 55', async ({ server, openApp }) => {
+  const page = await openApp(driver);
+  await expect(page.getByText('has not sent any data yet')).toBeVisible();
+  const card = findRow(page, 'Temperature');
+  for (const [tempC, text, borderColor] of [
+    [44.96, '44.9', 'rgb(229, 231, 235)'],
+    [255, '—', 'rgb(229, 231, 235)'],
+    [48, '48°CHot', 'rgb(217, 119, 6)'],
+    [55, '55°CVery hot', 'rgb(220, 38, 38)'],
+  ]) {
+    await server.sendReports(vehicle, { tempC, socPct: 20 });
+    await expect(findButton(page, 'Refresh')).toHaveAttribute('aria-busy', 'false');
+    await findButton(page, 'Refresh').click();
+    await expect(card).toContainText(text);
+    await expect(card).toHaveCSS('border-top-color', borderColor);
+  }
+  await expect(findText(page, 'Low charge. Charge soon.')).toBeVisible();
+  await expect(card).toBeInViewport({ ratio: 1 });
+});
+
+test('each card has its own age by the server clock, and the pull gesture refreshes', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(
+    vehicle,
+    { socPct: 64, reportedAt: getPastTimestamp(20.5) },
+    { odometerKm: 125000 },
+  );
+  const page = await openApp(driver, '', { hasFakeClock: true, hasTouch: true });
+  await page.clock.setSystemTime('2020-01-01');
+  await page.reload();
+  await expect(findRow(page, 'Battery charge')).toContainText(/StaleUpdated 2\d minutes ago/);
+  await expect(findRow(page, 'Odometer')).toContainText(/1,25,000kmUpdated (just now|\d minute)/);
+
+  await server.sendReports(vehicle, { socPct: 63 });
+  for (const [type, clientY] of [
+    ['touchstart', 100],
+    ['touchmove', 250],
+    ['touchend', 250],
+  ]) {
+    await page.getByRole('heading', { level: 2 }).dispatchEvent(type, {
+      touches: [{ identifier: 0, clientY }],
+      changedTouches: [{ identifier: 0, clientY }],
+    });
+  }
+  await expect(findText(page, '63%')).toBeVisible();
+});
+
+test('cached values show before any response, and stay under Offline after a failed poll', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { socPct: 64 });
+  const page = await openApp(driver);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('socPct'));
+  const isApiRequest = (url) => !url.pathname.startsWith('/app');
+  await page.route(isApiRequest, () => {});
+  await page.reload();
+  await expect(findText(page, '64%')).toBeVisible();
+  await page.route(isApiRequest, (route) => route.abort());
+  for (let launch = 1; launch <= 2; launch += 1) {
+    await page.reload();
+    await expect(findText(page, 'Offline')).toBeVisible();
+    await expect(findText(page, '64%')).toBeVisible();
+  }
+});
+
+test('polls only on Home and Map in the foreground, and follows a link change', async ({
+  server,
+  openApp,
+}) => {
+  const initScript = () => {
+    const { open } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.open = function (...parameters) {
+      if (parameters[1].endsWith('/telemetry')) window.pollCount += 1;
+      return open.apply(this, parameters);
+    };
+  };
+  const page = await openApp(driver, '', { hasFakeClock: true, initScript });
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  async function countPolls() {
+    await page.evaluate(() => (window.pollCount = 0));
+    await page.clock.fastForward(30_000);
+    return page.evaluate(() => window.pollCount);
+  }
+
+  await expect(findText(page, vehicle.registrationNo)).toBeVisible();
+  await expect.poll(countPolls).toBe(1);
+  await setVisibility('hidden');
+  expect([await countPolls(), await countPolls()]).toEqual([0, 0]);
+  await setVisibility('visible');
+  await openTab(page, 'Rewards');
+  await expect(findText(page, 'Coin balance')).toBeVisible();
+  expect(await countPolls()).toBe(0);
+  await openTab(page, 'Map');
+  await expect.poll(countPolls).toBe(1);
+
+  await openTab(page, 'Home');
+  for (const assignedUserId of [null, driver.id]) {
+    await server.staff.patch(`/vehicles/${vehicle.id}`, { assignedUserId });
+    await expect
+      .poll(() => countPolls().then(() => page.getByText('No vehicle linked').isVisible()))
+      .toBe(assignedUserId === null);
+  }
+});
+
+test('Home reads old values aloud, and only in a language that has a voice', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { socPct: 64, tempC: 47, reportedAt: getPastTimestamp(130) });
+  const initScript = () => {
+    window.SpeechSynthesisUtterance = class {};
+    speechSynthesis.getVoices = () => [{ lang: 'en-IN', voiceURI: 'local', localService: true }];
+    speechSynthesis.speak = (utterance) => (window.spokenText = utterance.text);
+  };
+  const page = await openApp(driver, '', { initScript });
+  await findButton(page, 'Read aloud').click();
+  await expect
+    .poll(() => page.evaluate(() => window.spokenText ?? ''))
+    .toMatch(/old, from 2 hours ago.*Battery is hot.*64 percent/);
+  await findButton(page, 'हिंदी').click();
+  await expect(findText(page, 'बैटरी चार्ज')).toBeVisible();
+  await expect(findButton(page, 'सुनें')).toBeHidden();
+});
+
+test('a card opens its history, with gaps, also from the cache', async ({ server, openApp }) => {
+  await server.sendReports(
+    vehicle,
+    ...[305, 300, 5, 0].map((minutesAgo, index) => ({
+      socPct: 90 - index * 10,
+      reportedAt: getPastTimestamp(minutesAgo),
+    })),
+  );
+  const page = await openApp(driver);
+  await findRow(page, 'Battery charge').click();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('stepSeconds'));
+  await page.route('**/vehicles/**', (route) => route.abort());
+  await page.reload();
+  await expect(findText(page, 'Lowest 60% · highest 90%')).toBeVisible();
+  await expect(page.locator('path[stroke-linecap="round"]').first()).toHaveAttribute(
+    'd',
+    /^M[^ML]+L[^ML]+M[^ML]+L[^ML]+$/,
+  );
+});
+
+test('the map centres on a fresh vehicle fix without reading the phone position', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { lat: 28.6, lng: 77.2 });
+  const page = await openApp(driver, 'map', {
+    initScript: () =>
+      (navigator.geolocation.getCurrentPosition = () => (window.wasPositionRead = true)),
+  });
+  await expectCentredOn(page, 'Vehicle location');
+  await expect(findButton(page, 'Open in maps app')).toBeVisible();
+  expect(await page.evaluate(() => window.wasPositionRead)).toBeUndefined();
+});
+
+test('a fix 20 minutes old centres the map on the phone, whose position is not sent', async ({
+  server,
+  openApp,
+}) => {
+  server.config.fleet = { ...FLEET_CONFIG, mapTileUrl: `${server.url}/tiles/{z}/{x}/{y}` };
+  await server.sendReports(vehicle, { lat: 28.6, lng: 77.2, fixAt: getPastTimestamp(20.5) });
+  const page = await openApp(driver, '', MUMBAI_PHONE);
+  const requests = [];
+  page.on('request', (request) => requests.push(request.url() + request.postData()));
+  await openTab(page, 'Map');
+  await expect(findText(page, "Showing your phone's location")).toBeVisible();
+  await expectCentredOn(page, 'Your phone');
+  await expect(page.getByText(/Vehicle last seen 2\d minutes ago/)).toBeVisible();
+  for (let step = 0; step < 3; step += 1) await findButton(page, 'Zoom in').click();
+  await expect.poll(() => requests.join()).toContain('/tiles/10/');
+  expect(requests.join()).not.toMatch(/19\.07|72\.87|\/tiles\/1[1-9]\//);
+});
+
+test('a denied permission without a fix shows the explainer and Open settings', async ({
+  openApp,
+}) => {
+  const page = await openApp(driver, 'map', { permissions: [] });
+  await expect(page.getByText('Allow location to see where you are')).toBeVisible();
+  await findButton(page, 'Open settings').click();
+  await expect(page.getByRole('dialog')).toContainText('allow Location');
+});
+
+test('without any position the map shows the country and a message', async ({ openApp }) => {
+  const page = await openApp(driver, 'map', {
+    initScript: () => (navigator.geolocation.getCurrentPosition = () => {}),
+  });
+  await expect(page.getByText('No location is available')).toBeVisible({ timeout: 60_000 });
+  for (const city of ['Delhi', 'Mumbai', 'Kolkata', 'Chennai'])
+    await expect(findText(page, city)).toBeInViewport();
+});

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './dev/harness/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: '.build/playwright',
+  tsconfig: 'tsconfig.node.json',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

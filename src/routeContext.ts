@@ -1,0 +1,2 @@
+/** The route files, which Metro collects when it bundles. */
+export const routeContext = require.context('../app');
