@@ -62,6 +62,8 @@ export async function createServer(dependencies: Dependencies): Promise<Api> {
     trustProxy: config.trustedProxies ?? false,
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    // Each log line names its route, so requests need no logger of their own.
+    childLoggerFactory: () => logger,
     exposeHeadRoutes: false,
     return503OnClosing: false,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,

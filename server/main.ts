@@ -31,16 +31,9 @@ async function runServer(): Promise<void> {
   const stopSignal = new Promise<string>((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
-  const { workerExit, stopServer } = await startServer(
-    await createServer(dependencies),
-    dependencies,
-    address,
-  );
+  const stopServer = await startServer(await createServer(dependencies), dependencies, address);
 
-  const signal = await Promise.race([stopSignal, workerExit]);
-  // Without the worker no heat alert is sent, so the process exits for its supervisor to restart it.
-  if (!signal) throw new Error('The background worker stopped unexpectedly');
-  logger.info({ signal }, 'shutting down');
+  logger.info({ signal: await stopSignal }, 'shutting down');
   await stopServer();
 }
 

@@ -20,7 +20,7 @@ export function generateToken(): string {
   return randomBytes(24).toString('base64url');
 }
 
-/** A token has 192 random bits, so an unkeyed hash is sufficient. */
-export function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+/** Returns a `bytea` literal. A token has 192 random bits, so an unkeyed hash is sufficient. */
+export function hashToken(token: string): string {
+  return `\\x${hash('sha256', token)}`;
 }

@@ -1,22 +1,15 @@
-import DataLoader from 'dataloader';
-
-const MAX_BATCH_SIZE = 500;
+import { createBatchQueue } from './batchQueue';
 
 /**
- * Coalesces the lookups of one event-loop turn into a single query. Nothing is cached, so a
- * revocation applies to the next request. `fetchRows` returns each row with the 1-based
- * `ordinality` of its key.
+ * Coalesces concurrent lookups into one query. Nothing is cached, so a revocation applies to the
+ * next request. `fetchRows` returns each row with the 1-based `ordinality` of its key.
  */
-export function createBatchLoader<Key, Row>(
-  fetchRows: (keys: readonly Key[]) => Promise<(Row & { ordinality: number })[]>,
-): (key: Key) => Promise<Row | undefined> {
-  const loader = new DataLoader<Key, Row | undefined>(
-    async (keys) => {
-      const results = new Array<Row | undefined>(keys.length).fill(undefined);
-      for (const row of await fetchRows(keys)) results[row.ordinality - 1] = row;
-      return results;
-    },
-    { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
-  );
-  return (key) => loader.load(key);
+export function createBatchLoader<Row>(
+  fetchRows: (keys: string[]) => Promise<(Row & { ordinality: number })[]>,
+): (key: string) => Promise<Row | undefined> {
+  const queue = createBatchQueue(1, async (requestedKeys: string[]) => {
+    const keys = [...new Set(requestedKeys)];
+    return new Map((await fetchRows(keys)).map((row) => [keys[row.ordinality - 1], row]));
+  });
+  return async (key) => (await queue.submitItems([key])).get(key);
 }

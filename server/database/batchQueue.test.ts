@@ -1,21 +1,21 @@
 import { expect, it } from 'vitest';
-import { createGroupCommit } from './groupCommit';
+import { createBatchQueue } from './batchQueue';
 
 it('commits concurrent requests together and continues after a failed batch', async () => {
-  const commitItems = createGroupCommit(async (items) => {
+  const { submitItems } = createBatchQueue(2, async (items) => {
     if (items.includes('invalid')) throw new Error('rejected');
     return items.length;
   });
-  expect(await Promise.all([commitItems([1]), commitItems([2, 3])])).toEqual([3, 3]);
-  await expect(commitItems(['invalid'])).rejects.toThrow('rejected');
-  expect(await commitItems([4])).toBe(1);
+  expect(await Promise.all([submitItems([1]), submitItems([2, 3])])).toEqual([3, 3]);
+  await expect(submitItems(['invalid'])).rejects.toThrow('rejected');
+  expect(await submitItems([4])).toBe(1);
 });
 
 it('refuses requests beyond the queue limit and recovers', async () => {
-  const commitItems = createGroupCommit(async () => 'committed');
-  const results = await Promise.allSettled(Array.from({ length: 2100 }, () => commitItems([1])));
+  const { submitItems } = createBatchQueue(2, async () => 'committed');
+  const results = await Promise.allSettled(Array.from({ length: 2100 }, () => submitItems([1])));
   expect(results.filter((result) => result.reason?.code === 'SERVICE_UNAVAILABLE')).toHaveLength(
     100,
   );
-  expect(await commitItems([1])).toBe('committed');
+  expect(await submitItems([1])).toBe('committed');
 });

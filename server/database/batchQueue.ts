@@ -1,6 +1,5 @@
-import { AppError } from '../../errors';
+import { AppError } from '../errors';
 
-const MAX_BATCHES_IN_FLIGHT = 2;
 const MAX_BATCH_ITEMS = 4000;
 const MAX_QUEUED_ITEMS = 100_000;
 const MAX_QUEUED_REQUESTS = 2000;
@@ -10,13 +9,18 @@ interface QueuedRequest<Item, Result> {
   resolve(result: Promise<Result>): void;
 }
 
-/**
- * Returns a function that queues items and resolves with the result of the batch that committed
- * them. Requests that arrive while earlier batches are in flight share one commit.
- */
-export function createGroupCommit<Item, Result>(
-  commitBatch: (items: Item[]) => Promise<Result>,
-): (items: Item[]) => Promise<Result> {
+interface BatchQueue<Item, Result> {
+  /** Resolves with the result of the batch that held `items`. */
+  submitItems(items: Item[]): Promise<Result>;
+  /** Throws SERVICE_UNAVAILABLE while the queue is full. */
+  assertCapacity(): void;
+}
+
+/** Requests that arrive while earlier batches are in flight share one query or commit. */
+export function createBatchQueue<Item, Result>(
+  maxBatchesInFlight: number,
+  runBatch: (items: Item[]) => Promise<Result>,
+): BatchQueue<Item, Result> {
   const queue: QueuedRequest<Item, Result>[] = [];
   let queuedItemCount = 0;
   let inFlightCount = 0;
@@ -27,7 +31,7 @@ export function createGroupCommit<Item, Result>(
   }
 
   function startBatches(): void {
-    while (queue.length > 0 && inFlightCount < MAX_BATCHES_IN_FLIGHT) {
+    while (queue.length > 0 && inFlightCount < maxBatchesInFlight) {
       const items: Item[] = [];
       let requestCount = 0;
       for (const request of queue) {
@@ -37,17 +41,24 @@ export function createGroupCommit<Item, Result>(
       }
       queuedItemCount -= items.length;
       inFlightCount += 1;
-      const result = commitBatch(items);
+      const result = runBatch(items);
       result.then(finishBatch, finishBatch);
       for (const request of queue.splice(0, requestCount)) request.resolve(result);
     }
   }
 
-  return (items) =>
-    new Promise((resolve) => {
-      if (queuedItemCount >= MAX_QUEUED_ITEMS || queue.length >= MAX_QUEUED_REQUESTS)
-        throw new AppError('SERVICE_UNAVAILABLE');
+  function assertCapacity(): void {
+    if (queuedItemCount >= MAX_QUEUED_ITEMS || queue.length >= MAX_QUEUED_REQUESTS)
+      throw new AppError('SERVICE_UNAVAILABLE');
+  }
+
+  function submitItems(items: Item[]): Promise<Result> {
+    return new Promise((resolve) => {
+      assertCapacity();
       queuedItemCount += items.length;
       if (queue.push({ items, resolve }) === 1) setImmediate(startBatches);
     });
+  }
+
+  return { submitItems, assertCapacity };
 }

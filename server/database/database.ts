@@ -9,6 +9,14 @@ export type Executor = Kysely<Tables>;
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 120_000;
+const SESSION_SETTINGS = [
+  // Statements are short index lookups: JIT compilation and parallel workers only add latency.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  'random_page_cost=1.1',
+  // Every search reads the whole pending list of its trigram index.
+  'gin_pending_list_limit=256kB',
+];
 
 /** Rows carry `bigint` as a number and `timestamptz` as an ISO string, as the API does. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -33,8 +41,7 @@ export class Database extends Kysely<Tables> {
       query_timeout: QUERY_TIMEOUT_MS,
       idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
       keepAlive: true,
-      // Statements are short index lookups: JIT compilation and parallel workers only add latency.
-      options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       types: createTypeParsers(),
     });
     const logConnectionError = (error: Error): void =>

@@ -36,7 +36,7 @@ export interface Tables {
     createdAt: Generated<string>;
     deletionRequestedAt: string | null;
   };
-  sessions: { tokenHash: Buffer; userId: string; expiresAt: string };
+  sessions: { tokenHash: string; userId: string; expiresAt: string };
   signInStates: {
     phoneHash: Buffer;
     failureCount: Generated<number>;
@@ -77,7 +77,7 @@ export interface Tables {
   };
   ingestKeys: SequencedRow & {
     name: string;
-    keyHash: Buffer;
+    keyHash: string;
     vehicleId: string | null;
     createdAt: Generated<string>;
   };
@@ -105,7 +105,8 @@ export interface Tables {
     revision: number;
     dirtyFromMs: number | null;
     analysisPriority: number;
-    severityRank: GeneratedAlways<number | null>;
+    heatRank: GeneratedAlways<number | null>;
+    lowChargeRank: GeneratedAlways<number | null>;
     reportSlot: GeneratedAlways<number>;
     lacksBatteryFields: GeneratedAlways<boolean | null>;
   };

@@ -1,4 +1,3 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { AppError } from '../errors';
@@ -11,7 +10,7 @@ export function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-export function requireTokenHash(token: unknown): Buffer {
+export function requireTokenHash(token: unknown): string {
   if (typeof token !== 'string') throw new AppError('UNAUTHENTICATED');
   return hashToken(token);
 }
@@ -41,7 +40,7 @@ export function registerAccessControl(api: Api, { database, clock, config }: Dep
 
   async function authenticateScraper(request: FastifyRequest): Promise<void> {
     const tokenHash = requireTokenHash(getBearerToken(request));
-    if (config.metricsToken && timingSafeEqual(tokenHash, hashToken(config.metricsToken))) return;
+    if (config.metricsToken && tokenHash === hashToken(config.metricsToken)) return;
     await authenticateStaff(request);
   }
 

@@ -27,7 +27,8 @@ export function sendError(
 ): void {
   const { code, message, details, cause } = toAppError(error);
   const [statusCode] = ERROR_DEFINITIONS[code];
-  if (statusCode >= 500 && cause) request.log.error({ err: cause, code }, 'request failed');
+  if (statusCode >= 500 && cause)
+    request.log.error({ err: cause, code, route: request.routeOptions.url }, 'request failed');
   if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply
     .code(statusCode)

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type AddJobFunction, type Runner } from 'graphile-worker';
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
 import type { Dependencies } from '../dependencies';
@@ -7,6 +9,7 @@ import { maintainHistoryPartitions } from '../features/history/partitions';
 import { refreshInsights } from '../features/insights/service';
 import { deleteExpiredRecords, deleteExpiredSummaries } from './deleteExpiredRecords';
 
+const RESTART_DELAY_MS = 2 * SECOND_MS;
 const FREQUENT_TASK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Times are UTC; 21:00 is 02:30 in India. `fill` runs a job that was missed during downtime. */
@@ -35,9 +38,9 @@ async function scheduleFrequentTasks(addJob: AddJobFunction): Promise<void> {
   }
 }
 
-export async function startWorker(dependencies: Dependencies): Promise<Runner> {
+function createRunner(dependencies: Dependencies): Promise<Runner> {
   const { database, clock, logger } = dependencies;
-  const runner = await run({
+  return run({
     pgPool: database.pool,
     concurrency: 4,
     noHandleSignals: true,
@@ -56,6 +59,22 @@ export async function startWorker(dependencies: Dependencies): Promise<Runner> {
       maintainHistoryPartitions: () => maintainHistoryPartitions(database, clock.now()),
     },
   });
-  await scheduleFrequentTasks(runner.addJob);
-  return runner;
+}
+
+/** Runs jobs until `signal` aborts. A runner exits when it cannot release a job, so it is restarted. */
+export async function runWorker(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
+  const logFailure = (error: unknown): void =>
+    dependencies.logger.error({ err: error }, 'background worker failed');
+  const stopRequest = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await createRunner(dependencies);
+      await scheduleFrequentTasks(runner.addJob).catch(logFailure);
+      await Promise.race([runner.promise, stopRequest]);
+      if (signal.aborted) await runner.stop();
+    } catch (error) {
+      logFailure(error);
+    }
+    await Promise.race([sleep(RESTART_DELAY_MS, undefined, { ref: false }), stopRequest]);
+  }
 }

@@ -27,8 +27,8 @@ create index users_without_vehicle on users (sort_name, id) where vehicle_id is 
 create index users_kyc_incomplete on users (sort_name, id) where approved_type_count < 6 and phone is not null;
 create index users_unsigned on users (sort_name, id) where not has_signed_agreements and phone is not null;
 create index users_deletion_queue on users (deletion_requested_at, id) where deletion_requested_at is not null;
-create index users_name_search on users using gin (sort_name gin_trgm_ops) with (gin_pending_list_limit = 256);
-create index users_phone_search on users using gin (phone gin_trgm_ops) with (gin_pending_list_limit = 256);
+create index users_name_search on users using gin (sort_name gin_trgm_ops);
+create index users_phone_search on users using gin (phone gin_trgm_ops);
 
 create table sessions (
   token_hash bytea primary key,

@@ -8,7 +8,7 @@ create table vehicles (
 );
 create index vehicles_unassigned on vehicles (registration_no) where assigned_user_id is null;
 create index vehicles_search on vehicles
-  using gin (registration_no gin_trgm_ops, tracker_device_id gin_trgm_ops) with (gin_pending_list_limit = 256);
+  using gin (registration_no gin_trgm_ops, tracker_device_id gin_trgm_ops);
 
 create table ingest_keys (
   id uuid primary key default gen_random_uuid(),
@@ -20,7 +20,7 @@ create table ingest_keys (
 );
 create index ingest_keys_by_vehicle on ingest_keys (vehicle_id);
 
--- Times are Unix milliseconds. Only the three generated columns are indexed: they rarely change,
+-- Times are Unix milliseconds. Only the generated columns are indexed: they rarely change,
 -- so most reports are heap-only updates.
 create table telemetry_snapshots (
   vehicle_id uuid primary key references vehicles on delete cascade,
@@ -38,17 +38,17 @@ create table telemetry_snapshots (
   revision bigint not null default 0,
   dirty_from_ms bigint,
   analysis_priority smallint not null default 0,
-  -- Negative when overheated (hottest first), 0 to 20 when low on charge, otherwise null.
-  severity_rank smallint generated always as (
-    case when temp_c >= 45 then -floor(temp_c) when soc_pct < 20.5 then floor(soc_pct) end
-  ) stored,
+  -- Null unless the battery is overheated, or low on charge. The worst sorts first.
+  heat_rank smallint generated always as (case when temp_c >= 45 then -floor(temp_c) end) stored,
+  low_charge_rank smallint generated always as (case when soc_pct < 20.5 then floor(soc_pct) end) stored,
   -- The 5-minute interval of the newest report; 0 before the first one.
   report_slot integer generated always as (coalesce(reported_at_ms / 300000, 0)) stored,
   lacks_battery_fields boolean generated always as (
     reported_at_ms - coalesce(greatest(soc_at_ms, soh_at_ms, temp_at_ms), 0) > 600000
   ) stored
 ) with (fillfactor = 50);
-create index snapshots_by_severity on telemetry_snapshots (severity_rank, vehicle_id) where severity_rank is not null;
+create index snapshots_overheated on telemetry_snapshots (heat_rank, vehicle_id) where heat_rank is not null;
+create index snapshots_low_charge on telemetry_snapshots (low_charge_rank, vehicle_id) where low_charge_rank is not null;
 create index snapshots_by_report_slot on telemetry_snapshots (report_slot, vehicle_id);
 create index snapshots_without_battery on telemetry_snapshots (report_slot, vehicle_id) where lacks_battery_fields;
 

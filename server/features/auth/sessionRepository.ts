@@ -3,7 +3,6 @@ import { toTimestamp } from '../../../contracts/calendar';
 import { SESSION_LIFETIME_MS } from '../../../contracts/limits';
 import type { Actor } from '../../authorization';
 import { createBatchLoader } from '../../database/batchLoader';
-import { encodeByteaArray } from '../../database/binaryArrays';
 import type { Database, Executor } from '../../database/database';
 import type { Clock } from '../../dependencies';
 import { generateToken, hashToken } from '../../secrets';
@@ -19,9 +18,9 @@ const LOAD_ACTORS_SQL = `
 export function createSessionLoader(
   { pool }: Database,
   clock: Clock,
-): (tokenHash: Buffer) => Promise<Actor | undefined> {
-  return createBatchLoader<Buffer, Actor>(async (tokenHashes) => {
-    const values = [encodeByteaArray(tokenHashes), toTimestamp(clock.now())];
+): (tokenHash: string) => Promise<Actor | undefined> {
+  return createBatchLoader<Actor>(async (tokenHashes) => {
+    const values = [tokenHashes, toTimestamp(clock.now())];
     return (await pool.query({ name: 'load_actors', text: LOAD_ACTORS_SQL, values })).rows;
   });
 }
@@ -41,7 +40,7 @@ export async function createSession(
   return token;
 }
 
-export async function deleteSession(executor: Executor, tokenHash: Buffer): Promise<void> {
+export async function deleteSession(executor: Executor, tokenHash: string): Promise<void> {
   await executor.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 

@@ -4,6 +4,8 @@ import type { Dependencies, FileStore } from '../../dependencies';
 import { AppError } from '../../errors';
 import { findUnreferencedKeys } from './repository';
 
+type FileDependencies = Pick<Dependencies, 'database' | 'fileStore' | 'clock' | 'logger'>;
+
 export interface StoredFile {
   fileKey: string;
   mimeType: string;
@@ -47,7 +49,7 @@ export async function storeFile(
 
 /** Deletes files that no row refers to. A failure is logged and left to the orphan sweep. */
 export async function deleteFiles(
-  { fileStore, logger }: Dependencies,
+  { fileStore, logger }: FileDependencies,
   fileKeys: (string | null)[],
 ): Promise<void> {
   for (const fileKey of fileKeys) {
@@ -58,7 +60,7 @@ export async function deleteFiles(
   }
 }
 
-export async function deleteOrphanedFiles(dependencies: Dependencies): Promise<void> {
+export async function deleteOrphanedFiles(dependencies: FileDependencies): Promise<void> {
   const { fileStore, database, clock } = dependencies;
   for await (const fileKeys of fileStore.listFileKeys(clock.now() - ORPHAN_MIN_AGE_MS)) {
     await deleteFiles(dependencies, await findUnreferencedKeys(database, fileKeys));

@@ -31,6 +31,10 @@ export async function applyImportPlan(
   { drivers, vehicles }: ImportPlan,
 ): Promise<void> {
   const isLarge = drivers.length + vehicles.length > ANALYZE_THRESHOLD_ROWS;
+  if (isLarge)
+    await sql`set local gin_pending_list_limit = '64MB'; set local work_mem = '64MB'`.execute(
+      transaction,
+    );
   // A new driver's vehicle_id is set here, which saves the link trigger one update per row.
   await sql`
     insert into users (id, phone, name, vehicle_id)
@@ -47,5 +51,8 @@ export async function applyImportPlan(
     on conflict (id) do update set tracker_device_id = excluded.tracker_device_id, assigned_user_id = excluded.assigned_user_id`.execute(
     transaction,
   );
-  if (isLarge) await sql`analyze vehicles, telemetry_snapshots`.execute(transaction);
+  if (isLarge)
+    await sql`
+      select gin_clean_pending_list(unnest('{users_name_search,users_phone_search,vehicles_search}'::regclass[]));
+      analyze vehicles, telemetry_snapshots`.execute(transaction);
 }

@@ -2,7 +2,6 @@ import type { Insertable } from 'kysely';
 import type { Page, PageQuery } from '../../../contracts/schemas/common';
 import type { IngestKey } from '../../../contracts/schemas/trackers';
 import { createBatchLoader } from '../../database/batchLoader';
-import { encodeByteaArray } from '../../database/binaryArrays';
 import type { Database, Executor } from '../../database/database';
 import { fetchSequencePage } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
@@ -19,14 +18,14 @@ const LOAD_KEYS_SQL = `
 
 export function createIngestKeyLoader({
   pool,
-}: Database): (keyHash: Buffer) => Promise<IngestScope | undefined> {
-  return createBatchLoader<Buffer, IngestScope>(
+}: Database): (keyHash: string) => Promise<IngestScope | undefined> {
+  return createBatchLoader<IngestScope>(
     async (keyHashes) =>
       (
         await pool.query({
           name: 'load_ingest_keys',
           text: LOAD_KEYS_SQL,
-          values: [encodeByteaArray(keyHashes)],
+          values: [keyHashes],
         })
       ).rows,
   );

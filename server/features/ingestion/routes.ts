@@ -36,7 +36,7 @@ function parseTrackerBody(body: unknown): Attributes {
 }
 
 export function registerIngestionRoutes(api: Api, dependencies: Dependencies): void {
-  const ingestReports = createReportIngester(dependencies);
+  const { ingestReports, assertCapacity } = createReportIngester(dependencies);
   const { fieldMap } = dependencies.config;
   const config = { access: 'ingest', isHighVolume: true } as const;
 
@@ -44,6 +44,8 @@ export function registerIngestionRoutes(api: Api, dependencies: Dependencies): v
     '/ingest/reports',
     {
       config: { ...config, documentedBody: NativeReports },
+      // Under overload, refusing before the body is parsed leaves the processor to accepted batches.
+      onRequest: async () => assertCapacity(),
       schema: { summary: 'Store one report, or up to 1,000', response: { 200: IngestResult } },
     },
     ({ body, allowedDeviceId }) => {

@@ -1,8 +1,9 @@
 import type { IngestResult } from '../../../contracts/schemas/trackers';
+import { createBatchQueue } from '../../database/batchQueue';
+import { isForeignKeyViolation } from '../../database/errorMapping';
 import type { Dependencies } from '../../dependencies';
 import { recordRejections } from '../diagnostics/repository';
 import { raiseHeatAlerts } from '../heatAlerts/service';
-import { createGroupCommit } from './groupCommit';
 import { hasFreshHotReport, mergeReports } from './mergeReports';
 import { normaliseReport } from './normaliseReport';
 import {
@@ -12,6 +13,8 @@ import {
   type RejectedReport,
 } from './report';
 import { storeUpdates, storeUpdatesInTransaction } from './repository';
+
+const MAX_COMMITS_IN_FLIGHT = 3;
 
 /** Commits snapshots, history and alerts together, and returns the ids of unknown devices. */
 async function commitReports(
@@ -32,21 +35,28 @@ async function commitReports(
   });
 }
 
-type ReportIngester = (
-  reports: DecodedReport[],
-  allowedDeviceId: string | null,
-) => Promise<IngestResult>;
+interface ReportIngester {
+  ingestReports(reports: DecodedReport[], allowedDeviceId: string | null): Promise<IngestResult>;
+  assertCapacity(): void;
+}
 
 /** The one path from decoded reports to storage. It resolves only after the commit. */
 export function createReportIngester(dependencies: Dependencies): ReportIngester {
-  const storeReports = createGroupCommit((reports: NormalisedReport[]) =>
-    commitReports(dependencies, reports),
+  const reportQueue = createBatchQueue(MAX_COMMITS_IN_FLIGHT, (reports: NormalisedReport[]) =>
+    commitReports(dependencies, reports).catch((error: unknown) => {
+      // A vehicle that is removed during the commit must not fail the other reports of its batch.
+      if (!isForeignKeyViolation(error)) throw error;
+      return commitReports(dependencies, reports);
+    }),
   );
-  const storeRejections = createGroupCommit((rejections: RejectedReport[]) =>
+  const rejectionQueue = createBatchQueue(1, (rejections: RejectedReport[]) =>
     recordRejections(dependencies.database, rejections),
   );
 
-  return async (decodedReports, allowedDeviceId) => {
+  const ingestReports: ReportIngester['ingestReports'] = async (
+    decodedReports,
+    allowedDeviceId,
+  ) => {
     const receivedAtMs = dependencies.clock.now();
     const reports = decodedReports.map((report): NormalisedReport | RejectedReport => {
       if (isRejected(report)) return report;
@@ -55,7 +65,7 @@ export function createReportIngester(dependencies: Dependencies): ReportIngester
         ? normaliseReport(report, receivedAtMs)
         : { deviceId: report.deviceId, code: 'DEVICE_UNKNOWN' };
     });
-    const unknownDeviceIds = await storeReports(
+    const unknownDeviceIds = await reportQueue.submitItems(
       reports.filter((report): report is NormalisedReport => !isRejected(report)),
     );
 
@@ -65,7 +75,8 @@ export function createReportIngester(dependencies: Dependencies): ReportIngester
       else if (unknownDeviceIds.has(report.deviceId))
         rejectedReports.push({ deviceId: report.deviceId, code: 'DEVICE_UNKNOWN', index });
     });
-    if (rejectedReports.length > 0) await storeRejections(rejectedReports);
+    if (rejectedReports.length > 0) await rejectionQueue.submitItems(rejectedReports);
     return { acceptedCount: reports.length - rejectedReports.length, rejectedReports };
   };
+  return { ingestReports, assertCapacity: reportQueue.assertCapacity };
 }

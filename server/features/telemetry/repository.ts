@@ -42,7 +42,7 @@ export function createSnapshotLoader(
     from unnest((select $1::uuid[])) with ordinality as input(id)
     join vehicles using (id)
     join telemetry_snapshots on vehicle_id = input.id`.compile(database);
-  return createBatchLoader<string, Snapshot>(
+  return createBatchLoader<Snapshot>(
     async (vehicleIds) =>
       (await database.pool.query({ name: 'load_snapshots', text, values: [vehicleIds] })).rows,
   );

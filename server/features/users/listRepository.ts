@@ -6,7 +6,7 @@ import { Id, type Page } from '../../../contracts/schemas/common';
 import type { User, UserQuery } from '../../../contracts/schemas/users';
 import type { Executor } from '../../database/database';
 import { buildPage, CursorText, decodeCursor } from '../../database/pagination';
-import { buildSearchConditions, fetchMatches } from '../../database/search';
+import { buildSearchConditions, fetchSearchPage } from '../../database/search';
 import { selectUsers } from './repository';
 
 const NameCursor = Type.Tuple([CursorText, Id]);
@@ -21,23 +21,29 @@ const ONBOARDING_CONDITIONS: Record<OnboardingFilter, RawBuilder<boolean>> = {
 /** Lists users by name, or the deletion queue by due date. */
 export async function listUsers(executor: Executor, filter: UserQuery): Promise<Page<User>> {
   const { role, onboarding, deletionRequested, limit = DEFAULT_PAGE_SIZE } = filter;
-  const sortColumn = deletionRequested ? 'deletionRequestedAt' : 'sortName';
-  const boundary = decodeCursor(deletionRequested ? TimeCursor : NameCursor, filter.cursor);
-
   let query = selectUsers(executor);
   if (role) query = query.where('users.role', '=', role);
   if (onboarding) query = query.where(ONBOARDING_CONDITIONS[onboarding]);
   if (deletionRequested !== undefined)
     query = query.where('deletionRequestedAt', deletionRequested ? 'is not' : 'is', null);
+
+  const conditions = buildSearchConditions(filter.query);
+  if (conditions.length > 0)
+    return fetchSearchPage(executor, query, {
+      ...filter,
+      table: 'users',
+      conditions,
+      getSortText: (user) => user.name,
+    });
+
+  const sortColumn = deletionRequested ? 'deletionRequestedAt' : 'sortName';
+  const boundary = decodeCursor(deletionRequested ? TimeCursor : NameCursor, filter.cursor);
   if (boundary)
     query = query.where(sql<boolean>`(${sql.ref(sortColumn)}, users.id) > (${sql.join(boundary)})`);
-
-  const rows = await fetchMatches(
-    executor,
-    query,
-    buildSearchConditions(filter.query),
-    [sortColumn, 'id'],
-    limit + 1,
-  );
+  const rows = await query
+    .orderBy(sortColumn)
+    .orderBy('users.id')
+    .limit(limit + 1)
+    .execute();
   return buildPage(rows, limit, (row) => [row[sortColumn], row.id]);
 }

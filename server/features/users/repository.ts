@@ -13,7 +13,7 @@ export type UserRow = Selectable<Tables['users']> & { phone: string };
 export function selectUsers(executor: Executor) {
   return executor
     .selectFrom('users')
-    .leftJoin('vehicles', 'vehicles.assignedUserId', 'users.id')
+    .leftJoin('vehicles', 'vehicles.id', 'users.vehicleId')
     .selectAll('users')
     .select([
       'vehicles.registrationNo',

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { startSuiteServer } from '../../../dev/harness/suiteServer';
 
-const { staff, createUser, createVehicle, createReferral } = await startSuiteServer();
+const { database, staff, createUser, createVehicle, createReferral } = await startSuiteServer();
 const searchTarget = await createUser({ name: 'ड्राइवर एक Alpha', phone: '9876543210' });
 await createVehicle({ registrationNo: 'UP14ET0007', assignedUserId: searchTarget.id });
 const listIds = async (query) =>
@@ -94,4 +94,18 @@ it('never loses the last staff account', async () => {
     [staff, colleague].map((user) => user.patch(`/users/${user.id}`, { role: 'driver' })),
   );
   expect(demotions.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+it('returns every match of a very common term exactly once', async () => {
+  await database.pool.query(
+    "insert into users (phone, name) select 8000000000 + n, 'Frequent' from generate_series(1, 3100) n",
+  );
+  const ids = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { items, nextCursor } = (await staff.get(`/users?query=freq&limit=200&cursor=${cursor}`))
+      .body;
+    ids.push(...items.map((user) => user.id));
+    cursor = nextCursor;
+  }
+  expect([ids.length, new Set(ids).size]).toEqual([3100, 3100]);
 });

@@ -6,7 +6,7 @@ import type { Vehicle, VehicleCounts, VehicleQuery } from '../../../contracts/sc
 import type { Executor } from '../../database/database';
 import { buildPage, CursorInteger, CursorText, decodeCursor } from '../../database/pagination';
 import { countCapped } from '../../database/queryHelpers';
-import { buildSearchConditions, fetchMatches } from '../../database/search';
+import { buildSearchConditions, fetchSearchPage } from '../../database/search';
 import { selectVehicles } from './repository';
 import { buildSegments, buildWorstFirstSegments, type Segment } from './segments';
 
@@ -17,7 +17,6 @@ export async function listSegments(
   executor: Executor,
   segments: Segment[],
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
-  searchConditions: RawBuilder<boolean>[] = [],
 ): Promise<Page<Vehicle>> {
   const [startIndex, lastRank, lastId, lastRegistrationNo] =
     decodeCursor(SegmentCursor, cursor) ?? [];
@@ -26,7 +25,7 @@ export async function listSegments(
     if (index < (startIndex ?? 0) || rows.length > limit) continue;
     const isRanked = sortColumn !== 'registrationNo';
     let query = selectVehicles(executor)
-      .select(['snapshot.vehicleId', 'severityRank', 'reportSlot'])
+      .select(['heatRank', 'lowChargeRank', 'reportSlot'])
       .where(condition);
     if (index === startIndex) {
       query = query.where(
@@ -35,13 +34,10 @@ export async function listSegments(
           : sql<boolean>`registration_no > ${lastRegistrationNo}`,
       );
     }
-    const matches = await fetchMatches(
-      executor,
-      query,
-      searchConditions,
-      isRanked ? [sortColumn, 'vehicleId'] : [sortColumn],
-      limit + 1 - rows.length,
-    );
+    query = isRanked
+      ? query.orderBy(sortColumn).orderBy('snapshot.vehicleId')
+      : query.orderBy(sortColumn);
+    const matches = await query.limit(limit + 1 - rows.length).execute();
     rows.push(
       ...matches.map((row) => ({
         ...row,
@@ -59,19 +55,20 @@ export function listVehicles(
   nowMs: number,
 ): Promise<Page<Vehicle>> {
   const statusSegment = vehicleStatus && buildSegments(nowMs)[vehicleStatus];
-  const searchConditions = buildSearchConditions(query, { includeTracker: true });
-  if (searchConditions.length === 0)
+  const conditions = buildSearchConditions(query, { includeTracker: true });
+  if (conditions.length === 0)
     return listSegments(
       executor,
       statusSegment ? [statusSegment] : buildWorstFirstSegments(nowMs),
       page,
     );
-  return listSegments(
-    executor,
-    [{ condition: statusSegment?.condition ?? sql`true`, sortColumn: 'registrationNo' }],
-    page,
-    searchConditions,
-  );
+  const vehicles = selectVehicles(executor).where(statusSegment?.condition ?? sql<boolean>`true`);
+  return fetchSearchPage(executor, vehicles, {
+    ...page,
+    table: 'vehicles',
+    conditions,
+    getSortText: (vehicle) => vehicle.registrationNo,
+  });
 }
 
 export function getVehicleCounts(executor: Executor, nowMs: number): Promise<VehicleCounts> {

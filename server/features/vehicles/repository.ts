@@ -4,10 +4,11 @@ import type { Executor } from '../../database/database';
 import { acquireTransactionLock } from '../../database/queryHelpers';
 import { requireFound } from '../../errors';
 
+/** Every vehicle has a snapshot; the outer join lets the planner drop it when only ids are selected. */
 export function selectVehicles(executor: Executor) {
   return executor
     .selectFrom('vehicles')
-    .innerJoin('telemetrySnapshots as snapshot', 'snapshot.vehicleId', 'vehicles.id')
+    .leftJoin('telemetrySnapshots as snapshot', 'snapshot.vehicleId', 'vehicles.id')
     .leftJoin('users', 'users.id', 'vehicles.assignedUserId')
     .selectAll('vehicles')
     .select([

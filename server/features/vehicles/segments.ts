@@ -2,12 +2,12 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { TrackerFault, VehicleStatus } from '../../../contracts/enums';
 import { HISTORY_BUCKET_MS } from '../../../contracts/limits';
-import { LOW_CHARGE_PCT, STALE_AFTER_MS } from '../../../contracts/telemetryRules';
+import { STALE_AFTER_MS } from '../../../contracts/telemetryRules';
 
 export interface Segment {
   condition: RawBuilder<boolean>;
   /** Ties are broken by the vehicle id. */
-  sortColumn: 'severityRank' | 'reportSlot' | 'registrationNo';
+  sortColumn: 'heatRank' | 'lowChargeRank' | 'reportSlot' | 'registrationNo';
 }
 
 type SegmentName = VehicleStatus | TrackerFault;
@@ -17,11 +17,8 @@ export function buildSegments(nowMs: number): Record<SegmentName, Segment> {
   const cutoffSlot = Math.floor(cutoffMs / HISTORY_BUCKET_MS);
   const isStale = sql<boolean>`(report_slot <= ${cutoffSlot} and coalesce(reported_at_ms, 0) < ${cutoffMs})`;
   return {
-    overheated: { condition: sql`severity_rank < 0`, sortColumn: 'severityRank' },
-    low_charge: {
-      condition: sql`severity_rank is not null and soc_pct < ${LOW_CHARGE_PCT + 0.5}`,
-      sortColumn: 'severityRank',
-    },
+    overheated: { condition: sql`heat_rank is not null`, sortColumn: 'heatRank' },
+    low_charge: { condition: sql`low_charge_rank is not null`, sortColumn: 'lowChargeRank' },
     stale: { condition: isStale, sortColumn: 'reportSlot' },
     unassigned: { condition: sql`assigned_user_id is null`, sortColumn: 'registrationNo' },
     never_reported: { condition: sql`report_slot = 0`, sortColumn: 'reportSlot' },
@@ -35,13 +32,12 @@ export function buildSegments(nowMs: number): Record<SegmentName, Segment> {
 
 /** Partitions the whole fleet, worst first: overheated, low on charge, stale, then the rest. */
 export function buildWorstFirstSegments(nowMs: number): Segment[] {
-  const { stale } = buildSegments(nowMs);
+  const { overheated, low_charge: lowCharge, stale } = buildSegments(nowMs);
+  const hasNoWarning = sql`heat_rank is null and low_charge_rank is null`;
   return [
-    { condition: sql`severity_rank is not null`, sortColumn: 'severityRank' },
-    { condition: sql`severity_rank is null and ${stale.condition}`, sortColumn: 'reportSlot' },
-    {
-      condition: sql`severity_rank is null and not ${stale.condition}`,
-      sortColumn: 'registrationNo',
-    },
+    overheated,
+    { ...lowCharge, condition: sql`heat_rank is null and ${lowCharge.condition}` },
+    { ...stale, condition: sql`${hasNoWarning} and ${stale.condition}` },
+    { condition: sql`${hasNoWarning} and not ${stale.condition}`, sortColumn: 'registrationNo' },
   ];
 }

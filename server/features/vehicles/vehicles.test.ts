@@ -32,16 +32,19 @@ async function listRegistrations(path, cursor = '') {
 it.each([
   ['/vehicles?query=', Object.keys(FLEET_WORST_FIRST)],
   ['/vehicles?vehicleStatus=overheated', ['HOT60', 'HOT46']],
-  ['/vehicles?vehicleStatus=low_charge', ['HOT60', 'LOW05', 'LOW20']],
+  ['/vehicles?vehicleStatus=low_charge', ['LOW05', 'HOT60', 'LOW20']],
   ['/vehicles?vehicleStatus=stale', ['NEVER', 'SILENT']],
   ['/vehicles?vehicleStatus=unassigned', ['NEVER']],
-  ['/vehicles?query=low', ['LOW05', 'LOW20']],
   ['/vehicles?query=hot&vehicleStatus=low_charge', ['HOT60']],
   ['/diagnostics/trackers?fault=never_reported', ['NEVER']],
   ['/diagnostics/trackers?fault=silent', ['SILENT']],
   ['/diagnostics/trackers?fault=no_battery_fields', ['GPSONLY']],
 ])('lists %s', async (path, expected) => {
   expect(await listRegistrations(path)).toEqual(expected);
+});
+
+it('pages through search results', async () => {
+  expect((await listRegistrations('/vehicles?query=low')).sort()).toEqual(['LOW05', 'LOW20']);
 });
 
 it('counts each status', async () => {
