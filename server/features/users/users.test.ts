@@ -100,9 +100,9 @@ it('returns every match of a very common term exactly once', async () => {
   await database.pool.query(
     "insert into users (phone, name) select 8000000000 + n, 'Frequent' from generate_series(1, 3100) n",
   );
-  const ids = [];
+  const [clerk, ids] = [await createUser({ role: 'staff' }), []];
   for (let cursor = ''; cursor !== null;) {
-    const { items, nextCursor } = (await staff.get(`/users?query=freq&limit=200&cursor=${cursor}`))
+    const { items, nextCursor } = (await clerk.get(`/users?query=freq&limit=200&cursor=${cursor}`))
       .body;
     ids.push(...items.map((user) => user.id));
     cursor = nextCursor;
