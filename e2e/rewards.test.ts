@@ -143,7 +143,7 @@ for (const isSecondRefused of [false, true]) {
     await page.context().setOffline(true);
     for (const phone of phones) await submitReferral(page, phone);
     await expect(findText(page, 'Queued')).toHaveCount(3);
-    await page.reload();
+    await page.goto('rewards');
     await expect(findText(page, 'Queued')).toHaveCount(3);
 
     await dropFirstReply(page, '/referrals');

@@ -51,6 +51,6 @@ for (const directory of [...packageDirectories].sort()) {
 }
 await writeFile(
   'assets/licences.json',
-  `${JSON.stringify({ packages: [...packages.values()], texts }, null, 1)}\n`,
+  `${JSON.stringify({ packages: [...packages.keys()].sort().map((name) => packages.get(name)), texts }, null, 1)}\n`,
 );
 console.log(`Wrote ${packages.size} packages to assets/licences.json`);

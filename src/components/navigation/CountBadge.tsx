@@ -26,7 +26,9 @@ export function CountBadge({
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 18,
+    minWidth: 19,
+    fontSize: 12,
+    lineHeight: 18,
     paddingHorizontal: 5,
     borderRadius: radii.pill,
     color: solidColors.onSolid,

@@ -22,7 +22,7 @@ export function BalanceCard({ ledger }: { ledger: Ledger }): ReactNode {
         </Column>
         <IconTile name="wallet-outline" size={48} />
       </Row>
-      <Row style={{ alignItems: 'flex-start' }}>
+      <Row style={{ alignItems: 'flex-end' }}>
         {(['totalEarned', 'totalRedeemed'] as const).map((total) => (
           <Column key={total} grows gap="none">
             <AppText variant="small">{t(`rewards.${total}`)}</AppText>

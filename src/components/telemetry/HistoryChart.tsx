@@ -40,6 +40,7 @@ const CHARTS: Record<SeriesName, ChartDefinition> = {
   runHours: { unit: 'hours' },
 };
 const AXIS_DATE_STYLES = { day: 'time', month: 'dayMonth', year: 'month' } as const;
+const AXIS_LABEL_WIDTH_PX = 84;
 const HEIGHT_PX = 140;
 const AXIS_WIDTH_PX = 34;
 
@@ -51,7 +52,7 @@ export function HistoryChart({
   seriesName: SeriesName;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const [width, setWidth] = useState(0);
   const { unit, ticks: lineTicks, bands = [] } = CHARTS[seriesName];
   const points = history.series[seriesName] ?? [];
@@ -66,6 +67,10 @@ export function HistoryChart({
     HEIGHT_PX,
   );
   const [fromMs, toMs] = [Date.parse(history.from), Date.parse(history.to)];
+  const axisTimes =
+    width >= 3 * AXIS_LABEL_WIDTH_PX * textScale
+      ? [fromMs, (fromMs + toMs) / 2, toMs]
+      : [fromMs, toMs];
   const formatValue = (value: number): string =>
     `${formatNumber(value)}${unit === 'percent' ? '' : ' '}${t(`units.${unit}`)}`;
   const summary = lineTicks
@@ -126,7 +131,7 @@ export function HistoryChart({
           </AppText>
         ))}
         <Row style={styles.timeAxis}>
-          {[fromMs, (fromMs + toMs) / 2, toMs].map((timeMs) => (
+          {axisTimes.map((timeMs) => (
             <AppText key={timeMs} variant="caption" isCentered>
               {formatDate(t, timeMs, AXIS_DATE_STYLES[history.period])}
             </AppText>

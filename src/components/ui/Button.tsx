@@ -35,7 +35,7 @@ export function Button({
   const { colors } = useTheme();
   const palettes: Record<ButtonVariant, [text: string, background: string, border?: string]> = {
     primary: [solidColors.onSolid, solidColors.brand],
-    secondary: [colors.tones.brand.text, colors.tones.brand.tint],
+    secondary: [colors.tones.brand.text, colors.tones.brand.tint, solidColors.brandOutline],
     plain: [colors.tones.brand.text, 'transparent'],
     danger: [solidColors.onSolid, solidColors.danger],
     dangerOutline: [colors.tones.danger.text, colors.card, colors.divider],

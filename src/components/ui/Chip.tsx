@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   chip: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    borderRadius: radii.pill,
+    borderRadius: radii.xl,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
   },

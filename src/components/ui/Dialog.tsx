@@ -21,7 +21,7 @@ export function Dialog({
   onClose,
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -37,7 +37,7 @@ export function Dialog({
             styles.panel,
             {
               backgroundColor: colors.card,
-              borderColor: colors.divider,
+              borderColor: isDark ? colors.outline : colors.divider,
               marginTop: insets.top + spacing.md,
               marginBottom: insets.bottom + spacing.md,
             },

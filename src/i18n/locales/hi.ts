@@ -442,7 +442,7 @@ export const hi: typeof en = {
     select: 'जाँच के लिए कोई कागज़ चुनें',
     approve: 'पास करें',
     approved: 'कागज़ पास हो गया',
-    reject: 'वापस करें',
+    reject: 'रिजेक्ट करें',
     rejectTitle: 'पास क्यों नहीं हुआ?',
   },
   fleet: {
@@ -642,7 +642,7 @@ export const hi: typeof en = {
       document_read: 'कागज़ देखा',
       document_review_started: 'जाँच शुरू की',
       document_approved: 'कागज़ पास किया',
-      document_rejected: 'कागज़ वापस किया',
+      document_rejected: 'कागज़ रिजेक्ट किया',
       document_deleted: 'कागज़ मिटाया',
       agreement_created: 'एग्रीमेंट बनाया',
       agreement_sent: 'एग्रीमेंट भेजा',

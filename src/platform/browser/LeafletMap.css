@@ -5,6 +5,8 @@
   background: none;
   box-shadow: none;
   color: inherit;
+  paint-order: stroke;
+  -webkit-text-stroke: 3px var(--land-color);
 }
 .leaflet-container .map-city::before {
   display: none;
@@ -16,4 +18,9 @@
   width: 48px;
   height: 48px;
   line-height: 48px;
+  color: inherit;
+  background: var(--land-color);
+}
+.leaflet-container.leaflet-touch .leaflet-bar {
+  border: 1px solid #83889a;
 }

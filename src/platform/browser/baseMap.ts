@@ -31,6 +31,7 @@ export function createTextElement(textContent: string): HTMLElement {
 
 /** Adds the base layers to `map` and returns a function that removes them. */
 export function addBaseMap(map: LeafletMap, colors: Palette, language: string): () => void {
+  map.getContainer().style.setProperty('--land-color', colors.bar);
   const pane = 'tilePane';
   const land = geoJSON(extractRegionalLand(), {
     pane,

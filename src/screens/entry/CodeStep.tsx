@@ -82,6 +82,7 @@ export function CodeStep({
             textContentType="oneTimeCode"
             autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
             rootStyle={styles.cells}
+            textInputStyle={styles.hiddenInput}
             renderCell={({ index, symbol, isFocused }) => (
               <View
                 key={index}
@@ -121,6 +122,7 @@ export function CodeStep({
 }
 
 const styles = StyleSheet.create({
+  hiddenInput: { color: 'transparent' },
   cells: { gap: spacing.sm },
   cell: {
     flex: 1,

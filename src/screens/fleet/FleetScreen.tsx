@@ -58,6 +58,7 @@ export function FleetScreen(): ReactNode {
           onPress={() => (isWide ? selectItem(undefined) : setIsMapShown(!isMapShown))}
         />
         <Button
+          grows
           isIconOnly
           variant="secondary"
           icon="cloud-upload-outline"

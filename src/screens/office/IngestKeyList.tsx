@@ -129,6 +129,8 @@ export function IngestKeyList({ header }: { header: ReactNode }): ReactNode {
           )}
           trailing={
             <ConfirmButton
+              isIconOnly
+              icon="trash-outline"
               variant="dangerOutline"
               label={t('trackers.revoke')}
               message={t('trackers.revokeQuestion', { name })}

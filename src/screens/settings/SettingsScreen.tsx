@@ -52,8 +52,7 @@ export function SettingsScreen(): ReactNode {
           title={user.name || t('common.noName')}
           caption={joinCaption(
             formatPhone(user.phone),
-            t(`roles.${user.role}`),
-            user.registrationNo,
+            user.registrationNo ?? t(`roles.${user.role}`),
           )}
           trailing={
             <DialogButton
