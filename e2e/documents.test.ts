@@ -208,3 +208,54 @@ test('a driver requests deletion, cancels it, requests it again, and staff compl
   expect(await server.dumpDatabase()).not.toContain('Driver One');
   expect(await server.listFilePaths()).toEqual([]);
 });
+
+test('a rotation in the preview is sent, and the second photo of a card is its back', async ({
+  openApp,
+}) => {
+  const page = await openApp(driver, 'document/aadhaar');
+  await uploadPhoto(page);
+  await expect(findText(page, 'Uploaded')).toBeVisible();
+  await chooseFile(page, 'Gallery', 'back.jpg', photo);
+  await findButton(page, 'Rotate').click();
+  await expect(page.getByRole('img', { name: 'Photo of the document' })).toHaveJSProperty(
+    'naturalWidth',
+    1500,
+  );
+  await pressDialogButton(page, 'Send');
+  await expect(findText(page, 'Uploaded')).toHaveCount(2);
+  const [{ id, documentSide }] = (await driver.get('/documents')).body.items;
+  const { width } = await sharp((await driver.get(`/documents/${id}/file`)).body).metadata();
+  expect([documentSide, width]).toEqual(['back', 1500]);
+});
+
+test('a document cannot be approved before its file is shown', async ({ server, openApp }) => {
+  await driver.uploadFile('/documents', photo, { docType: 'pan' });
+  const office = await openApp(server.staff, '', { hasFakeClock: true });
+  await office.route('**/file', () => {});
+  await findRow(office, 'PAN card').click();
+  await findButton(office, 'Approve').waitFor();
+  await office.clock.fastForward(5000);
+  await expect(findButton(office, 'Approve')).toBeDisabled();
+});
+
+test('the phone drops a file that staff removed, and the outbox of a deleted account', async ({
+  server,
+  openApp,
+}) => {
+  const { body: document } = await driver.uploadFile('/documents', photo, { docType: 'pan' });
+  const page = await openApp(driver, 'document/pan');
+  await findRow(page, 'Uploaded').click();
+  await expectImageShown(page);
+  await server.staff.delete(`/documents/${document.id}`);
+  await findButton(page, 'Back').click();
+  await expect.poll(() => listStoredFiles(page)).toEqual([]);
+
+  await page.context().setOffline(true);
+  await uploadPhoto(page);
+  await expect(findText(page, 'Queued')).toBeVisible();
+  await server.staff.post(`/users/${driver.id}/deletion-request`);
+  await server.staff.delete(`/users/${driver.id}`);
+  await page.context().setOffline(false);
+  await signIn(page, driver.phone, (phone) => server.smsGateway.getLastCode(phone));
+  await expect.poll(() => listStoredFiles(page)).toEqual([]);
+});

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
@@ -128,16 +128,20 @@ it('uploads a PDF, shows it from a local file and asks for its password', async 
 
 it('recovers a photo that was taken while Android killed the app', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  ImagePicker.launchCameraAsync.mockClear().mockReturnValue(new Promise(() => {}));
+  let entriesAtKill;
+  ImagePicker.launchCameraAsync.mockImplementation(async () => {
+    entriesAtKill = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    return { canceled: true };
+  });
   for (const text of ['Documents', 'Driver photo', 'Take a photo']) await pressText(text);
-  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+  await waitFor(() => expect(entriesAtKill).toBeDefined());
   screen.unmount();
+  await AsyncStorage.multiSet(entriesAtKill);
 
   mockPhotoEncoder();
   SecureStore.getItemAsync.mockResolvedValue(getStoredSession());
-  ImagePicker.getPendingResultAsync.mockResolvedValue({
-    assets: [{ uri: writeCacheFile('pending.jpg', 'pending').uri }],
-  });
+  new Directory(Paths.cache, 'ImagePicker').create();
+  writeCacheFile('ImagePicker/pending.jpg', 'pending');
   render(<App />);
   expect(await screen.findByText('Is everything readable?')).toBeOnTheScreen();
 });

@@ -12,10 +12,7 @@ export async function deleteExpiredRecords({ database, clock }: Dependencies): P
     // An outbox can retry for as long as a driver's session lasts.
     database.deleteFrom('idempotencyKeys').where('createdAt', '<', getCutoff(200)),
     database.deleteFrom('reportRejections').where('lastSeenAt', '<', getCutoff(7)),
-    database
-      .deleteFrom('heatAlerts')
-      .where('raisedAt', '<', getCutoff(400))
-      .where('acknowledgedBy', 'is not', null),
+    database.deleteFrom('heatAlerts').where('raisedAt', '<', getCutoff(400)),
   ];
   for (const statement of statements) await statement.execute();
 }

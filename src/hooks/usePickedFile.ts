@@ -3,13 +3,15 @@ import { useEffect, useState } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { useDevice } from '../contexts/DeviceContext';
 import type { LocalFile } from '../platform/types';
-import { pickPdf, pickPhoto, pickTable, recoverPhoto } from '../services/filePicker';
+import { pickPdf, pickPhoto, pickTable, recoverPhoto, rotatePhoto } from '../services/filePicker';
 import { withPendingCapture, type UploadTarget } from '../services/pendingCapture';
 
 const PICKERS = { pdf: pickPdf, table: pickTable, recovery: recoverPhoto };
 
 export type PickRequest =
-  { source: keyof typeof PICKERS } | { source: 'camera' | 'gallery'; target: UploadTarget };
+  | { source: keyof typeof PICKERS }
+  | { source: 'camera' | 'gallery'; target: UploadTarget }
+  | { source: 'rotation'; photo: LocalFile };
 
 interface PickedFile {
   file: LocalFile | null;
@@ -26,10 +28,11 @@ export function usePickedFile(onPicked?: (file: LocalFile) => void): PickedFile 
   const { user } = useAccount();
   const [file, setFile] = useState<LocalFile | null>(null);
   const { mutate, error, isPending, variables } = useMutation({
-    mutationFn: (request: PickRequest) =>
-      'target' in request
-        ? withPendingCapture(user.id, request.target, () => pickPhoto(files, request.source))
-        : PICKERS[request.source](files),
+    mutationFn(request: PickRequest) {
+      if ('photo' in request) return rotatePhoto(request.photo);
+      if (!('target' in request)) return PICKERS[request.source](files, user.id);
+      return withPendingCapture(user.id, request.target, () => pickPhoto(files, request.source));
+    },
     onSuccess(pickedFile) {
       if (!pickedFile) return;
       setFile(pickedFile);

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDevice } from '../contexts/DeviceContext';
 import { requestCode, verifyCode } from '../services/api/users';
+import { eraseAbandonedOutbox } from '../services/outbox/pausedOutbox';
 import { usePreferences } from '../stores/preferencesStore';
 import { toClientError } from '../utils/clientError';
 
@@ -25,17 +26,17 @@ export interface SignInFlow {
 }
 
 export function useSignIn(): SignInFlow {
-  const { publicHttp, sessionStore } = useDevice();
+  const { publicHttp, sessionStore, files } = useDevice();
   const language = usePreferences((state) => state.language) ?? undefined;
   const [challenge, setChallenge] = useState<Challenge | null>(null);
 
   const { mutate, reset, isPending, error } = useMutation({
     async mutationFn({ phone, code }: { phone: string; code?: string }) {
-      if (code)
-        await sessionStore
-          .getState()
-          .saveSession(await verifyCode(publicHttp, { phone, code, language }));
-      else setChallenge({ phone, ...(await requestCode(publicHttp, { phone, language })) });
+      if (!code)
+        return setChallenge({ phone, ...(await requestCode(publicHttp, { phone, language })) });
+      const session = await verifyCode(publicHttp, { phone, code, language });
+      await sessionStore.getState().saveSession(session);
+      await eraseAbandonedOutbox(session.user, files);
     },
     onError(failure, { phone }) {
       const { resendAt, lockedUntil } = toClientError(failure).details as Partial<Challenge>;

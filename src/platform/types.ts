@@ -50,10 +50,15 @@ export interface FileAdapter {
   openFile(path: string): Promise<string | null>;
   /** Deletes the file or directory at `path`, if it exists. */
   deletePath(path: string): Promise<void>;
+  listFileNames(directory: string): Promise<string[]>;
   readBytes(uri: string): Promise<Bytes>;
   createTemporaryUri(bytes: Bytes, name: string): Promise<string>;
   /** Frees a temporary or picked file. A file from `writeFile` is kept. */
   releaseUri(uri: string): void;
+  /** Deletes the temporary and picked files that a killed app left behind. */
+  deleteTemporaryFiles?(): void;
+  /** Moves the photo that the camera has saved since `sinceMs`, if any, to `path`. */
+  moveCameraPhoto?(sinceMs: number, path: string): Promise<void>;
   appendToForm(form: FormData, file: LocalFile): Promise<void>;
   /** Hands `file` to the user: a download in a browser, the share sheet on a phone. */
   exportFile(file: LocalFile): Promise<void>;
@@ -86,6 +91,8 @@ export interface PlatformAdapters {
   restartApp(): void;
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;
+  /** True when `PdfView` zooms by pinching and ignores its `zoom`. */
+  hasPdfPinchZoom?: boolean;
   ZoomArea: ComponentType<ZoomAreaProps>;
   RefreshControl: ComponentType<RefreshControlProps>;
   installation?: StoreApi<InstallationState>;

@@ -4,12 +4,16 @@ import type { Page } from '../../contracts/schemas/common';
 import type { Session, User } from '../../contracts/schemas/users';
 import type { PlatformAdapters } from '../platform/types';
 import type { SessionStore } from '../stores/sessionStore';
+import { toClientError } from '../utils/clientError';
 import { createHttpClient, type HttpClient } from './api/httpClient';
 import { revokeSession } from './api/users';
 import { createFileCache, type FileCache } from './fileCache';
 import { Outbox } from './outbox/outbox';
 import { OutboxStorage } from './outbox/outboxStorage';
+import { markOutboxPaused } from './outbox/pausedOutbox';
 import { createQueryCache, type QueryCache } from './queryCache';
+
+const REVOCATION_RETRY_MS = 5000;
 
 /** Everything that belongs to one session. Nothing in it is shared with the next account. */
 export interface AccountServices {
@@ -42,6 +46,14 @@ function prependRecord(
   });
 }
 
+/** The token is already erased from storage, so retries last only while the app is open. */
+function revokeWithRetry(http: HttpClient): void {
+  revokeSession(http).catch((error: unknown) => {
+    if (toClientError(error).isTransient)
+      setTimeout(() => revokeWithRetry(http), REVOCATION_RETRY_MS);
+  });
+}
+
 export function createAccountServices(
   { apiUrl, files }: PlatformAdapters,
   sessionStore: SessionStore,
@@ -67,7 +79,9 @@ export function createAccountServices(
 
   /** Keeps the outbox, which resumes when the same user signs in again. */
   async function endSession(): Promise<void> {
-    if (!isCurrentSession()) return;
+    const { session } = sessionStore.getState();
+    if (session?.token !== token) return;
+    if (outbox.store.getState().items.length > 0) await markOutboxPaused(session.user);
     await Promise.all([queryCache.eraseCache(), fileCache.eraseFiles()]).finally(
       sessionStore.getState().clearSession,
     );
@@ -96,8 +110,7 @@ export function createAccountServices(
       await Promise.all([outbox.discardAllItems(), queryCache.eraseCache()])
         .then(() => files.deletePath(accountId))
         .finally(endSession);
-      // Offline the server cannot be told; the token is already gone from this device.
-      void Promise.allSettled([revokeSession(http)]);
+      revokeWithRetry(http);
     },
   };
 }

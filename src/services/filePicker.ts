@@ -4,6 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { MAX_FILE_BYTES, MAX_PHOTO_EDGE_PX } from '../../contracts/limits';
 import type { FileAdapter, LocalFile } from '../platform/types';
 import { ClientError } from '../utils/clientError';
+import { getRecoveredPhotoPath } from './pendingCapture';
 
 const JPEG_QUALITY = 0.75;
 /** A small PNG is usually a screenshot or has transparency, which JPEG would turn black. */
@@ -19,11 +20,14 @@ const TABLE_MIME_TYPES = [
 ];
 
 /** Decoding applies the EXIF orientation, and encoding writes no EXIF. */
-async function reencodePhoto({
-  uri,
-  mimeType,
-  fileSize = Infinity,
-}: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+async function reencodePhoto(
+  {
+    uri,
+    mimeType,
+    fileSize = Infinity,
+  }: Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType' | 'fileSize'>,
+  rotationDegrees = 0,
+): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   if (Math.max(original.width, original.height) > MAX_PHOTO_EDGE_PX) {
@@ -33,12 +37,17 @@ async function reencodePhoto({
         : { height: MAX_PHOTO_EDGE_PX },
     );
   }
+  if (rotationDegrees) context.rotate(rotationDegrees);
   const resized = await context.renderAsync();
   const format =
     mimeType === 'image/png' && fileSize <= MAX_LOSSLESS_BYTES ? SaveFormat.PNG : SaveFormat.JPEG;
   const saved = await resized.saveAsync({ format, compress: JPEG_QUALITY });
   for (const nativeObject of [original, resized, context]) nativeObject.release();
   return { uri: saved.uri, name: `photo.${format}`, mimeType: `image/${format}` };
+}
+
+export function rotatePhoto(photo: LocalFile): Promise<LocalFile> {
+  return reencodePhoto({ ...photo, fileSize: 0 }, 90);
 }
 
 async function preparePhoto(
@@ -63,11 +72,22 @@ export async function pickPhoto(
       (await launchPicker({ mediaTypes: 'images', quality: 1 })).assets?.[0],
     );
   } catch (error) {
-    throw new ClientError('FILE_TYPE_UNSUPPORTED', 0, { cause: error });
+    // Android 9 and older ask for the storage permission during the launch.
+    const isDenied = (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+    throw new ClientError(isDenied ? 'CAMERA_DENIED' : 'FILE_TYPE_UNSUPPORTED', 0, {
+      cause: error,
+    });
   }
 }
 
-export async function recoverPhoto(files: FileAdapter): Promise<LocalFile | null> {
+/** The picker's pending result covers the gallery, but Android often drops it with the process. */
+export async function recoverPhoto(
+  files: FileAdapter,
+  accountId: string,
+): Promise<LocalFile | null> {
+  const path = getRecoveredPhotoPath(accountId);
+  const uri = await files.openFile(path);
+  if (uri) return reencodePhoto({ uri }).finally(() => files.deletePath(path));
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? preparePhoto(files, result.assets?.[0]) : null;
 }

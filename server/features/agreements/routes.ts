@@ -4,7 +4,7 @@ import {
   AgreementQuery,
   SignatureFields,
 } from '../../../contracts/schemas/agreements';
-import { IdParams, NoContent, PageOf } from '../../../contracts/schemas/common';
+import { IdempotencyHeaders, IdParams, NoContent, PageOf } from '../../../contracts/schemas/common';
 import { scopeQuery } from '../../authorization';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
@@ -52,12 +52,15 @@ export function registerAgreementRoutes(api: Api, dependencies: Dependencies): v
       config: { access: 'staff' },
       schema: {
         summary: 'Create an agreement',
+        headers: IdempotencyHeaders,
         body: AgreementCreation,
         response: { 201: Agreement },
       },
     },
-    async ({ actor, body }, reply) =>
-      reply.code(201).send(await createAgreement(dependencies, actor, body)),
+    async ({ actor, body, headers }, reply) =>
+      reply
+        .code(201)
+        .send(await createAgreement(dependencies, actor, body, headers['idempotency-key'])),
   );
 
   api.post(

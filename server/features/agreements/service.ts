@@ -8,6 +8,7 @@ import type { Dependencies } from '../../dependencies';
 import { AppError, createValidationError, requireValid } from '../../errors';
 import { recordAuditEvents } from '../audit/repository';
 import { deleteFiles, type StoredFile } from '../files/service';
+import { runIdempotentTransaction } from '../idempotency/repository';
 import { lockUser } from '../users/repository';
 import {
   deleteAgreementRow,
@@ -46,20 +47,25 @@ function parseSignedAt(input: string | undefined, nowMs: number): string {
 }
 
 export function createAgreement(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   creation: AgreementCreation,
+  key?: string,
 ): Promise<Agreement> {
   const input = {
     userId: creation.userId,
     title: requireValid('title', parseTitle(creation.title)),
   };
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, input.userId);
-    const agreement = await getAgreement(transaction, await insertAgreement(transaction, input));
-    await recordChange(transaction, actor, 'agreement_created', agreement);
-    return agreement;
-  });
+  return runIdempotentTransaction(
+    dependencies,
+    { userId: actor.id, scope: 'agreements', key, input },
+    async (transaction) => {
+      await lockUser(transaction, input.userId);
+      const agreement = await getAgreement(transaction, await insertAgreement(transaction, input));
+      await recordChange(transaction, actor, 'agreement_created', agreement);
+      return agreement;
+    },
+  );
 }
 
 type StatusChange =

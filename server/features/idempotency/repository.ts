@@ -6,7 +6,7 @@ import { computeKeyedHash } from '../../secrets';
 
 interface IdempotentRequest {
   userId: string;
-  scope: 'referrals' | 'documents' | 'redemptions';
+  scope: 'referrals' | 'documents' | 'redemptions' | 'agreements';
   key: string | undefined;
   /** The normalised input. Reusing `key` with another input is refused. */
   input: object;

@@ -28,6 +28,10 @@ beforeEach(async () => {
 
 it.each([
   ['commas', formatTable([HEADER, ...ROWS])],
+  [
+    'an exact exponent and a total row',
+    formatTable([HEADER, ...ROWS, ['Total', '3']]).replace('9100000011', '9.100000011E+09'),
+  ],
   ['tabs', formatTable([HEADER, ...ROWS], '\t')],
   ['UTF-16 text', Buffer.from(`\ufeff${formatTable([HEADER, ...ROWS], '\t')}`, 'utf16le')],
   [
@@ -90,6 +94,7 @@ it.each([
   [['HR38AB0009', '3.5E+14'], 'trackerDeviceId', 'NUMBER_ROUNDED'],
   [['HR38AB0009', 'unit-9', '900000001'], 'driverPhone', 'PHONE_INVALID'],
   [['hr38ab0008', 'unit-9'], 'registrationNo', 'VALUE_REPEATED'],
+  [['Applied', 'unit-9'], 'registrationNo', 'REGISTRATION_INVALID'],
   [['HR38AB0009'], 'trackerDeviceId', 'VALUE_MISSING'],
   [['HR38AB0009', 'unit-9', '', 'No Phone'], 'driverPhone', 'VALUE_MISSING'],
   [['HR38AB0009', 'unit-9', '9000000019', '???? ??'], 'driverName', 'TEXT_ENCODING_LOST'],

@@ -36,6 +36,7 @@ const CELL_RULES: Record<
 };
 
 const EMPTY_MARKER = /^(?:[-–—]+|#?n\/?a|n\.a\.?|nil|null|none|nan)$/i;
+const TOTAL_LABEL = /^(?:(?:grand |sub ?)?totals?|कुल(?: योग)?)(?:[\s:]|$)/i;
 /** What Hindi becomes when a file is saved in a legacy code page. */
 const LOST_TEXT = /\?\?|\ufffd/;
 
@@ -47,6 +48,9 @@ function cleanCell(cell: string): string {
     .trim()
     .replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2');
   if (EMPTY_MARKER.test(text)) return '';
+  // Scientific notation is exact only while it still spells out every digit.
+  const [, leadingDigit, fraction, exponent] = /^(\d)\.(\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  if (fraction?.length === Number(exponent)) return leadingDigit + fraction;
   return /^(?:\d+|\d{1,3}(?:,\d{2,3})+)(?:\.0{1,2})?$/.test(text)
     ? text.replace(/,|\.0+$/g, '')
     : text;
@@ -89,12 +93,18 @@ function parseTable(table: Table): ParsedImport {
 
   const rows: ImportRow[] = [];
   const errors: ImportError[] = [];
+  const lastRowIndex = table.findLastIndex((cells) => cells.some((cell) => cell.trim()));
   let dataRowCount = 0;
   table.forEach((cells, rowIndex) => {
     // A printed list repeats its header on each page.
     if (
       rowIndex <= headerIndex ||
       usedColumns.every(({ index }) => cells[index] === headers[index])
+    )
+      return;
+    if (
+      TOTAL_LABEL.test(cells.find((cell) => cell.trim())?.trim() ?? '') &&
+      rowIndex === lastRowIndex
     )
       return;
     const row: ImportRow = { rowNumber: rowIndex + 1 };
@@ -104,7 +114,9 @@ function parseTable(table: Table): ParsedImport {
       const text = cells[index] ? cleanCell(cells[index]) : '';
       if (!text) continue;
       hasContent = true;
-      const value = LOST_TEXT.test(text) ? null : CELL_RULES[columnName].parseValue(text);
+      // An identifier without a digit is a remark, such as "applied" or "pending".
+      const isUsable = columnName === 'driverName' ? !LOST_TEXT.test(text) : /\p{Nd}/u.test(text);
+      const value = isUsable ? CELL_RULES[columnName].parseValue(text) : null;
       if (value !== null && !seenValues.has(value)) {
         row[columnName] = value;
         if (columnName !== 'driverName') seenValues.add(value);

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useRemoteFile } from '../../hooks/useRemoteFile';
-import type { PdfFailure } from '../../platform/types';
+import type { LocalFile, PdfFailure } from '../../platform/types';
 import type { RemoteFile } from '../../services/fileCache';
 import { radii } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -42,11 +42,18 @@ function RotatedImage({
   );
 }
 
+interface FileViewerProps {
+  uri: string;
+  mimeType: string;
+  /** Replaces the rotation of the view, for a caller that rotates the file itself. */
+  onRotate?(): void;
+}
+
 /** Fills its parent with a local image or PDF. */
-export function FileViewer({ uri, mimeType }: { uri: string; mimeType: string }): ReactNode {
+export function FileViewer({ uri, mimeType, onRotate }: FileViewerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { PdfView, ZoomArea } = useDevice();
+  const { PdfView, ZoomArea, hasPdfPinchZoom } = useDevice();
   const [zoom, setZoom] = useState(1);
   const [quarterTurns, setQuarterTurns] = useState(0);
   const [password, setPassword] = useState('');
@@ -81,33 +88,43 @@ export function FileViewer({ uri, mimeType }: { uri: string; mimeType: string })
           )}
         </Suspense>
       </View>
-      <Row style={styles.toolbar}>
-        <Button
-          isIconOnly
-          variant="secondary"
-          icon="remove"
-          label={t('viewer.zoomOut')}
-          isDisabled={zoom === 1}
-          onPress={() => setZoom(zoom - 1)}
-        />
-        <Button
-          isIconOnly
-          variant="secondary"
-          icon="add"
-          label={t('viewer.zoomIn')}
-          isDisabled={zoom === MAX_ZOOM}
-          onPress={() => setZoom(zoom + 1)}
-        />
-        {!isPdf && (
+      {!(isPdf && hasPdfPinchZoom) && (
+        <Row style={styles.toolbar}>
           <Button
+            isIconOnly
             variant="secondary"
-            icon="reload-outline"
-            label={t('viewer.rotate')}
-            onPress={() => setQuarterTurns(quarterTurns + 1)}
+            icon="remove"
+            label={t('viewer.zoomOut')}
+            isDisabled={zoom === 1}
+            onPress={() => setZoom(zoom - 1)}
           />
-        )}
-      </Row>
+          <Button
+            isIconOnly
+            variant="secondary"
+            icon="add"
+            label={t('viewer.zoomIn')}
+            isDisabled={zoom === MAX_ZOOM}
+            onPress={() => setZoom(zoom + 1)}
+          />
+          {!isPdf && (
+            <Button
+              variant="secondary"
+              icon="reload-outline"
+              label={t('viewer.rotate')}
+              onPress={onRotate ?? (() => setQuarterTurns(quarterTurns + 1))}
+            />
+          )}
+        </Row>
+      )}
     </Column>
+  );
+}
+
+export function FilePreview({ file, onRotate }: { file: LocalFile; onRotate?(): void }): ReactNode {
+  return (
+    <View style={styles.preview}>
+      <FileViewer {...file} onRotate={onRotate} />
+    </View>
   );
 }
 
@@ -126,5 +143,6 @@ const styles = StyleSheet.create({
   canvas: { flex: 1, borderRadius: radii.md, borderWidth: 1, overflow: 'hidden' },
   imageFrame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   image: { position: 'absolute' },
+  preview: { minHeight: 270 },
   toolbar: { justifyContent: 'center' },
 });

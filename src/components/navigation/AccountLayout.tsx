@@ -4,7 +4,7 @@ import { AccountProvider, useAccount } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCaptureRecovery } from '../../hooks/useCaptureRecovery';
-import { useFleetConfig } from '../../hooks/useFleetConfig';
+import { useOfflineData } from '../../hooks/useOfflineData';
 import { useQueueCounts } from '../../hooks/useOffice';
 import { useProfileSync } from '../../hooks/useProfile';
 import { Row } from '../ui/Layout';
@@ -26,8 +26,7 @@ function AccountNavigator(): ReactNode {
   useProfileSync();
   useQueueCounts({ isPolled: true });
   useCaptureRecovery();
-  // Caches the office's number before a screen needs it offline.
-  useFleetConfig();
+  useOfflineData();
   return (
     <Row grows gap="none" style={{ alignItems: 'stretch' }}>
       {isWide && <SideBar />}

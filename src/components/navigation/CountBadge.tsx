@@ -6,7 +6,7 @@ import { formatCappedCount } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import type { NavigationItem } from './useNavigationItems';
 
-/** The Fleet badge counts heat alerts, so it alone is red. */
+/** The staff queue is routine work. The other badges count heat alerts or refused items. */
 export function CountBadge({
   item,
   style,
@@ -14,7 +14,7 @@ export function CountBadge({
   item: NavigationItem;
   style?: StyleProp<TextStyle>;
 }): ReactNode {
-  const backgroundColor = item.path === '/fleet' ? solidColors.danger : solidColors.brand;
+  const backgroundColor = item.path === '/staff' ? solidColors.brand : solidColors.danger;
   return (
     item.badgeCount > 0 && (
       <AppText variant="chip" isCentered style={[styles.badge, { backgroundColor }, style]}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useQueueCounts } from '../../hooks/useOffice';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import {
   DRIVER_TABS,
   OFFICE_TOOLS,
@@ -34,6 +35,10 @@ export function useNavigationItems(): { tabs: NavigationItem[]; tools: Navigatio
         '/fleet': counts.heatAlerts,
       }
     : {};
+  for (const { resource, errorCode } of useOutboxItems()) {
+    const path = resource === 'referrals' ? '/rewards' : '/documents';
+    if (errorCode) badgeCounts[path] = (badgeCounts[path] ?? 0) + 1;
+  }
   const buildItem = (destination: Destination): NavigationItem => ({
     ...destination,
     label: t(destination.labelKey),

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCalendarMonth } from '../../../contracts/calendar';
 import type { User } from '../../../contracts/schemas/users';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useLedger, useRewardActions } from '../../hooks/useRewards';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatNumber, formatPhone, joinCaption } from '../../utils/format';
@@ -19,11 +19,11 @@ export function RedemptionDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const balance = useLedger(driver.id).firstPage?.balance ?? null;
+  const ledger = useLedger(driver.id).firstPage;
   const { createRedemption } = useRewardActions();
   const [emiMonth, setEmiMonth] = useState(getCalendarMonth(useServerTime()));
-  // One key per opened dialog: a retry after a lost reply cannot enter a second redemption.
-  const [idempotencyKey] = useState(randomUUID);
+  const sendOnce = useIdempotencyKey(`redemption:${driver.id}`);
+  const redeemedCoins = ledger?.emiMonths.find((month) => month.emiMonth === emiMonth)?.coins;
   return (
     <FormDialog
       title={t('redemptions.redeem')}
@@ -33,9 +33,8 @@ export function RedemptionDialog({
         note: { kind: 'note', label: t('fields.note') },
       }}
       onSubmit={({ coins, note }) =>
-        createRedemption(
-          { userId: driver.id, emiMonth, coins: Number(coins), note },
-          idempotencyKey,
+        sendOnce((key) =>
+          createRedemption({ userId: driver.id, emiMonth, coins: Number(coins), note }, key),
         )
       }
       onClose={onClose}
@@ -45,9 +44,15 @@ export function RedemptionDialog({
       </AppText>
       <Notice
         icon="wallet-outline"
-        message={t('redemptions.available', { coins: formatNumber(balance) })}
+        message={t('redemptions.available', { coins: formatNumber(ledger?.balance ?? null) })}
       />
       <MonthPicker emiMonth={emiMonth} onChange={setEmiMonth} />
+      {redeemedCoins !== undefined && (
+        <Notice
+          tone="warning"
+          message={t('redemptions.alreadyRedeemed', { coins: formatNumber(redeemedCoins) })}
+        />
+      )}
     </FormDialog>
   );
 }

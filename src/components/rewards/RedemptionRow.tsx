@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Redemption } from '../../../contracts/schemas/rewards';
 import { useAccount } from '../../contexts/AccountContext';
 import { useRewardActions } from '../../hooks/useRewards';
-import { formatDate, formatNumber, formatPerson, joinCaption } from '../../utils/format';
+import {
+  formatDate,
+  formatNumber,
+  formatPerson,
+  formatPhone,
+  joinCaption,
+} from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { ConfirmButton } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Layout';
@@ -23,7 +29,11 @@ export function RedemptionRow({ redemption }: { redemption: Redemption }): React
     <ListRow
       icon="calendar-outline"
       title={details.name}
-      caption={joinCaption(details.month, redemption.registrationNo, redemption.note)}
+      caption={joinCaption(
+        details.month,
+        redemption.registrationNo ?? formatPhone(redemption.driverPhone),
+        redemption.note,
+      )}
       trailing={<AppText variant="title">{`₹${details.coins}`}</AppText>}
     >
       {redemption.userId === user.id ? (

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS, getDayStartMs } from '../../../contracts/calendar';
 import type { User } from '../../../contracts/schemas/users';
+import { useLedger } from '../../hooks/useRewards';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useUserActions } from '../../hooks/useUsers';
-import { formatPerson } from '../../utils/format';
+import { formatNumber, formatPerson } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { ConfirmButton } from '../ui/ConfirmDialog';
@@ -26,6 +27,12 @@ export function DeletionDueChip({ dueAt }: { dueAt: string | null }): ReactNode 
       label={daysLeft < 0 ? t('deletion.overdue') : t('deletion.daysLeft', { count: daysLeft })}
     />
   );
+}
+
+function LedgerNotice({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const coins = formatNumber(useLedger(userId).firstPage?.balance ?? null);
+  return <Notice message={t('deletion.ledgerKept', { coins })} />;
 }
 
 export function CompleteDeletionButton({
@@ -51,7 +58,7 @@ export function CompleteDeletionButton({
           <AppText variant="small">{t(`deletion.erased.${item}`)}</AppText>
         </Row>
       ))}
-      <Notice message={t('deletion.ledgerKept')} />
+      <LedgerNotice userId={user.id} />
     </ConfirmButton>
   );
 }

@@ -8,12 +8,13 @@ import { useServerTime } from '../../hooks/useServerTime';
 import type { LocalFile } from '../../platform/types';
 import { formatPerson, joinCaption } from '../../utils/format';
 import { AgreementRow } from '../documents/AgreementRow';
+import { FilePreview } from '../documents/FileViewer';
 import { FormDialog } from '../forms/FormDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Layout';
-import { ErrorNotice, Notice } from '../ui/Notice';
+import { ErrorNotice } from '../ui/Notice';
 import { TaskButton } from '../ui/TaskButton';
 
 function SignatureDialog({
@@ -39,7 +40,7 @@ function SignatureDialog({
       <AppText>
         {joinCaption(agreement.title, formatPerson(t, agreement.driverName, agreement.driverPhone))}
       </AppText>
-      <Notice icon="document-attach-outline" message={file.name} />
+      <FilePreview file={file} />
     </FormDialog>
   );
 }

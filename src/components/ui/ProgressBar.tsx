@@ -21,6 +21,7 @@ export function ProgressBar({
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -18,7 +18,7 @@ export function Skeleton(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Column gap="sm" role="progressbar" aria-label={t('common.loading')}>
+    <Column gap="sm" accessible role="progressbar" aria-label={t('common.loading')}>
       {[1, 0.7, 0.4].map((opacity) => (
         <View
           key={opacity}

@@ -251,7 +251,7 @@ export const en = {
     submit: 'Send referral',
     outcome: {
       sent: 'Referral sent',
-      queued: 'Saved. It will be sent when the internet is back.',
+      queued: 'Saved. It will be sent as soon as the internet allows.',
     },
     status: {
       submitted: 'Submitted',
@@ -273,10 +273,11 @@ export const en = {
     redeem: 'Redeem coins',
     confirm: 'Confirm redemption',
     available: 'Balance: {{coins}} coins',
+    alreadyRedeemed: 'Already redeemed for this month: {{coins}} coins',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     convert: 'Mark converted',
-    cancel: 'Cancel entry',
+    cancel: 'Undo entry',
     convertQuestion:
       'Has ₹{{coins}} been taken off the {{month}} EMI of {{name}}? This cannot be undone.',
     cancelQuestion: '{{coins}} coins for {{month}} go back to {{name}}.',
@@ -421,7 +422,7 @@ export const en = {
       referrals: 'Names and numbers in their referrals',
       vehicle: 'The link to their vehicle',
     },
-    ledgerKept: 'Coin entries stay, without name or note.',
+    ledgerKept: 'Coin entries stay, without name or note. Unused coins that are lost: {{coins}}.',
     completed: 'Account deleted',
   },
   staff: {
@@ -610,9 +611,9 @@ export const en = {
     exported_other: 'Your last export has {{count}} entries.',
     convert: 'Mark exported as converted',
     convertQuestion_one:
-      'The {{count}} entry in your last export becomes converted. This cannot be undone.',
+      'The {{count}} entry in your last export becomes converted. Check that your file has the same number. This cannot be undone.',
     convertQuestion_other:
-      'The {{count}} entries in your last export become converted. This cannot be undone.',
+      'The {{count}} entries in your last export become converted. Check that your file has the same number. This cannot be undone.',
     empty: 'No pending redemptions for this month',
   },
   audit: {

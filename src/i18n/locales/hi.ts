@@ -273,6 +273,7 @@ export const hi: typeof en = {
     redeem: 'किस्त में कॉइन लगाएँ',
     confirm: 'पक्का करें',
     available: 'बचे हुए कॉइन: {{coins}}',
+    alreadyRedeemed: 'इस महीने में पहले से लगे कॉइन: {{coins}}',
     previousMonth: 'पिछला महीना',
     nextMonth: 'अगला महीना',
     convert: 'छूट दे दी',
@@ -420,7 +421,7 @@ export const hi: typeof en = {
       referrals: 'इनके भेजे हुए नाम और नंबर',
       vehicle: 'गाड़ी से इनका जुड़ाव',
     },
-    ledgerKept: 'कॉइन का हिसाब बिना नाम और नोट के रहेगा।',
+    ledgerKept: 'कॉइन का हिसाब बिना नाम और नोट के रहेगा। बचे हुए कॉइन जो चले जाएँगे: {{coins}}।',
     completed: 'खाता मिट गया',
   },
   staff: {
@@ -602,8 +603,10 @@ export const hi: typeof en = {
     exported_one: 'आपकी पिछली फ़ाइल में {{count}} एंट्री है।',
     exported_other: 'आपकी पिछली फ़ाइल में {{count}} एंट्री हैं।',
     convert: 'फ़ाइल की सारी छूट दे दी',
-    convertQuestion_one: 'पिछली फ़ाइल की {{count}} एंट्री किस्त में लगी मानी जाएगी। यह वापस नहीं होगा।',
-    convertQuestion_other: 'पिछली फ़ाइल की {{count}} एंट्री किस्त में लगी मानी जाएँगी। यह वापस नहीं होगा।',
+    convertQuestion_one:
+      'पिछली फ़ाइल की {{count}} एंट्री किस्त में लगी मानी जाएगी। अपनी फ़ाइल से गिनती मिला लें। यह वापस नहीं होगा।',
+    convertQuestion_other:
+      'पिछली फ़ाइल की {{count}} एंट्री किस्त में लगी मानी जाएँगी। अपनी फ़ाइल से गिनती मिला लें। यह वापस नहीं होगा।',
     empty: 'इस महीने की कोई छूट बाकी नहीं',
   },
   audit: {

@@ -4,7 +4,7 @@ import {
   type PDFDocumentProxy,
   type RenderTask,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../theme/tokens';
 import type { PdfViewProps } from '../types';
@@ -78,8 +78,23 @@ export function CanvasPdf({ uri, password, zoom, onFailure }: PdfViewProps): Rea
     return () => void task.destroy();
   }, [uri, password, onFailure]);
 
+  const viewportRef = useRef<HTMLDivElement>(null);
+  const scrollFractionRef = useRef(0);
+  useLayoutEffect(() => {
+    viewportRef.current?.scrollTo({
+      top: scrollFractionRef.current * viewportRef.current.scrollHeight,
+    });
+  }, [zoom]);
+
   return (
-    <div tabIndex={0} style={{ position: 'absolute', inset: 0, overflow: 'auto' }}>
+    <div
+      ref={viewportRef}
+      onScroll={({ currentTarget }) =>
+        (scrollFractionRef.current = currentTarget.scrollTop / currentTarget.scrollHeight)
+      }
+      tabIndex={0}
+      style={{ position: 'absolute', inset: 0, overflow: 'auto' }}
+    >
       {pdf &&
         Array.from({ length: pdf.numPages }, (_page, index) => (
           <PdfPage key={index} pdf={pdf} pageNumber={index + 1} zoom={zoom} onFailure={onFailure} />

@@ -16,6 +16,10 @@ export function createBrowserFiles(): FileAdapter {
         store,
       );
     },
+    listFileNames: async (directory) =>
+      (await keys<string>(store)).flatMap((path) =>
+        path.startsWith(`${directory}/`) ? path.slice(directory.length + 1) : [],
+      ),
     readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     createTemporaryUri: async (bytes) => URL.createObjectURL(new Blob([bytes])),
     releaseUri: (uri) => URL.revokeObjectURL(uri),

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Fragment, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
@@ -27,7 +28,19 @@ function getRegion(points: Coordinates[]): Region {
   };
 }
 
-export function NativeMap({ markers, focus, onUserMove, onMarkerPress }: MapViewProps): ReactNode {
+interface VisibleMapProps extends MapViewProps {
+  lastRegion: Region | undefined;
+  onRegionChange(region: Region): void;
+}
+
+function VisibleMap({
+  markers,
+  focus,
+  lastRegion,
+  onRegionChange,
+  onUserMove,
+  onMarkerPress,
+}: VisibleMapProps): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
@@ -51,24 +64,44 @@ export function NativeMap({ markers, focus, onUserMove, onMarkerPress }: MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={t('map.title')}
-      initialRegion={focus ? getRegion(focus) : undefined}
+      initialRegion={focus ? getRegion(focus) : lastRegion}
+      onRegionChangeComplete={onRegionChange}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       toolbarEnabled={false}
       rotateEnabled={false}
       onMapReady={() => setIsReady(true)}
       onPanDrag={onUserMove}
     >
-      {markers.map(({ id, lat, lng, label, subject, tone }) => (
-        <Marker
-          key={id + tone}
-          coordinate={{ latitude: lat, longitude: lng }}
-          anchor={{ x: 0.5, y: 0.5 }}
-          title={label}
-          onPress={() => onMarkerPress?.(id)}
-        >
-          <MarkerBadge subject={subject} tone={tone} />
-        </Marker>
-      ))}
+      {/* On Android, inserting a marker before another leaves that one behind, so all remount together. */}
+      <Fragment key={markers.map(({ id, tone }) => id + tone).join()}>
+        {markers.map(({ id, lat, lng, label, subject, tone }) => (
+          <Marker
+            key={id}
+            coordinate={{ latitude: lat, longitude: lng }}
+            anchor={{ x: 0.5, y: 0.5 }}
+            title={label}
+            onPress={() => onMarkerPress?.(id)}
+          >
+            <MarkerBadge subject={subject} tone={tone} />
+          </Marker>
+        ))}
+      </Fragment>
     </MapView>
+  );
+}
+
+/** The native map mishandles being hidden and ignores a change of theme, so both recreate it. */
+export function NativeMap(mapProps: MapViewProps): ReactNode {
+  const { isDark } = useTheme();
+  const [lastRegion, setLastRegion] = useState<Region>();
+  return (
+    useIsFocused() && (
+      <VisibleMap
+        key={String(isDark)}
+        {...mapProps}
+        lastRegion={lastRegion}
+        onRegionChange={(region) => setLastRegion(region)}
+      />
+    )
   );
 }

@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '../types';
 
-/** `uri` is always a local file: the library's own downloader is never used. */
-export function NativePdf({ uri, password, zoom, onFailure }: PdfViewProps): ReactNode {
+/**
+ * `uri` is always a local file: the library's own downloader is never used. `scale` is never set,
+ * because each change reloads the document on Android.
+ */
+export function NativePdf({ uri, password, onFailure }: PdfViewProps): ReactNode {
   return (
     <Pdf
       source={{ uri }}
       password={password}
-      scale={zoom}
       maxScale={5}
       fitPolicy={0}
       trustAllCerts={false}

@@ -43,6 +43,7 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     restartApp: () => void reloadAppAsync(),
     MapView: NativeMap,
     PdfView: NativePdf,
+    hasPdfPinchZoom: true,
     ZoomArea: PinchZoomArea,
     RefreshControl,
   };

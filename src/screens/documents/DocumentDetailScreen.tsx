@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCurrentDocuments } from '../../../contracts/documentRules';
+import { getCurrentDocuments, hasBackSide } from '../../../contracts/documentRules';
 import { DOCUMENT_SIDES, DOCUMENT_TYPES } from '../../../contracts/enums';
 import { OutboxRow } from '../../components/account/OutboxRow';
 import { Notice } from '../../components/ui/Notice';
@@ -13,7 +13,8 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useUser } from '../../hooks/useUsers';
-import { describeFile, describeRejection } from './describeDocument';
+import { joinCaption } from '../../utils/format';
+import { describeFile, describeRejection, describeSide } from './describeDocument';
 import { DocumentFileRow } from './DocumentFileRow';
 import { UploadPanel } from './UploadPanel';
 
@@ -38,15 +39,30 @@ export function DocumentDetailScreen(): ReactNode {
     ({ fields }) => fields.userId === userId && fields.docType === docType,
   );
   if (!docType) return <Redirect href="/" />;
-  const rejections = getCurrentDocuments(query.data ?? [], docType).filter(
-    (document) => document.status === 'rejected',
-  );
+  const currentDocuments = getCurrentDocuments(query.data ?? [], docType);
+  const rejections = currentDocuments.filter((document) => document.status === 'rejected');
+  const unsentFiles = unsentItems.map(({ fields, file }) => ({
+    documentSide: fields.documentSide,
+    mimeType: file?.mimeType,
+  }));
+  const providedFiles = [
+    ...currentDocuments.filter((document) => document.status !== 'rejected'),
+    ...unsentFiles,
+  ];
+  const needsBackSide =
+    hasBackSide(docType) &&
+    providedFiles.length > 0 &&
+    providedFiles.every(
+      (file) => file.documentSide === 'front' && file.mimeType !== 'application/pdf',
+    );
 
   const header = (
     <>
       {userId !== user.id && <OwnerRow userId={userId} />}
       {rejections.map((document) => {
-        const message = t('documents.rejection', { reason: describeRejection(t, document) });
+        const message = t('documents.rejection', {
+          reason: joinCaption(describeSide(t, document), describeRejection(t, document)),
+        });
         return (
           <Notice key={document.id} tone="danger" message={message}>
             <SpeakButton text={message} />
@@ -57,7 +73,7 @@ export function DocumentDetailScreen(): ReactNode {
         userId={userId}
         docType={docType}
         recoveredSide={DOCUMENT_SIDES.find((side) => side === params.recoveredSide)}
-        rejectedSide={rejections[0]?.documentSide}
+        suggestedSide={needsBackSide ? 'back' : 'front'}
       />
       {unsentItems.map((item) => (
         <OutboxRow

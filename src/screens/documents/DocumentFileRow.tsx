@@ -14,7 +14,7 @@ import { describeFile, describeRejection } from './describeDocument';
 
 export function DocumentFileRow({ document }: { document: KycDocument }): ReactNode {
   const { t } = useTranslation();
-  const { user, fileCache } = useAccount();
+  const { user } = useAccount();
   const { deleteDocument } = useDocumentActions();
   const { id, mimeType, status } = document;
   const isOwn = document.userId === user.id;
@@ -39,7 +39,7 @@ export function DocumentFileRow({ document }: { document: KycDocument }): ReactN
             icon="trash-outline"
             label={t('documents.delete')}
             message={t('documents.deleteQuestion')}
-            onConfirm={() => deleteDocument(id).then(() => fileCache.deleteCopy(id))}
+            onConfirm={() => deleteDocument(id)}
           />
         </Row>
       )}

@@ -1,10 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { hasBackSide } from '../../../contracts/documentRules';
 import { DOCUMENT_SIDES, type DocumentSide, type DocumentType } from '../../../contracts/enums';
 import { DocumentDrawing } from '../../components/documents/DocumentDrawing';
-import { FileViewer } from '../../components/documents/FileViewer';
+import { FilePreview } from '../../components/documents/FileViewer';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -18,32 +17,44 @@ import { useOutboxActions } from '../../hooks/useOutbox';
 import { usePickedFile } from '../../hooks/usePickedFile';
 import { toClientError } from '../../utils/clientError';
 
-const PREVIEW_HEIGHT_PX = 300;
-
 interface UploadPanelProps {
   userId: string;
   docType: DocumentType;
   /** The side whose photo was being taken when the system killed the app. */
   recoveredSide?: DocumentSide;
-  rejectedSide?: DocumentSide;
+  suggestedSide: DocumentSide;
 }
 
 export function UploadPanel({
   userId,
   docType,
   recoveredSide,
-  rejectedSide,
+  suggestedSide,
 }: UploadPanelProps): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useDevice();
   const [chosenSide, setChosenSide] = useState(recoveredSide);
   const { file, error, pendingSource, pickFile, clearFile } = usePickedFile();
   const { enqueueItem } = useOutboxActions('documents');
-  const target = { userId, docType, documentSide: chosenSide ?? rejectedSide ?? 'front' };
+  const target = {
+    userId,
+    docType,
+    documentSide: chosenSide ?? (file?.mimeType === 'application/pdf' ? 'front' : suggestedSide),
+  };
 
   useEffect(() => {
     if (recoveredSide) pickFile({ source: 'recovery' });
   }, [recoveredSide, pickFile]);
+
+  const sideChoice = hasBackSide(docType) && (
+    <ChoiceGroup
+      label={t('documents.side')}
+      values={DOCUMENT_SIDES}
+      selected={target.documentSide}
+      getLabel={(side) => t(`documents.sides.${side}`)}
+      onSelect={setChosenSide}
+    />
+  );
 
   return (
     <Card>
@@ -56,15 +67,7 @@ export function UploadPanel({
       <AppText variant="strong" role="heading" aria-level={2}>
         {t('documents.upload')}
       </AppText>
-      {hasBackSide(docType) && (
-        <ChoiceGroup
-          label={t('documents.side')}
-          values={DOCUMENT_SIDES}
-          selected={target.documentSide}
-          getLabel={(side) => t(`documents.sides.${side}`)}
-          onSelect={setChosenSide}
-        />
-      )}
+      {sideChoice}
       <Button
         icon="camera-outline"
         label={t('documents.camera')}
@@ -100,12 +103,14 @@ export function UploadPanel({
         <ConfirmDialog
           title={t('documents.previewQuestion')}
           confirmLabel={t('documents.send')}
-          onConfirm={() => enqueueItem(target, file)}
+          onConfirm={() => enqueueItem(target, file).then(() => setChosenSide(undefined))}
           onClose={clearFile}
         >
-          <View style={{ minHeight: PREVIEW_HEIGHT_PX }}>
-            <FileViewer uri={file.uri} mimeType={file.mimeType} />
-          </View>
+          {sideChoice}
+          <FilePreview
+            file={file}
+            onRotate={() => pendingSource ?? pickFile({ source: 'rotation', photo: file })}
+          />
         </ConfirmDialog>
       )}
     </Card>

@@ -10,7 +10,10 @@ interface FileDescription {
   mimeType?: string;
 }
 
-function describeSide(t: TFunction, { docType, documentSide }: FileDescription): string | false {
+export function describeSide(
+  t: TFunction,
+  { docType, documentSide }: FileDescription,
+): string | false {
   return (
     hasBackSide(docType) &&
     t(documentSide === 'back' ? 'documents.sides.back' : 'documents.sides.front')

@@ -10,13 +10,15 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useAccount } from '../../contexts/AccountContext';
 import { useOutboxActions, useOutboxItems } from '../../hooks/useOutbox';
 import { showToast } from '../../stores/toastStore';
+import { ClientError } from '../../utils/clientError';
 
 /** With `itemId` the form edits a refused item of the outbox. */
 export function ReferralScreen(): ReactNode {
   const { t } = useTranslation();
   const { drafts, outbox } = useAccount();
   const { itemId = 'new' } = useLocalSearchParams<{ itemId?: string }>();
-  const refusedItem = useOutboxItems('referrals').find((item) => item.id === itemId);
+  const unsentItems = useOutboxItems('referrals');
+  const refusedItem = unsentItems.find((item) => item.id === itemId);
   const { submitItem } = useOutboxActions('referrals');
   const draftName = `referral:${itemId}`;
   const initialValues = drafts.get(draftName) ?? refusedItem?.fields ?? {};
@@ -38,6 +40,10 @@ export function ReferralScreen(): ReactNode {
     },
     onChange: (typedValues) => drafts.set(draftName, typedValues),
     async onSubmit(values) {
+      const isQueued = unsentItems.some(
+        (item) => !item.errorCode && item.fields.refereePhone === values.refereePhone,
+      );
+      if (isQueued) throw new ClientError('ALREADY_REFERRED');
       const outcome = await submitItem(values);
       if (refusedItem) await outbox.discardItem(refusedItem.id);
       drafts.delete(draftName);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionNotice } from '../../components/account/DeletionNotice';
 import { InstallPrompt } from '../../components/account/InstallNotices';
@@ -32,16 +32,20 @@ const OWN_DRIVER_SCREENS: Destination = {
   labelKey: 'settings.driverScreens',
 };
 
+function UnsentWarning(): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useAccount();
+  const count = useOutboxItems().length;
+  useEffect(() => void outbox.reloadItems(), [outbox]);
+  return count > 0 && <Notice tone="warning" message={t('settings.unsentWarning', { count })} />;
+}
+
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { user, signOut } = useAccount();
   const { updateProfile } = useProfileActions();
   const requestDeletion = useDeletionRequest();
-  const unsentCount = useOutboxItems().length;
   useProfileSync();
-  const unsentWarning = unsentCount > 0 && (
-    <Notice tone="warning" message={t('settings.unsentWarning', { count: unsentCount })} />
-  );
 
   return (
     <Screen kind="tab" title={t('settings.title')}>
@@ -84,7 +88,7 @@ export function SettingsScreen(): ReactNode {
             message={t('settings.signOutQuestion')}
             onConfirm={signOut}
           >
-            {unsentWarning}
+            <UnsentWarning />
           </ConfirmButton>
           {!user.deletionRequestedAt && (
             <ConfirmButton
@@ -95,7 +99,7 @@ export function SettingsScreen(): ReactNode {
               successMessage={t('deletion.received')}
               onConfirm={requestDeletion}
             >
-              {unsentWarning}
+              <UnsentWarning />
             </ConfirmButton>
           )}
         </Section>

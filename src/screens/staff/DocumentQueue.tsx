@@ -57,6 +57,7 @@ export function DocumentQueue({ header }: QueueProps): ReactNode {
             caption={joinCaption(
               formatPerson(t, document.driverName, document.driverPhone),
               formatDate(t, document.uploadedAt, 'dayMonth'),
+              formatDate(t, document.uploadedAt, 'time'),
             )}
             chips={<DocumentStatusChip status={document.status} />}
             isSelected={document.id === selectedId}

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isAwaitingDecision } from '../../../contracts/documentRules';
 import type { KycDocument } from '../../../contracts/schemas/documents';
 import { DocumentStatusChip } from '../../components/documents/DocumentStatusChip';
-import { RemoteFileViewer } from '../../components/documents/FileViewer';
+import { FileViewer } from '../../components/documents/FileViewer';
 import { UserRow } from '../../components/staff/UserRow';
 import { AppText } from '../../components/ui/AppText';
 import { DialogButton } from '../../components/ui/ConfirmDialog';
@@ -15,11 +15,15 @@ import { QueryView } from '../../components/ui/QueryView';
 import { TaskButton } from '../../components/ui/TaskButton';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDocument, useDocumentActions } from '../../hooks/useDocuments';
+import { useRemoteFile } from '../../hooks/useRemoteFile';
 import { useTask } from '../../hooks/useTask';
 import { useUser } from '../../hooks/useUsers';
 import { spacing } from '../../theme/tokens';
 import { describeDocument } from '../documents/describeDocument';
 import { RejectionDialog } from './RejectionDialog';
+
+/** Keeps the second half of a double tap from approving the next document unseen. */
+const MIN_VIEWING_MS = 800;
 
 function ReviewContent({
   document,
@@ -38,10 +42,19 @@ function ReviewContent({
   );
   useEffect(() => void handleOpened(), []);
 
+  const file = useRemoteFile({ resource: 'documents', id: document.id });
+  const [hasBeenSeen, setHasBeenSeen] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasBeenSeen(file.data !== undefined), MIN_VIEWING_MS);
+    return () => clearTimeout(timer);
+  }, [file.data]);
+
   return (
     <View style={styles.columns}>
       <View style={styles.viewer}>
-        <RemoteFileViewer resource="documents" id={document.id} mimeType={document.mimeType} />
+        <QueryView query={file}>
+          {(uri) => <FileViewer uri={uri} mimeType={document.mimeType} />}
+        </QueryView>
       </View>
       <Column gap="sm" style={styles.details}>
         <Row wraps>
@@ -74,6 +87,7 @@ function ReviewContent({
             <TaskButton
               grows
               label={t('review.approve')}
+              isDisabled={!hasBeenSeen}
               successMessage={t('review.approved')}
               onPress={() => reviewDocument(document.id, { decision: 'approve' }).then(onDecided)}
             />

@@ -11,8 +11,12 @@ export function fetchAgreements(http: HttpClient, query: AgreementQuery): Promis
   return http.get('/agreements', query);
 }
 
-export function createAgreement(http: HttpClient, creation: AgreementCreation): Promise<Agreement> {
-  return http.post('/agreements', creation);
+export function createAgreement(
+  http: HttpClient,
+  creation: AgreementCreation,
+  idempotencyKey: string,
+): Promise<Agreement> {
+  return http.post('/agreements', creation, { idempotencyKey });
 }
 
 export function sendAgreement(http: HttpClient, agreementId: string): Promise<Agreement> {

@@ -61,9 +61,12 @@ export class Outbox {
   }
 
   async discardAllItems(): Promise<void> {
-    await this.changeStorage((items) =>
-      Promise.all(items.map((item) => this.storage.deleteItem(item.id))),
-    );
+    await this.changeStorage(() => this.storage.deleteAllItems());
+  }
+
+  /** Also picks up items that another browser tab has queued. */
+  reloadItems(): Promise<OutboxItem[]> {
+    return this.changeStorage(() => undefined);
   }
 
   /** Resolves when the sending pass that is under way has ended. */
@@ -94,9 +97,7 @@ export class Outbox {
   private async sendQueuedItems(): Promise<void> {
     clearTimeout(this.retryTimer);
     for (;;) {
-      const item = (await this.changeStorage(() => undefined)).find(
-        (candidate) => !candidate.errorCode,
-      );
+      const item = (await this.reloadItems()).find((candidate) => !candidate.errorCode);
       if (!item || !this.isRunning) return;
       await this.sendItem(item);
       this.failureCount = 0;

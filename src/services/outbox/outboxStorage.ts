@@ -63,6 +63,10 @@ export class OutboxStorage {
     await this.files.deletePath(`${this.directory}/${itemId}`);
   }
 
+  async deleteAllItems(): Promise<void> {
+    for (const item of await this.loadItems()) await this.deleteItem(item.id);
+  }
+
   /** Runs `consumeFile` with the item's file, or with undefined when it has none. */
   async withFile<Result>(
     item: OutboxItem,
