@@ -31,7 +31,7 @@ async function expectCentredOn(page, markerName) {
 
 test('the temperature card is neutral, amber at 48 and red at 55', async ({ server, openApp }) => {
   const page = await openApp(driver);
-  await expect(page.getByText('has not sent any data yet')).toBeVisible();
+  await expect(page.getByText('has not sent any battery data yet')).toBeVisible();
   const card = findRow(page, 'Temperature');
   for (const [tempC, text, borderColor] of [
     [44.96, '44.9', 'rgb(229, 231, 235)'],

@@ -15,6 +15,7 @@ import { registerHeatAlertRoutes } from './features/heatAlerts/routes';
 import { registerImportRoutes } from './features/imports/routes';
 import { registerIngestionRoutes } from './features/ingestion/routes';
 import { registerIngestKeyRoutes } from './features/ingestKeys/routes';
+import { registerMonthEndRoutes } from './features/monthEnd/routes';
 import { registerQueueRoutes } from './features/queues/routes';
 import { registerReferralRoutes } from './features/referrals/routes';
 import { registerSystemRoutes } from './features/system/routes';
@@ -44,6 +45,7 @@ const FEATURES = [
   registerHeatAlertRoutes,
   registerReferralRoutes,
   registerCoinRoutes,
+  registerMonthEndRoutes,
   registerDocumentRoutes,
   registerAgreementRoutes,
   registerImportRoutes,

@@ -9,6 +9,7 @@ import { Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
 import { exitWithError } from './exitWithError';
+import { hasStoredFiles } from './features/files/repository';
 import { createLogger } from './logger';
 import { startServer } from './startServer';
 
@@ -24,10 +25,8 @@ async function runServer(): Promise<void> {
     config: { ...config, appDirectory: fileURLToPath(new URL('../app', import.meta.url)) },
     logger,
   };
-  await claimDirectory(
-    filesDirectory,
-    await migrateDatabase(dependencies.database, config.secretKey),
-  );
+  const installationId = await migrateDatabase(dependencies.database, config.secretKey);
+  await claimDirectory(filesDirectory, installationId, await hasStoredFiles(dependencies.database));
   const stopSignal = new Promise<string>((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );

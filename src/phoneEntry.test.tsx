@@ -142,6 +142,7 @@ it('recovers a photo that was taken while Android killed the app', async () => {
   SecureStore.getItemAsync.mockResolvedValue(getStoredSession());
   new Directory(Paths.cache, 'ImagePicker').create();
   writeCacheFile('ImagePicker/pending.jpg', 'pending');
+  jest.spyOn(File.prototype, 'lastModified', 'get').mockReturnValue(Date.now());
   render(<App />);
   expect(await screen.findByText('Is everything readable?')).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ const AuditDetails = Type.Object({
   coins: Type.Optional(Type.Integer()),
   emiMonth: Type.Optional(Type.String()),
   docType: Type.Optional(StringEnum(DOCUMENT_TYPES)),
-  registrationNo: Type.Optional(Type.String()),
+  keyName: Type.Optional(Type.String()),
   rowCount: Type.Optional(Type.Integer()),
 });
 export type AuditDetails = Static<typeof AuditDetails>;

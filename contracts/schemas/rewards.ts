@@ -97,3 +97,14 @@ export const BulkConversion = Type.Object({
 
 export const BulkConversionResult = Type.Object({ convertedCount: Type.Integer() });
 export type BulkConversionResult = Static<typeof BulkConversionResult>;
+
+export const RedemptionExport = Type.Object({
+  id: Id,
+  entryCount: Type.Integer(),
+  pendingCount: Type.Integer(),
+  cancelledCount: Type.Integer(),
+  totalCoins: Type.Integer(),
+  exporterName: Type.String(),
+  createdAt: Timestamp,
+});
+export type RedemptionExport = Static<typeof RedemptionExport>;

@@ -52,6 +52,7 @@ const ImportChange = Type.Object({
   rowNumber: Type.Integer(),
   action: StringEnum(['create', 'update']),
   registrationNo: Nullable(Type.String()),
+  createsAccount: Type.Boolean(),
   fields: Type.Array(
     Type.Object({
       columnName: StringEnum(IMPORT_COLUMNS),

@@ -82,13 +82,13 @@ export function DevPanel(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', right: 0, bottom: 240 },
+  anchor: { position: 'absolute', right: 148, top: 0 },
   handle: {
     minWidth: 0,
-    minHeight: 28,
+    minHeight: 22,
     justifyContent: 'center',
     paddingHorizontal: 6,
-    borderTopLeftRadius: 8,
+    borderBottomRightRadius: 8,
     borderBottomLeftRadius: 8,
     backgroundColor: '#374151',
   },

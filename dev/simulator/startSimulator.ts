@@ -75,6 +75,16 @@ export async function startSimulator(database: Database, tracker: ApiClient): Pr
     async runCommand(command) {
       const [rickshaw] = rickshaws;
       if (!rickshaw) throw new Error('No demo vehicle exists. Run: npm run dev -- --reset');
+      if (command === 'critical' || command === 'spike') {
+        // Forgets the open episode and its readings, so that each press sends its SMS.
+        const { vehicleId } = rickshaw;
+        await database
+          .deleteFrom('historyBuckets')
+          .where('vehicleId', '=', vehicleId)
+          .where('startMs', '>', Date.now() - 25 * MINUTE_MS)
+          .execute();
+        await database.deleteFrom('heatAlerts').where('vehicleId', '=', vehicleId).execute();
+      }
       Object.assign(rickshaw, COMMAND_CHANGES[command]);
       await sendReports();
       // Ingestion never moves a fix back in time, so these two write to the snapshot directly.

@@ -1,5 +1,6 @@
 /** An invented grid of streets around Delhi: the edges of the map tiles at one zoom level. */
 const GRID_ZOOM = 17;
+const MIN_STREET_ZOOM = 11;
 const TILE_PX = 256;
 /** The grid cell that holds Connaught Place. */
 const ORIGIN = { x: 93651, y: 54650 };
@@ -25,6 +26,7 @@ export function getRoutePosition(
 }
 
 export function drawTile(zoom: number, tileX: number, tileY: number): string {
+  if (zoom < MIN_STREET_ZOOM) return '<svg xmlns="http://www.w3.org/2000/svg"/>';
   // Zoomed out, only every second, fourth, ... street is drawn.
   const cellPx = Math.max(32, TILE_PX * 2 ** (zoom - GRID_ZOOM));
   const [left, top] = [tileX * TILE_PX, tileY * TILE_PX];

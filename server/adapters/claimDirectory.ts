@@ -1,5 +1,6 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { SHARD_NAME } from './directoryFileStore';
 
 const MARKER_PREFIX = 'database-';
 
@@ -10,12 +11,18 @@ const MARKER_PREFIX = 'database-';
 export async function claimDirectory(
   filesDirectory: string,
   installationId: string,
+  expectsFiles: boolean,
 ): Promise<void> {
   const marker = MARKER_PREFIX + installationId;
   const names = await readdir(filesDirectory);
   if (names.some((name) => name.startsWith(MARKER_PREFIX) && name !== marker)) {
     throw new Error(
       'FILES_DIRECTORY belongs to another database. Correct DATABASE_URL, or use an empty directory.',
+    );
+  }
+  if (expectsFiles && !names.some((name) => name === marker || SHARD_NAME.test(name))) {
+    throw new Error(
+      "FILES_DIRECTORY holds none of this database's files. Correct the path, or mount or restore the directory.",
     );
   }
   await mkdir(path.join(filesDirectory, marker), { recursive: true });

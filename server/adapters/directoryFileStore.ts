@@ -8,7 +8,7 @@ import { deriveKey } from '../secrets';
 import { readDecrypted, writeEncrypted } from './fileEncryption';
 
 const PARTIAL_SUFFIX = '.partial';
-const SHARD_NAME = /^[0-9a-f]{2}$/;
+export const SHARD_NAME = /^[0-9a-f]{2}$/;
 const FILE_NAME = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:\.partial)?$/;
 
 async function syncDirectory(directory: string): Promise<void> {

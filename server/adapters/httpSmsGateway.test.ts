@@ -65,3 +65,7 @@ it.each([
     expectedError,
   );
 });
+
+it('refuses an unknown placeholder', async () => {
+  await expect(sendMessage({ bodyTemplate: '{"to":"{mobile}"}' })).rejects.toThrow('has {mobile}');
+});

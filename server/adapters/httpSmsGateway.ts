@@ -9,6 +9,7 @@ export interface HttpSmsGatewayOptions {
   timeoutMs?: number;
 }
 
+const PLACEHOLDER = /\{(\w+)\}/g;
 /** The ASCII characters of the basic GSM 03.38 alphabet. */
 const GSM_TEXT = /^[\n\r -Z_a-z]*$/;
 
@@ -34,10 +35,9 @@ function escapeJson(value: string): string {
 function buildRequest(message: SmsMessage, options: HttpSmsGatewayOptions): Request {
   const values = getPlaceholderValues(message, options);
   const renderTemplate = (template: string, escapeValue: (value: string) => string): string =>
-    template.replace(/\{(\w+)\}/g, (placeholder, name: string) => {
-      const value = values.get(name);
-      return value === undefined ? placeholder : escapeValue(value);
-    });
+    template.replace(PLACEHOLDER, (_placeholder, name: string) =>
+      escapeValue(values.get(name) ?? ''),
+    );
 
   const url = new URL(renderTemplate(options.urlTemplate, encodeURIComponent));
   const headers = new Headers(options.headers);
@@ -61,6 +61,15 @@ function buildRequest(message: SmsMessage, options: HttpSmsGatewayOptions): Requ
 /** Errors omit the request and the response body: both can hold the code and the phone number. */
 export function createHttpSmsGateway(options: HttpSmsGatewayOptions): SmsGateway {
   const { successPattern, timeoutMs = 10_000 } = options;
+  const knownValues = getPlaceholderValues({ phone: '', text: '' }, options);
+  for (const [placeholder, name = ''] of `${options.urlTemplate} ${options.bodyTemplate}`.matchAll(
+    PLACEHOLDER,
+  )) {
+    if (!knownValues.has(name))
+      throw new Error(
+        `SMS_GATEWAY_URL or SMS_GATEWAY_BODY has ${placeholder}; expected one of: ${[...knownValues.keys()].join(', ')}`,
+      );
+  }
   return {
     async sendMessage(message) {
       const response = await fetch(buildRequest(message, options), {

@@ -11,6 +11,8 @@ type SearchTable = 'users' | 'vehicles';
 type SearchCondition = [source: SearchTable, condition: RawBuilder<boolean>];
 
 const TRIGRAM_LENGTH = 3;
+/** The characters that `users.sort_name` omits. */
+const IGNORED_IN_NAMES = /[\u093c'’.]/g;
 const MAX_CANDIDATES = 3000;
 const LINK_COLUMNS: Record<SearchTable, string> = {
   users: 'vehicleId',
@@ -48,7 +50,7 @@ export function buildSearchConditions(
   if (phone) conditions.push(['users', sql`users.phone = ${phone}`]);
   else if (phoneDigits)
     conditions.push(['users', sql`users.phone like ${buildPattern(phoneDigits)}`]);
-  else conditions.push(['users', buildNameCondition(text)]);
+  else conditions.push(['users', buildNameCondition(text.replace(IGNORED_IN_NAMES, '') || text)]);
 
   if (/^[A-Z0-9]+$/.test(compactText))
     conditions.push(['vehicles', sql`registration_no like ${buildPattern(compactText)}`]);

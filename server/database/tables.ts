@@ -26,6 +26,7 @@ export interface Tables {
   users: {
     id: Generated<string>;
     phone: string | null;
+    previousPhones: string[] | null;
     role: Generated<Role>;
     name: Generated<string>;
     sortName: GeneratedAlways<string>;
@@ -65,6 +66,7 @@ export interface Tables {
     actorId: string | null;
     userId: string | null;
     vehicleId: string | null;
+    registrationNo: string | null;
     recordId: string | null;
     details: Generated<AuditDetails>;
     createdAt: Generated<string>;
@@ -162,6 +164,13 @@ export interface Tables {
     emiMonth: string | null;
     status: CoinEntryStatus;
     note: Generated<string>;
+    createdAt: Generated<string>;
+    createdBy: string;
+  };
+  redemptionExports: SequencedRow & {
+    emiMonth: string | null;
+    entryIds: string[];
+    totalCoins: number;
     createdAt: Generated<string>;
     createdBy: string;
   };

@@ -87,6 +87,8 @@ const EXPECTATIONS = new Map(
         'POST /coins/{id}/convert',
         'POST /coins/convert',
         'GET /exports/redemptions',
+        'GET /redemption-exports',
+        'POST /redemption-exports/{id}/convert',
         'POST /documents/{id}/start-review',
         'POST /documents/{id}/review',
         'POST /agreements',
@@ -117,6 +119,11 @@ const RECORD_FACTORIES = {
     const { body } = await server.staff.post('/agreements', { userId: owner.id, title: 'Loan' });
     await server.staff.post(`/agreements/${body.id}/send`);
     return (await server.staff.uploadFile(`/agreements/${body.id}/signed`, pdf)).body;
+  },
+  async 'redemption-exports'(owner) {
+    await createRedemption(owner);
+    await server.staff.get('/exports/redemptions');
+    return (await server.staff.get('/redemption-exports')).body.items[0];
   },
   async 'heat-alerts'(owner) {
     await server.sendReports(await server.createVehicle({ assignedUserId: owner.id }), {

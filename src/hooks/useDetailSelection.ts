@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTheme } from '../contexts/ThemeContext';
 
 interface DetailSelection {
@@ -10,8 +9,8 @@ interface DetailSelection {
 /** Opens an item beside its list on a wide screen, and at `<basePath>/<id>` on a narrow one. */
 export function useDetailSelection(basePath: string): DetailSelection {
   const { isWide } = useTheme();
-  const [selectedId, setSelectedId] = useState<string>();
+  const { selectedId } = useLocalSearchParams<{ selectedId?: string }>();
   return isWide
-    ? { selectedId, selectItem: setSelectedId }
-    : { selectedId: undefined, selectItem: (itemId) => router.push(`${basePath}/${itemId}`) };
+    ? { selectedId, selectItem: (itemId) => router.setParams({ selectedId: itemId }) }
+    : { selectedId: undefined, selectItem: (itemId) => router.navigate(`${basePath}/${itemId}`) };
 }

@@ -1,42 +1,27 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useAccount } from '../contexts/AccountContext';
+import type { RedemptionExport } from '../../contracts/schemas/rewards';
 import { useDevice } from '../contexts/DeviceContext';
-import { exportRedemptions } from '../services/redemptionExport';
-import { ClientError, toClientError } from '../utils/clientError';
-import { useRewardActions } from './useRewards';
+import { convertExport, downloadRedemptionCsv, fetchOpenExports } from '../services/api/rewards';
+import { useAction, usePagedQuery, type PagedQuery } from './useApi';
 
 interface MonthEnd {
-  exportedCount: number;
+  openExports: PagedQuery<RedemptionExport>;
   exportMonth(): Promise<void>;
-  /** Converts exactly the entries of the last export, whatever was entered since. */
-  convertExported(): Promise<void>;
+  convertExport(exportId: string): Promise<unknown>;
 }
 
-/** The exported ids are kept on the device, because applying the discounts can take days. */
 export function useMonthEnd(emiMonth: string): MonthEnd {
-  const { http } = useAccount();
   const { files } = useDevice();
-  const queryClient = useQueryClient();
-  const { convertRedemptions } = useRewardActions();
-  const queryKey = ['exportedEntryIds', emiMonth];
-  const { data: entryIds = [] } = useQuery<string[]>({
-    queryKey,
-    queryFn: skipToken,
-    gcTime: Infinity,
-    meta: { isPersisted: true },
-  });
+  const downloadCsv = useAction(downloadRedemptionCsv);
   return {
-    exportedCount: entryIds.length,
+    openExports: usePagedQuery('redemptionExports', fetchOpenExports, { emiMonth, limit: 3 }),
+    convertExport: useAction(convertExport),
     async exportMonth() {
-      queryClient.setQueryData(queryKey, await exportRedemptions(http, files, emiMonth));
-    },
-    async convertExported() {
-      await convertRedemptions(entryIds).catch((error: unknown) => {
-        throw [404, 409].includes(toClientError(error).status)
-          ? new ClientError('EXPORT_OUTDATED')
-          : error;
+      const name = `redemptions-${emiMonth}.csv`;
+      await files.exportFile({
+        uri: await files.createTemporaryUri(await downloadCsv(emiMonth), name),
+        name,
+        mimeType: 'text/csv',
       });
-      queryClient.setQueryData(queryKey, []);
     },
   };
 }

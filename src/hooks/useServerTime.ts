@@ -22,5 +22,5 @@ export function useServerTime(resolutionMs = 5 * SECOND_MS): number {
 
 export function useCountdownSeconds(endTime: string | undefined): number {
   const nowMs = useServerTime(SECOND_MS);
-  return endTime ? Math.max(0, Math.ceil((Date.parse(endTime) - nowMs) / SECOND_MS)) : 0;
+  return endTime ? Math.max(0, Math.floor((Date.parse(endTime) - nowMs) / SECOND_MS)) : 0;
 }

@@ -17,7 +17,7 @@ export function useVehicleCounts(): UseQueryResult<VehicleCounts> {
 }
 
 export function useHeatAlerts(): PagedQuery<HeatAlert> {
-  return usePagedQuery('heatAlerts', api.fetchHeatAlerts, { limit: 5 }, { isPolled: true });
+  return usePagedQuery('heatAlerts', api.fetchHeatAlerts, { limit: 2 }, { isPolled: true });
 }
 
 export function useVehicleActions(): Actions<

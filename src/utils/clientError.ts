@@ -1,13 +1,7 @@
 import type { ErrorCode } from '../../contracts/errorCodes';
 
 export type ClientErrorCode =
-  | ErrorCode
-  | 'UNREACHABLE'
-  | 'TIMEOUT'
-  | 'CAMERA_DENIED'
-  | 'STORAGE_FAILED'
-  | 'LOCAL_FILE_MISSING'
-  | 'EXPORT_OUTDATED';
+  ErrorCode | 'UNREACHABLE' | 'TIMEOUT' | 'CAMERA_DENIED' | 'STORAGE_FAILED' | 'LOCAL_FILE_MISSING';
 
 /** A failure with a translatable code, from the server or from the device. */
 export class ClientError extends Error {

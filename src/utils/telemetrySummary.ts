@@ -36,7 +36,11 @@ export function describeRange(t: TFunction, { estimatedRangeKm }: Telemetry): st
     : t('home.range', { km: formatNumber(Math.round(estimatedRangeKm)) });
 }
 
-export function describeCharging(t: TFunction, { estimatedMinutesToFull }: Telemetry): string {
+export function describeCharging(
+  t: TFunction,
+  { socPct, estimatedMinutesToFull }: Telemetry,
+): string {
+  if (getDisplayValue('socPct', socPct) === 100) return t('home.full');
   if (!estimatedMinutesToFull) return t('home.charging');
   const totalMinutes = Math.ceil(estimatedMinutesToFull / 5) * 5;
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];

@@ -11,9 +11,11 @@ create table installation (
 create table users (
   id uuid primary key default gen_random_uuid(),
   phone text constraint users_phone_key unique check (phone ~ '^[6-9][0-9]{9}$'),
+  previous_phones text[],
   role text not null default 'driver' check (role in ('driver', 'staff')),
   name text not null default '',
-  sort_name text collate "C" generated always as (lower(name)) stored,
+  -- Without nukta, apostrophes and full stops, which people type inconsistently.
+  sort_name text collate "C" generated always as (translate(lower(name), '\u093c''’.', '')) stored,
   language text not null default 'hi' check (language in ('en', 'hi')),
   vehicle_id uuid,
   approved_type_count smallint not null default 0,
@@ -22,6 +24,7 @@ create table users (
   deletion_requested_at timestamptz(3)
 );
 create index users_by_name on users (sort_name, id) where phone is not null;
+create index users_moved on users (id) where previous_phones is not null;
 create index users_staff on users (sort_name, id) where role = 'staff';
 create index users_without_vehicle on users (sort_name, id) where vehicle_id is null and phone is not null;
 create index users_kyc_incomplete on users (sort_name, id) where approved_type_count < 6 and phone is not null;
@@ -74,6 +77,7 @@ create table audit_events (
   actor_id uuid,
   user_id uuid,
   vehicle_id uuid,
+  registration_no text,
   record_id uuid,
   details jsonb not null default '{}',
   created_at timestamptz not null default now()

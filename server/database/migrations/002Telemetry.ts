@@ -109,6 +109,7 @@ create table heat_alerts (
   id uuid primary key default gen_random_uuid(),
   sequence_no bigint generated always as identity,
   vehicle_id uuid not null references vehicles on delete cascade,
+  driver_id uuid,
   level text not null check (level in ('spike', 'critical')),
   temp_c float8 not null,
   raised_at timestamptz not null,

@@ -38,6 +38,16 @@ create index redemptions_in_order on coin_entries (sequence_no) where type = 're
 create index redemptions_by_status on coin_entries (status, sequence_no) where type = 'redeem';
 create index redemptions_by_month on coin_entries (emi_month, status, sequence_no) where type = 'redeem';
 
+create table redemption_exports (
+  id uuid primary key default gen_random_uuid(),
+  sequence_no bigint generated always as identity unique,
+  emi_month text,
+  entry_ids uuid[] not null,
+  total_coins bigint not null,
+  created_at timestamptz not null default now(),
+  created_by uuid not null references users
+);
+
 create table coin_balances (
   user_id uuid primary key references users,
   total_earned bigint not null default 0,

@@ -20,8 +20,9 @@ export async function recordAuditEvents(
   subjects: AuditSubject | AuditSubject[],
 ): Promise<void> {
   await sql`
-    insert into audit_events (action, actor_id, user_id, vehicle_id, record_id, details)
-    select ${action}, ${actorId}, "userId", "vehicleId", "recordId", coalesce(details, '{}')
+    insert into audit_events (action, actor_id, user_id, vehicle_id, record_id, details, registration_no)
+    select ${action}, ${actorId}, "userId", "vehicleId", "recordId", coalesce(details, '{}'),
+      (select registration_no from vehicles where id = "vehicleId")
     from json_to_recordset(${JSON.stringify([subjects].flat())})
       as subject("userId" uuid, "vehicleId" uuid, "recordId" uuid, details jsonb)`.execute(
     transaction,
@@ -36,14 +37,12 @@ export function listAuditEvents(
     .selectFrom('auditEvents')
     .leftJoin('users as actor', 'actor.id', 'auditEvents.actorId')
     .leftJoin('users', 'users.id', 'auditEvents.userId')
-    .leftJoin('vehicles', 'vehicles.id', 'auditEvents.vehicleId')
     .selectAll('auditEvents')
     .select([
       'actor.name as actorName',
       'actor.phone as actorPhone',
       'users.name as userName',
       'users.phone as userPhone',
-      'vehicles.registrationNo',
     ]);
   if (userId) query = query.where('auditEvents.userId', '=', userId);
   return fetchSequencePage(query, 'auditEvents', page);

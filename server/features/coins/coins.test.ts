@@ -155,3 +155,27 @@ it('pages the ledger newest first', async () => {
     'cursor',
   ]);
 });
+
+it("converts a remembered export, leaving the clerk's own entry for a colleague", async () => {
+  const [emiMonth, clerk] = ['2025-02', await createUser({ role: 'staff' })];
+  await creditReferral(clerk);
+  const [{ body: cancelled }] = await Promise.all(
+    [driver, driver, clerk].map(({ id }) => redeemCoins(100, { emiMonth, userId: id })),
+  );
+  await clerk.get(`/exports/redemptions?emiMonth=${emiMonth}`);
+  await staff.delete(`/redemptions/${cancelled.id}`);
+  const listExports = async () =>
+    (await staff.get(`/redemption-exports?emiMonth=${emiMonth}`)).body.items;
+  const [record] = await listExports();
+  expect(record).toMatchObject({
+    entryCount: 3,
+    pendingCount: 2,
+    cancelledCount: 1,
+    totalCoins: 300,
+  });
+  for (const user of [clerk, staff])
+    expect((await user.post(`/redemption-exports/${record.id}/convert`)).body).toEqual({
+      convertedCount: 1,
+    });
+  expect(await listExports()).toEqual([]);
+});

@@ -16,13 +16,7 @@ import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../errors';
 import type { Api } from '../../http/api';
 import { getLedger, listRedemptions } from './repository';
-import {
-  cancelRedemption,
-  convertRedemptions,
-  createRedemption,
-  exportRedemptions,
-  normaliseFilter,
-} from './service';
+import { cancelRedemption, convertRedemptions, createRedemption, normaliseFilter } from './service';
 
 export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -112,25 +106,5 @@ export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
       },
     },
     ({ actor, body }) => convertRedemptions(dependencies, actor, body.entryIds),
-  );
-
-  api.get(
-    '/exports/redemptions',
-    {
-      config: { access: 'staff', maxConcurrency: 4 },
-      schema: { summary: 'Export redemptions as CSV', querystring: RedemptionFilter },
-    },
-    async ({ actor, query }, reply) => {
-      const filter = normaliseFilter(query);
-      const csv = await exportRedemptions(dependencies, actor, filter);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header(
-          'content-disposition',
-          `attachment; filename="redemptions-${filter.emiMonth ?? 'all'}.csv"`,
-        )
-        .header('x-content-type-options', 'nosniff')
-        .send(csv);
-    },
   );
 }

@@ -5,16 +5,15 @@ import type {
   RedemptionFilter,
 } from '../../../contracts/schemas/rewards';
 import { assertNotOwnRecord, type Actor } from '../../authorization';
+import type { Executor } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { AppError, parseOptionalField, requireFound, requireValid } from '../../errors';
 import { recordAuditEvents, type AuditSubject } from '../audit/repository';
 import { runIdempotentTransaction } from '../idempotency/repository';
 import { lockUser } from '../users/repository';
-import { formatRedemptionCsv } from './redemptionCsv';
 import {
   deleteCoinEntry,
   insertCoinEntry,
-  listAllRedemptions,
   lockCoinEntries,
   markEntriesConverted,
 } from './repository';
@@ -57,6 +56,23 @@ export function createRedemption(
   );
 }
 
+export async function convertLockedEntries(
+  transaction: Executor,
+  actor: Actor,
+  entries: CoinEntry[],
+): Promise<void> {
+  await markEntriesConverted(
+    transaction,
+    entries.map((entry) => entry.id),
+  );
+  await recordAuditEvents(
+    transaction,
+    actor.id,
+    'redemption_converted',
+    entries.map(toAuditSubject),
+  );
+}
+
 /** Converts all of `entryIds` or none. Repeating a completed conversion converts 0 entries. */
 export function convertRedemptions(
   { database }: Dependencies,
@@ -71,13 +87,7 @@ export function convertRedemptions(
       throw new AppError('STATUS_CONFLICT');
     if (entries[0]?.status === 'converted') return { entries, convertedCount: 0 };
 
-    await markEntriesConverted(transaction, entryIds);
-    await recordAuditEvents(
-      transaction,
-      actor.id,
-      'redemption_converted',
-      entries.map(toAuditSubject),
-    );
+    await convertLockedEntries(transaction, actor, entries);
     return {
       entries: entries.map((entry) => ({ ...entry, status: 'converted' })),
       convertedCount: entries.length,
@@ -97,20 +107,4 @@ export function cancelRedemption(
     await deleteCoinEntry(transaction, entryId);
     await recordAuditEvents(transaction, actor.id, 'redemption_cancelled', toAuditSubject(entry));
   });
-}
-
-/** Exports pending entries unless `filter.status` says otherwise, so no discount is given twice. */
-export async function exportRedemptions(
-  { database }: Dependencies,
-  actor: Actor,
-  filter: RedemptionFilter,
-): Promise<string> {
-  const redemptions = await listAllRedemptions(database, {
-    ...filter,
-    status: filter.status ?? 'pending',
-  });
-  await recordAuditEvents(database, actor.id, 'redemptions_exported', {
-    details: { emiMonth: filter.emiMonth, rowCount: redemptions.length },
-  });
-  return formatRedemptionCsv(redemptions);
 }

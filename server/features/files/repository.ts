@@ -11,3 +11,11 @@ export async function findUnreferencedKeys(
       and not exists (select from agreements where file_key = candidate)`.execute(executor);
   return rows.map((row) => row.candidate);
 }
+
+export async function hasStoredFiles(executor: Executor): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 from documents union all select 1 from agreements where file_key is not null limit 1`.execute(
+    executor,
+  );
+  return rows.length > 0;
+}

@@ -6,6 +6,8 @@ import { isBatterySwap } from '../insights/batterySwap';
 
 const SPIKE_RISE_C = 8;
 export const SPIKE_WINDOW_MS = 10 * MINUTE_MS;
+const MAX_SWAPPED_OUT_PCT = 40;
+const SWAP_CONFIRMATION_MS = 2 * MINUTE_MS;
 const COOLDOWN_MS = 10 * MINUTE_MS;
 /** A tracker that went silent while hot never reports the cooldown, so silence ends an episode too. */
 export const MAX_EPISODE_SILENCE_MS = HOUR_MS;
@@ -25,19 +27,26 @@ export interface HeatEvaluation {
 
 type Reading = Sample & { tempC: number };
 
-function isSpike(samples: Sample[], reading: Reading): boolean {
-  const window = samples.filter(
-    ({ atMs }) => atMs <= reading.atMs && reading.atMs - atMs <= SPIKE_WINDOW_MS,
-  );
-  const firstOfNewBattery = selectSamplesWith(samples, 'socPct').findLast(
-    (sample, index, charges) => {
-      const previous = charges[index - 1];
-      return previous && sample.atMs <= reading.atMs && isBatterySwap(previous, sample);
-    },
-  );
-  return selectSamplesWith(window, 'tempC').some(
+function isSpike(samples: Sample[], reading: Reading, nowMs: number): boolean {
+  const charges = selectSamplesWith(samples, 'socPct');
+  // A new pack may report its temperature before its charge, so after a low charge the decision waits.
+  const lastCharge = charges.at(-1);
+  const mayBeSwap =
+    lastCharge && lastCharge.atMs < reading.atMs && lastCharge.socPct <= MAX_SWAPPED_OUT_PCT;
+  if (mayBeSwap && nowMs - reading.atMs < SWAP_CONFIRMATION_MS) return false;
+
+  const firstOfNewBattery = charges.findLast((sample, index) => {
+    const previous = charges[index - 1];
+    return previous && previous.atMs < reading.atMs && isBatterySwap(previous, sample);
+  });
+  const fromMs = Math.max(reading.atMs - SPIKE_WINDOW_MS, firstOfNewBattery?.atMs ?? 0);
+  // A temperature of exactly 0 just before a hot one is a sensor dropout, not a cold battery.
+  return samples.some(
     ({ atMs, tempC }) =>
-      atMs >= (firstOfNewBattery?.atMs ?? 0) && reading.tempC - tempC > SPIKE_RISE_C - 1e-6,
+      tempC &&
+      atMs >= fromMs &&
+      atMs <= reading.atMs &&
+      reading.tempC - tempC > SPIKE_RISE_C - 1e-6,
   );
 }
 
@@ -74,7 +83,7 @@ export function evaluateHeat(
     const lastHotAtMs = Math.max(reading.atMs, episode?.lastHotAtMs ?? 0);
     let level = episode?.level;
     if (reading.tempC >= CRITICAL_TEMP_C) level = 'critical';
-    else if (!level && isSpike(samples, reading)) level = 'spike';
+    else if (!level && isSpike(samples, reading, nowMs)) level = 'spike';
     if (level !== episode?.level) trigger = reading;
     episode = level && { level, lastHotAtMs };
   }

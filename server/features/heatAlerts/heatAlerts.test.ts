@@ -41,6 +41,17 @@ it.each([
     Array.from({ length: 60 }, (_item, index) => 54 + (index % 3)),
     ['critical'],
   ],
+  ['a sensor dropout', [46, 0, 46, 46], []],
+  [
+    'a swap whose temperature arrives first',
+    [{ socPct: 12, tempC: 36 }, { tempC: 46 }, { socPct: 98, tempC: 46 }],
+    [],
+  ],
+  [
+    'a spike on a low pack that stops reporting charge',
+    [{ socPct: 12, tempC: 36 }, ...Array(4).fill({ tempC: 46 })],
+    ['spike'],
+  ],
   ['54.99', [54.99, 54.999], []],
   ['a rise of 8 in exactly 10 minutes', buildRamp(37, 45, 10), ['spike']],
   ['a rise of 8 in 12 minutes', buildRamp(37, 45, 12), []],
@@ -91,4 +102,11 @@ it('delivers to the driver and the office after a gateway outage, and lists the 
   expect(alert).toMatchObject({ level: 'critical', tempC: 60, driverPhone: driver.phone });
   await staff.post(`/heat-alerts/${alert.id}/acknowledge`);
   expect(await listAlerts()).toEqual([]);
+});
+
+it('warns a driver who takes the vehicle over during an episode', async () => {
+  await replayLive([57]);
+  driver = await server.createUser({ language: 'hi' });
+  await staff.patch(`/vehicles/${vehicle.id}`, { assignedUserId: driver.id });
+  expect(await replayLive([58, 59])).toEqual(['critical']);
 });

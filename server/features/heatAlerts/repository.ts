@@ -21,7 +21,7 @@ export interface AlertMessage {
   raisedAt: string;
 }
 
-/** Returns the vehicles of `deviceIds`, each with its newest alert if that was hot after `sinceMs`. */
+/** Returns the vehicles of `deviceIds`, each with its driver's newest alert if hot after `sinceMs`. */
 export async function listRecentEpisodes(
   executor: Executor,
   deviceIds: string[],
@@ -30,7 +30,8 @@ export async function listRecentEpisodes(
   const { rows } = await sql<{ vehicleId: string; episode: StoredEpisode | null }>`
     select id as vehicle_id, (
       select json_build_object('id', id, 'level', level, 'lastHotAtMs', last_hot_at_ms) from heat_alerts
-      where vehicle_id = vehicles.id and last_hot_at_ms >= ${sinceMs} order by sequence_no desc limit 1
+      where vehicle_id = vehicles.id and last_hot_at_ms >= ${sinceMs} and driver_id is not distinct from assigned_user_id
+      order by sequence_no desc limit 1
     ) as episode
     from vehicles where tracker_device_id = any(${deviceIds})`.execute(executor);
   return rows;
@@ -50,8 +51,9 @@ export async function extendEpisodes(
 export async function insertAlerts(transaction: Executor, alerts: NewAlert[]): Promise<void> {
   await sql`
     with alert as (
-      insert into heat_alerts (vehicle_id, level, temp_c, raised_at, last_hot_at_ms)
-      select * from json_to_recordset(${JSON.stringify(alerts)})
+      insert into heat_alerts (vehicle_id, level, temp_c, raised_at, last_hot_at_ms, driver_id)
+      select *, (select assigned_user_id from vehicles where id = "vehicleId")
+      from json_to_recordset(${JSON.stringify(alerts)})
         as input("vehicleId" uuid, level text, "tempC" float8, "raisedAt" timestamptz, "lastHotAtMs" bigint)
       returning id
     ), message as (

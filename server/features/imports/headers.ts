@@ -3,14 +3,16 @@ import { MAX_HEADER_ROW, type Table } from './readTables';
 
 /** Words that qualify a header without changing its meaning. Hindi is spelled without nukta. */
 const FILLER_WORDS = new Set(
-  'no nos num number id code s of the का की के नंबर नम्बर नं न संख्या सं क्रमांक आईडी'.split(' '),
+  'no nos num number id code sr serial details 1 s of the का की के नंबर नम्बर नं न संख्या सं क्रमांक आईडी'.split(
+    ' ',
+  ),
 );
 
-const VEHICLE = '(?:vehicle|veh|e?rickshaw|auto|gaa?di|गाडी|वाहन|ई?रिक्शा)';
-const DRIVER = '(?:drivers?|pilot|ड्राइवर|ड्राईवर|चालक|पायलट)';
+const VEHICLE = '(?:vehicle|veh|v|e?rickshaw|toto|auto|gaa?di|गाडी|वाहन|ई?रिक्शा)';
+const DRIVER = '(?:drivers?|pilot|customer|borrower|ड्राइवर|ड्राईवर|चालक|पायलट)';
 const TRACKER =
-  '(?:tracker|tracking|device|gps|imei|iot|telematics|unit|ट्रैकर|ट्रेकर|डिवाइस|जीपीएस|आईएमईआई)';
-const PHONE = '(?:phone|ph|mobile|mob|cell|contact|telephone|मोबाइल|मोबाईल|फोन|संपर्क|सम्पर्क)';
+  '(?:tracker|tracking|device|gps|imei|iot|vltd|telematics|unit|ट्रैकर|ट्रेकर|डिवाइस|जीपीएस|आईएमईआई)';
+const PHONE = '(?:phone|ph|mobile|mob|m|मो|cell|contact|telephone|मोबाइल|मोबाईल|फोन|संपर्क|सम्पर्क)';
 
 /** Each pattern matches a whole header, so "Guarantor Mobile" or "Vehicle Model" is ignored. */
 const HEADER_PATTERNS: Record<ImportColumn, RegExp> = {
@@ -37,9 +39,15 @@ function identifyColumn(header: string): ImportColumn | undefined {
   return IMPORT_COLUMNS.find((column) => HEADER_PATTERNS[column].test(meaning));
 }
 
-/** Returns the meaning of each cell of `row`, read as a header row. */
+/** Returns the meaning of each cell of `row`, read as a header row. `/` separates translations. */
 export function identifyColumns(row: string[]): (ImportColumn | undefined)[] {
-  return row.map((cell) => (cell ? identifyColumn(cell) : undefined));
+  return row.map((cell) =>
+    cell
+      .replace(/\(\d+ digits?\)|\(optional\)/i, '')
+      .split('/', 3)
+      .map(identifyColumn)
+      .find(Boolean),
+  );
 }
 
 /** Finds the first row that names the most columns; title rows may precede it. */

@@ -64,6 +64,7 @@ it('previews old and new values without writing', async () => {
     {
       rowNumber: 2,
       action: 'update',
+      createsAccount: false,
       registrationNo: 'HR38AB0001',
       fields: [{ columnName: 'trackerDeviceId', oldValue: '350000000000018', newValue: 'unit-9' }],
     },
@@ -113,6 +114,7 @@ it.each([
 
 it.each([
   ['', 'COLUMN_MISSING'],
+  ['Vehicle,Box,Mobile\nHR38AB0001,77,9000000012', 'COLUMN_MISSING'],
   ['Vehicle No,IMEI,Mobile,Phone', 'COLUMN_AMBIGUOUS'],
   [
     await writeXlsxFile([
@@ -154,4 +156,19 @@ it('answers a corrupted file with 200, 415 or 422', async () => {
     ),
     { seed: 8, numRuns: 300 },
   );
+});
+
+it('refuses the old number of a driver who has moved to a new one', async () => {
+  await importRows(ROWS);
+  const [driver] = (await staff.get(`/users?query=${ROWS[0][2]}`)).body.items;
+  await staff.patch(`/users/${driver.id}`, { phone: '9111111111' });
+  expect((await importRows(ROWS)).body.errors).toMatchObject([
+    { rowNumber: 2, code: 'PHONE_RETIRED' },
+  ]);
+
+  await importRows([[ROWS[0][0], '', '9222222222']]);
+  expect((await staff.get(`/audit-events?userId=${driver.id}`)).body.items[0]).toMatchObject({
+    action: 'vehicle_unlinked',
+    registrationNo: ROWS[0][0],
+  });
 });

@@ -22,6 +22,7 @@ export interface ParsedImport {
   /** The rows without errors. */
   rows: ImportRow[];
   errors: ImportError[];
+  header: { rowNumber: number; columns: (ImportColumn | undefined)[] };
   ignoredHeaders: string[];
 }
 
@@ -35,7 +36,7 @@ const CELL_RULES: Record<
   driverName: { parseValue: parseName, errorCode: 'NAME_INVALID' },
 };
 
-const EMPTY_MARKER = /^(?:[-–—]+|#?n\/?a|n\.a\.?|nil|null|none|nan)$/i;
+const EMPTY_MARKER = /^(?:[-–—]+|0|#?n\/?a|n\.a\.?|nil|null|none|nan)$/i;
 const TOTAL_LABEL = /^(?:(?:grand |sub ?)?totals?|कुल(?: योग)?)(?:[\s:]|$)/i;
 /** What Hindi becomes when a file is saved in a legacy code page. */
 const LOST_TEXT = /\?\?|\ufffd/;
@@ -136,6 +137,7 @@ function parseTable(table: Table): ParsedImport {
   return {
     rows,
     errors,
+    header: { rowNumber: headerIndex + 1, columns },
     ignoredHeaders: ignoredHeaders.slice(0, 50).map((header) => header.trim().slice(0, 60)),
   };
 }

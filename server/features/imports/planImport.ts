@@ -19,6 +19,8 @@ export interface VehicleRecord {
 
 /** The stored drivers and vehicles that an import names, and those linked to them. */
 export interface FleetState {
+  /** Numbers that accounts have moved away from, as after a lost SIM. */
+  retiredPhones: Set<string>;
   drivers: DriverRecord[];
   vehicles: VehicleRecord[];
 }
@@ -44,6 +46,15 @@ function listChangedFields(
   });
 }
 
+function isRoundedFrom(storedId: string, importedId: string): boolean {
+  const zeroCount = /0{5,}$/.exec(importedId)?.[0].length ?? 0;
+  return (
+    zeroCount > 0 &&
+    importedId !== storedId &&
+    Math.abs(Number(importedId) - Number(storedId)) < 10 ** zeroCount
+  );
+}
+
 /** Returns the column and cause that keep `row` from being applied. */
 function findRowFault(
   row: ImportRow,
@@ -61,6 +72,8 @@ function findRowFault(
   ) {
     return ['trackerDeviceId', 'LEADING_ZERO_LOST'];
   }
+  if (vehicle && isRoundedFrom(vehicle.trackerDeviceId, row.trackerDeviceId ?? ''))
+    return ['trackerDeviceId', 'NUMBER_ROUNDED'];
   return undefined;
 }
 
@@ -105,7 +118,11 @@ export function planImport(rows: ImportRow[], state: FleetState): ImportPlan {
     const vehicle = vehiclesByRegistration.get(registrationNo ?? '');
     const linkedDriver = driversById.get(vehicle?.assignedUserId ?? '');
     const namedDriver = driverPhone ? driversByPhone.get(driverPhone) : linkedDriver;
-    const fault = findRowFault(row, vehicle, linkedDriver);
+    const createsAccount = driverPhone !== undefined && !namedDriver;
+    const isRetired = createsAccount && state.retiredPhones.has(driverPhone);
+    const fault = isRetired
+      ? (['driverPhone', 'PHONE_RETIRED'] as const)
+      : findRowFault(row, vehicle, linkedDriver);
     if (fault) {
       errors.push({ rowNumber, columnName: fault[0], code: fault[1], value: row[fault[0]] });
       continue;
@@ -122,6 +139,7 @@ export function planImport(rows: ImportRow[], state: FleetState): ImportPlan {
       rowNumber,
       action: isUpdate ? 'update' : 'create',
       registrationNo: registrationNo ?? null,
+      createsAccount,
       fields,
     });
 

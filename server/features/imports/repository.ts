@@ -23,7 +23,11 @@ export async function loadFleetState(executor: Executor, rows: ImportRow[]): Pro
     from unnest(${vehicles.map((vehicle) => vehicle.assignedUserId)}::uuid[]) as input join users on id = input`.execute(
     executor,
   );
-  return { drivers, vehicles };
+  const { rows: retired } = await sql<{ phone: string }>`
+    select unnest(previous_phones) as phone from users where previous_phones is not null`.execute(
+    executor,
+  );
+  return { drivers, vehicles, retiredPhones: new Set(retired.map((row) => row.phone)) };
 }
 
 export async function applyImportPlan(

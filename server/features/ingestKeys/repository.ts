@@ -53,10 +53,10 @@ export function insertIngestKey(
 export function deleteIngestKey(
   executor: Executor,
   keyId: string,
-): Promise<{ vehicleId: string | null } | undefined> {
+): Promise<{ vehicleId: string | null; name: string } | undefined> {
   return executor
     .deleteFrom('ingestKeys')
     .where('id', '=', keyId)
-    .returning('vehicleId')
+    .returning(['vehicleId', 'name'])
     .executeTakeFirst();
 }

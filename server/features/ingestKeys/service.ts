@@ -21,6 +21,7 @@ export function createIngestKey(
     await recordAuditEvents(transaction, actorId, 'ingest_key_created', {
       vehicleId,
       recordId: id,
+      details: { keyName: name },
     });
     return { id, key };
   });
@@ -32,10 +33,11 @@ export function revokeIngestKey(
   keyId: string,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const { vehicleId } = requireFound(await deleteIngestKey(transaction, keyId));
+    const { vehicleId, name } = requireFound(await deleteIngestKey(transaction, keyId));
     await recordAuditEvents(transaction, actorId, 'ingest_key_revoked', {
       vehicleId,
       recordId: keyId,
+      details: { keyName: name },
     });
   });
 }

@@ -1,7 +1,8 @@
-import { toTimestamp } from '../../../contracts/calendar';
+import { MINUTE_MS, toTimestamp } from '../../../contracts/calendar';
 import type { Telemetry } from '../../../contracts/schemas/telemetry';
-import { isStale } from '../../../contracts/telemetryRules';
 import type { Snapshot } from './repository';
+
+const MAX_FLAG_LAG_MS = 2 * MINUTE_MS;
 
 /** The tracker's own flag wins while it is as recent as the charge; otherwise the state is inferred. */
 function getChargingState({
@@ -10,7 +11,7 @@ function getChargingState({
   socAtMs,
   chargePctPerMinute,
 }: Snapshot): boolean | null {
-  if (socAtMs === null || (chargingAtMs !== null && !isStale(chargingAtMs, socAtMs)))
+  if (socAtMs === null || (chargingAtMs !== null && socAtMs - chargingAtMs <= MAX_FLAG_LAG_MS))
     return isCharging;
   return chargePctPerMinute !== null;
 }

@@ -66,6 +66,7 @@ export async function eraseIdentity(transaction: Executor, userId: string): Prom
   await deleteUserSessions(transaction, userId);
   await updateUser(transaction, userId, {
     phone: null,
+    previousPhones: null,
     name: '',
     role: 'driver',
     deletionRequestedAt: null,
@@ -122,6 +123,9 @@ export function editUser(
     if (phone && phone !== user.phone) {
       await releasePhone(transaction, actorId, phone, replaceEmptyAccount);
       await linkRefereeAccount(transaction, user);
+      await updateUser(transaction, userId, {
+        previousPhones: [...(user.previousPhones ?? []), user.phone],
+      });
       await deleteUserSessions(transaction, userId);
       await recordAuditEvents(transaction, actorId, 'user_phone_changed', { userId });
     }

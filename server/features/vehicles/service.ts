@@ -3,7 +3,7 @@ import type { Vehicle, VehicleCreation, VehicleUpdate } from '../../../contracts
 import type { Executor } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { requireValid } from '../../errors';
-import { recordAuditEvents } from '../audit/repository';
+import { recordAuditEvents, type AuditSubject } from '../audit/repository';
 import { lockUser } from '../users/repository';
 import {
   deleteVehicleRows,
@@ -27,24 +27,28 @@ async function prepareVehicle(
   return vehicle;
 }
 
-async function auditLinkChange(
+type VehicleFields = Required<VehicleCreation>;
+
+export async function auditVehicleEdits(
   transaction: Executor,
   actorId: string,
-  vehicleId: string,
-  oldUserId: string | null,
-  newUserId: string | null,
+  edits: [before: VehicleFields & { id: string }, after: VehicleFields][],
 ): Promise<void> {
-  if (oldUserId === newUserId) return;
-  if (oldUserId)
-    await recordAuditEvents(transaction, actorId, 'vehicle_unlinked', {
-      vehicleId,
-      userId: oldUserId,
-    });
-  if (newUserId)
-    await recordAuditEvents(transaction, actorId, 'vehicle_linked', {
-      vehicleId,
-      userId: newUserId,
-    });
+  const [updates, unlinks, links]: [AuditSubject[], AuditSubject[], AuditSubject[]] = [[], [], []];
+  for (const [before, after] of edits) {
+    const vehicleId = before.id;
+    if (
+      before.registrationNo !== after.registrationNo ||
+      before.trackerDeviceId !== after.trackerDeviceId
+    )
+      updates.push({ vehicleId });
+    if (before.assignedUserId === after.assignedUserId) continue;
+    if (before.assignedUserId) unlinks.push({ vehicleId, userId: before.assignedUserId });
+    if (after.assignedUserId) links.push({ vehicleId, userId: after.assignedUserId });
+  }
+  await recordAuditEvents(transaction, actorId, 'vehicle_updated', updates);
+  await recordAuditEvents(transaction, actorId, 'vehicle_unlinked', unlinks);
+  await recordAuditEvents(transaction, actorId, 'vehicle_linked', links);
 }
 
 export function createVehicle(
@@ -57,7 +61,9 @@ export function createVehicle(
     const vehicle = await prepareVehicle(transaction, creation);
     const vehicleId = await insertVehicle(transaction, vehicle);
     await recordAuditEvents(transaction, actorId, 'vehicle_created', { vehicleId });
-    await auditLinkChange(transaction, actorId, vehicleId, null, vehicle.assignedUserId);
+    await auditVehicleEdits(transaction, actorId, [
+      [{ ...vehicle, id: vehicleId, assignedUserId: null }, vehicle],
+    ]);
     return getVehicle(transaction, vehicleId);
   });
 }
@@ -73,19 +79,7 @@ export function editVehicle(
     const previous = await getVehicle(transaction, vehicleId);
     const vehicle = await prepareVehicle(transaction, { ...previous, ...update });
     await updateVehicle(transaction, vehicleId, vehicle);
-    if (
-      vehicle.registrationNo !== previous.registrationNo ||
-      vehicle.trackerDeviceId !== previous.trackerDeviceId
-    ) {
-      await recordAuditEvents(transaction, actorId, 'vehicle_updated', { vehicleId });
-    }
-    await auditLinkChange(
-      transaction,
-      actorId,
-      vehicleId,
-      previous.assignedUserId,
-      vehicle.assignedUserId,
-    );
+    await auditVehicleEdits(transaction, actorId, [[previous, vehicle]]);
     return getVehicle(transaction, vehicleId);
   });
 }
@@ -97,12 +91,8 @@ export function deleteVehicle(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockFleet(transaction);
-    const { assignedUserId, registrationNo } = await getVehicle(transaction, vehicleId);
+    const { assignedUserId: userId } = await getVehicle(transaction, vehicleId);
+    await recordAuditEvents(transaction, actorId, 'vehicle_deleted', { vehicleId, userId });
     await deleteVehicleRows(transaction, vehicleId);
-    await recordAuditEvents(transaction, actorId, 'vehicle_deleted', {
-      vehicleId,
-      userId: assignedUserId,
-      details: { registrationNo },
-    });
   });
 }

@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.md,
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingTop: 7,
+    paddingBottom: 5,
   },
 });

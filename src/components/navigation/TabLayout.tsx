@@ -10,6 +10,7 @@ export function TabLayout(): ReactNode {
   const { user } = useAccount();
   return (
     <Tabs
+      backBehavior="history"
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.screen } }}
       tabBar={() => !isWide && <TabBar />}
     >

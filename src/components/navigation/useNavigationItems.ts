@@ -46,7 +46,8 @@ export function useNavigationItems(): { tabs: NavigationItem[]; tools: Navigatio
     badgeCount: badgeCounts[destination.path] ?? 0,
     openDestination() {
       if (isCurrent(destination)) return;
-      if (router.canDismiss()) router.dismissTo(destination.path);
+      if (router.canDismiss() && !OFFICE_TOOLS.includes(destination))
+        router.dismissTo(destination.path);
       else router.navigate(destination.path);
     },
   });

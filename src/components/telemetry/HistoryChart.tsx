@@ -41,6 +41,7 @@ const CHARTS: Record<SeriesName, ChartDefinition> = {
 };
 const AXIS_DATE_STYLES = { day: 'time', month: 'dayMonth', year: 'month' } as const;
 const AXIS_LABEL_WIDTH_PX = 84;
+const SPARSE_POINT_COUNT = 3;
 const HEIGHT_PX = 140;
 const AXIS_WIDTH_PX = 34;
 
@@ -71,6 +72,7 @@ export function HistoryChart({
     width >= 3 * AXIS_LABEL_WIDTH_PX * textScale
       ? [fromMs, (fromMs + toMs) / 2, toMs]
       : [fromMs, toMs];
+  const lineWidth = points.length <= SPARSE_POINT_COUNT ? 6 : 2;
   const formatValue = (value: number): string =>
     `${formatNumber(value)}${unit === 'percent' ? '' : ' '}${t(`units.${unit}`)}`;
   const summary = lineTicks
@@ -116,7 +118,7 @@ export function HistoryChart({
             d={lineTicks ? buildLinePath(points, scale) : buildBarPath(points, scale)}
             fill="none"
             stroke={colors.tones.brand.text}
-            strokeWidth={lineTicks ? 2 : scale.getX(fromMs) * 1.4}
+            strokeWidth={lineTicks ? lineWidth : scale.getX(fromMs) * 1.4}
             strokeLinecap={lineTicks ? 'round' : 'butt'}
             strokeLinejoin="round"
           />

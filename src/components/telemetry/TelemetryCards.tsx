@@ -5,6 +5,7 @@ import type { HistoryPeriod } from '../../../contracts/enums';
 import type { Telemetry } from '../../../contracts/schemas/telemetry';
 import { getTemperatureLevel, type Metric } from '../../../contracts/telemetryRules';
 import { useServerTime } from '../../hooks/useServerTime';
+import { formatAge, joinCaption } from '../../utils/format';
 import { buildSpokenSummary, readMetric } from '../../utils/telemetrySummary';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Layout';
@@ -28,12 +29,15 @@ const METRIC_PERIODS: Record<Metric, HistoryPeriod> = {
 export function TelemetryCards({ telemetry }: { telemetry: Telemetry }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useServerTime();
-  const level = getTemperatureLevel(readMetric(telemetry, 'tempC', nowMs).value ?? 0);
+  const { value: tempC, measuredAt, isStale } = readMetric(telemetry, 'tempC', nowMs);
+  const level = getTemperatureLevel(tempC ?? 0);
   const getCardProps = (metric: Metric): TelemetryCardProps => ({
     telemetry,
     nowMs,
     onPress: () =>
-      router.navigate(`/history/${telemetry.vehicleId}?period=${METRIC_PERIODS[metric]}`),
+      router.navigate(
+        `/history/${telemetry.vehicleId}?period=${METRIC_PERIODS[metric]}&metric=${metric}`,
+      ),
   });
   return (
     <Column gap="sm">
@@ -46,7 +50,10 @@ export function TelemetryCards({ telemetry }: { telemetry: Telemetry }): ReactNo
       {level !== 'normal' && (
         <Notice
           tone={level === 'critical' ? 'danger' : 'warning'}
-          message={t(`home.heatAdvice.${level}`)}
+          message={joinCaption(
+            isStale && measuredAt && formatAge(t, measuredAt, nowMs),
+            t(`home.heatAdvice.${level}`),
+          )}
         />
       )}
       <ChargeCard {...getCardProps('socPct')} />

@@ -89,8 +89,6 @@ export const en = {
     CAMERA_DENIED: 'Allow the camera in settings to take a photo.',
     STORAGE_FAILED: 'Could not save on this phone. Free some space and try again.',
     LOCAL_FILE_MISSING: 'The file is no longer on this phone. Upload it again.',
-    EXPORT_OUTDATED:
-      'An entry in that file has since been cancelled or converted. Nothing was changed. Export again and compare the two files.',
     REQUEST_MALFORMED: 'That did not arrive complete. Try again.',
     UNAUTHENTICATED: 'Sign in again.',
     CODE_INCORRECT: 'Code incorrect',
@@ -143,7 +141,7 @@ export const en = {
   },
   metrics: {
     socPct: 'Battery charge',
-    sohPct: 'Battery health',
+    sohPct: 'Health',
     tempC: 'Temperature',
     runHours: 'Run hours',
     odometerKm: 'Odometer',
@@ -151,12 +149,14 @@ export const en = {
   home: {
     title: 'Home',
     noVehicle: 'No vehicle linked yet — contact your fleet office',
-    neverReported: 'Your vehicle has not sent any data yet. If this lasts, tell the office.',
+    neverReported:
+      'Your vehicle has not sent any battery data yet. If this lasts, tell the office.',
     updated: 'Updated {{age}}',
     notReported: 'No data yet',
     stale: 'Stale',
     range: 'About {{km}} km left',
     charging: 'Charging',
+    full: 'Fully charged',
     chargingUntilFull: 'Charging · full in about {{duration}}',
     lowCharge: 'Low charge. Charge soon.',
     heatLevel: {
@@ -164,7 +164,7 @@ export const en = {
       critical: 'Very hot',
     },
     heatAdvice: {
-      warning: 'Battery is hot. Stop in the shade and let it cool.',
+      warning: 'Battery is hot. Stop, unplug the charger and let it cool.',
       critical: 'Battery very hot. Stop, unplug the charger and move away.',
     },
     askName: 'What is your name?',
@@ -207,6 +207,7 @@ export const en = {
     lastKnown: "Vehicle's last known location",
     phoneMarker: 'Your phone',
     lastSeen: 'Vehicle last seen {{age}} (grey marker)',
+    noVehicle: 'No vehicle linked',
     noFix: 'No location from the vehicle',
     recentre: 'Recentre',
     openInMapsApp: 'Open in maps app',
@@ -493,6 +494,7 @@ export const en = {
       staff: 'Staff',
     },
     empty: 'Nobody found',
+    promoteHint: 'If they already have an account, open it and choose Account, then Make staff.',
     select: 'Select a driver to see their page',
   },
   driver: {
@@ -573,6 +575,8 @@ export const en = {
     applied: 'Imported: {{created}} new, {{updated}} changed, {{unchanged}} unchanged.',
     ignoredHeaders: 'Columns not used: {{headers}}',
     apply: 'Import these changes',
+    newAccount: 'New driver account',
+    driverReplaced: 'Current driver is unlinked',
     openFleet: 'Open the fleet',
     failed_one: 'Nothing was imported. Fix {{count}} problem and choose the file again.',
     failed_other: 'Nothing was imported. Fix {{count}} problems and choose the file again.',
@@ -597,6 +601,7 @@ export const en = {
       LEADING_ZERO_LOST:
         'The saved ID starts with 0, which Excel has dropped. Format the column as Text.',
       PHONE_INVALID: 'This is not a 10-digit mobile number.',
+      PHONE_RETIRED: 'This driver has moved to a new number. Put the new one in your list.',
       NAME_INVALID: 'A name needs 2 to 60 characters.',
       TRACKER_IN_USE: 'Another vehicle uses this tracker.',
       DRIVER_HAS_VEHICLE: 'This driver has another vehicle. Unlink it first.',
@@ -607,13 +612,15 @@ export const en = {
     steps:
       "Export the month's pending redemptions, take them off the EMIs in your loan records, then mark them converted here.",
     export: 'Export CSV',
-    exported_one: 'Your last export has {{count}} entry.',
-    exported_other: 'Your last export has {{count}} entries.',
+    contents_one: 'File with {{count}} entry, ₹{{rupees}}',
+    contents_other: 'File with {{count}} entries, ₹{{rupees}}',
+    stillPending: '{{count}} still pending',
+    cancelled:
+      'Undone since this export: {{count}}. Give no discount for those; the audit log lists them.',
+    repeatQuestion:
+      'Entries of an earlier export are still pending, so the new file repeats them. Do not give a discount twice.',
     convert: 'Mark exported as converted',
-    convertQuestion_one:
-      'The {{count}} entry in your last export becomes converted. Check that your file has the same number. This cannot be undone.',
-    convertQuestion_other:
-      'The {{count}} entries in your last export become converted. Check that your file has the same number. This cannot be undone.',
+    convertQuestion: 'Have the discounts in this file been given? This cannot be undone.',
     empty: 'No pending redemptions for this month',
   },
   audit: {

@@ -21,6 +21,7 @@ import { addBaseMap, createTextElement } from './baseMap';
 import { MapScale } from './MapScale';
 
 const STREET_ZOOM = 16;
+const DISTRICT_ZOOM = 13;
 /** A tile at this level spans about 35 km. */
 const CITY_ZOOM = 10;
 
@@ -42,11 +43,15 @@ function LeafletMarker({
       className: '',
       iconSize: [MARKER_SIZE_PX, MARKER_SIZE_PX],
     });
-    const layer = createMarker([lat, lng], { icon, title: label })
+    const layer = createMarker([lat, lng], {
+      icon,
+      title: label,
+      zIndexOffset: tone === 'neutral' ? -100 : 0,
+    })
       .on('click keypress', () => handleClick())
       .addTo(map);
     return () => void layer.remove();
-  }, [map, element, lat, lng, label]);
+  }, [map, element, lat, lng, label, tone]);
   return createPortal(<MarkerBadge subject={subject} tone={tone} />, element);
 }
 
@@ -57,7 +62,8 @@ export function LeafletMap({ markers, focus, onUserMove, onMarkerPress }: MapVie
   const [map, setMap] = useState<MapInstance>();
   // Street-level tile requests would tell the tile server where the phone is.
   const isShowingPhone = markers.some((marker) => marker.subject === 'phone');
-  const focusZoom = mapTileUrl && !isShowingPhone ? STREET_ZOOM : CITY_ZOOM;
+  const coarseZoom = markers.length > 1 ? DISTRICT_ZOOM : CITY_ZOOM;
+  const focusZoom = mapTileUrl && !isShowingPhone ? STREET_ZOOM : coarseZoom;
 
   const attachMap = useCallback((container: HTMLDivElement) => {
     const instance = createMap(container, {

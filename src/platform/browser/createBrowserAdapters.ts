@@ -36,6 +36,17 @@ export function createBrowserAdapters(apiUrl: string): PlatformAdapters {
   window.addEventListener('storage', ({ key, newValue }) => {
     if (key === SESSION_KEY && newValue === null) window.location.reload();
   });
+  // react-native-web activates only the button role with the space bar.
+  window.addEventListener('keydown', (event) => {
+    if (
+      event.key !== ' ' ||
+      !(event.target instanceof HTMLElement) ||
+      !event.target.matches('[role=tab], [role=radio]')
+    )
+      return;
+    event.preventDefault();
+    event.target.click();
+  });
 
   return {
     apiUrl,

@@ -70,6 +70,7 @@ export function DriversScreen(): ReactNode {
             onClose={closeDialog}
           >
             {role === 'staff' && <Notice tone="warning" message={t('driver.roleQuestion.staff')} />}
+            {role === 'staff' && <Notice message={t('drivers.promoteHint')} />}
           </FormDialog>
         )}
       />

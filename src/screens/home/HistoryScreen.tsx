@@ -11,7 +11,7 @@ import { useHistory } from '../../hooks/useTelemetry';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ id: string; period?: string }>();
+  const params = useLocalSearchParams<{ id: string; period?: string; metric?: string }>();
   const period = HISTORY_PERIODS.find((candidate) => candidate === params.period) ?? 'day';
   const query = useHistory(params.id, period);
   return (
@@ -27,9 +27,14 @@ export function HistoryScreen(): ReactNode {
         />
         <QueryView query={query}>
           {(history) =>
-            (Object.keys(history.series) as SeriesName[]).map((seriesName) => (
-              <HistoryChart key={seriesName} history={history} seriesName={seriesName} />
-            ))
+            (Object.keys(history.series) as SeriesName[])
+              .sort(
+                (first, second) =>
+                  Number(second === params.metric) - Number(first === params.metric),
+              )
+              .map((seriesName) => (
+                <HistoryChart key={seriesName} history={history} seriesName={seriesName} />
+              ))
           }
         </QueryView>
       </ScrollBody>

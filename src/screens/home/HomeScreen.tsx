@@ -25,7 +25,7 @@ export function HomeScreen(): ReactNode {
     <Screen kind="tab" title={t('home.title')} hasRefreshButton hasFailedPoll={query.isError}>
       <ScrollBody>
         <DeletionNotice />
-        {query.data?.receivedAt === null && (
+        {query.data && !query.data.measuredAt.socPct && !query.data.measuredAt.tempC && (
           <Notice tone="neutral" icon="radio-outline" message={t('home.neverReported')}>
             <CallOfficeButton />
           </Notice>

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { TaskButton } from '../../components/ui/TaskButton';
+import { useAccount } from '../../contexts/AccountContext';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { usePhonePosition } from '../../hooks/usePhonePosition';
@@ -22,6 +23,7 @@ export function MapScreen(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getMapsAppUrl } = useDevice();
+  const hasVehicle = useAccount().user.vehicleId !== null;
   const nowMs = useServerTime();
   const { query: telemetry, hasAskedServer, isAskingServer } = useOwnTelemetry();
   const { lat = null, lng = null, fixAt = null } = telemetry.data ?? {};
@@ -59,6 +61,11 @@ export function MapScreen(): ReactNode {
   // The map follows its subject until the user moves it, and again when the subject changes.
   const [movedInState, setMovedInState] = useState<string>();
 
+  function recentreMap(): void {
+    setMovedInState(undefined);
+    if (needsFallback) void phone.refetch();
+  }
+
   return (
     <Screen kind="tab" title={t('map.title')} hasFailedPoll={telemetry.isError}>
       <MapPanel
@@ -76,7 +83,7 @@ export function MapScreen(): ReactNode {
             <AppText variant="small">
               {fix
                 ? t(fix.isFresh ? 'home.updated' : 'map.lastSeen', { age: fix.age })
-                : t('map.noFix')}
+                : t(hasVehicle ? 'map.noFix' : 'map.noVehicle')}
             </AppText>
           </Column>
           <Button
@@ -84,7 +91,7 @@ export function MapScreen(): ReactNode {
             variant="secondary"
             icon="locate-outline"
             label={t('map.recentre')}
-            onPress={() => setMovedInState(undefined)}
+            onPress={recentreMap}
           />
         </Row>
         {state === 'denied' && <LocationExplainer onRetry={phone.refetch} />}

@@ -21,7 +21,8 @@ function AuditRow({ event }: { event: AuditEvent }): ReactNode {
       title={t(`audit.actions.${event.action}`)}
       caption={joinCaption(
         event.userId && formatPerson(t, event.userName, event.userPhone),
-        event.registrationNo ?? event.details.registrationNo,
+        event.registrationNo,
+        event.details.keyName,
         docType && t(`documents.types.${docType}`),
         coins !== undefined && `₹${formatNumber(coins)}`,
         emiMonth && formatDate(t, emiMonth, 'month'),

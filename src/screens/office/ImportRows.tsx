@@ -28,12 +28,15 @@ export function ImportErrorRow({
 }
 
 export function ImportChangeRow({
-  change: { rowNumber, action, registrationNo, fields },
+  change: { rowNumber, action, registrationNo, createsAccount, fields },
 }: {
   change: ImportChange;
 }): ReactNode {
   const { t } = useTranslation();
   const isNew = action === 'create';
+  const replacesDriver = fields.some(
+    ({ columnName, oldValue }) => columnName === 'driverPhone' && oldValue,
+  );
   const lines = fields
     .filter(({ columnName }) => columnName !== 'registrationNo')
     .map(
@@ -46,11 +49,19 @@ export function ImportChangeRow({
       title={joinCaption(t('import.row', { rowNumber }), registrationNo)}
       caption={lines.join('\n')}
       chips={
-        <Chip
-          tone={isNew ? 'success' : 'brand'}
-          icon={isNew ? 'add-circle-outline' : 'create-outline'}
-          label={t(`import.actions.${action}`)}
-        />
+        <>
+          <Chip
+            tone={isNew ? 'success' : 'brand'}
+            icon={isNew ? 'add-circle-outline' : 'create-outline'}
+            label={t(`import.actions.${action}`)}
+          />
+          {createsAccount && (
+            <Chip tone="brand" icon="person-add-outline" label={t('import.newAccount')} />
+          )}
+          {replacesDriver && (
+            <Chip tone="warning" icon="warning-outline" label={t('import.driverReplaced')} />
+          )}
+        </>
       }
     />
   );

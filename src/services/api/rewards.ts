@@ -6,6 +6,7 @@ import type {
   LedgerEntry,
   Redemption,
   RedemptionCreation,
+  RedemptionExport,
   RedemptionQuery,
   Referral,
   ReferralQuery,
@@ -60,4 +61,15 @@ export function convertRedemptions(
 
 export function downloadRedemptionCsv(http: HttpClient, emiMonth: string): Promise<Bytes> {
   return http.downloadFile('/exports/redemptions', { emiMonth });
+}
+
+export function fetchOpenExports(
+  http: HttpClient,
+  query: RedemptionQuery,
+): Promise<Page<RedemptionExport>> {
+  return http.get('/redemption-exports', query);
+}
+
+export function convertExport(http: HttpClient, exportId: string): Promise<BulkConversionResult> {
+  return http.post(`/redemption-exports/${exportId}/convert`);
 }
