@@ -135,7 +135,7 @@ test('polls only on Home and Map in the foreground, and follows a link change', 
   for (const assignedUserId of [null, driver.id]) {
     await server.staff.patch(`/vehicles/${vehicle.id}`, { assignedUserId });
     await expect
-      .poll(() => countPolls().then(() => page.getByText('No vehicle linked').isVisible()))
+      .poll(() => countPolls().then(() => page.getByText('No vehicle linked yet').isVisible()))
       .toBe(assignedUserId === null);
   }
 });

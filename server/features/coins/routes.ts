@@ -7,7 +7,6 @@ import {
   LedgerQuery,
   Redemption,
   RedemptionCreation,
-  RedemptionFilter,
   RedemptionQuery,
 } from '../../../contracts/schemas/rewards';
 import { MAX_FILE_BYTES } from '../../../contracts/limits';

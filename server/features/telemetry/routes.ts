@@ -1,3 +1,4 @@
+import type { onSendHookHandler } from 'fastify';
 import { IdParams } from '../../../contracts/schemas/common';
 import { History, HistoryQuery, Telemetry } from '../../../contracts/schemas/telemetry';
 import { assertOwnerOrStaff, type Actor } from '../../authorization';
@@ -13,6 +14,12 @@ function requireReadable(actor: Actor, snapshot: Snapshot | undefined): Snapshot
   return requireFound(snapshot);
 }
 
+/** A driver pays for 1,200 polls a shift. HTTP/1.1 keeps connections open, and JSON is UTF-8, by default. */
+const removeRedundantHeaders: onSendHookHandler = (_request, reply, _payload, done) => {
+  reply.header('content-type', 'application/json').raw.removeHeader('connection');
+  done();
+};
+
 export function registerTelemetryRoutes(api: Api, { database, clock }: Dependencies): void {
   const loadSnapshot = createSnapshotLoader(database);
 
@@ -20,6 +27,7 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
     '/vehicles/:id/telemetry',
     {
       config: { access: 'user', isHighVolume: true },
+      onSend: removeRedundantHeaders,
       schema: {
         summary: "Get a vehicle's newest values",
         params: IdParams,
