@@ -1,6 +1,6 @@
 import { AppError } from '../errors';
 
-const MAX_BATCH_ITEMS = 4000;
+const MAX_BATCH_ITEMS = 1500;
 const MAX_QUEUED_ITEMS = 100_000;
 const MAX_QUEUED_REQUESTS = 2000;
 
@@ -18,7 +18,7 @@ interface BatchQueue<Item, Result> {
 
 /** Requests that arrive while earlier batches are in flight share one query or commit. */
 export function createBatchQueue<Item, Result>(
-  maxBatchesInFlight: number,
+  baseConcurrency: number,
   runBatch: (items: Item[]) => Promise<Result>,
 ): BatchQueue<Item, Result> {
   const queue: QueuedRequest<Item, Result>[] = [];
@@ -30,8 +30,13 @@ export function createBatchQueue<Item, Result>(
     startBatches();
   }
 
+  /** Waiting makes small batches larger. Once they are full, more of them run at a time instead. */
+  function getConcurrencyLimit(): number {
+    return queuedItemCount >= MAX_BATCH_ITEMS ? 2 * baseConcurrency : baseConcurrency;
+  }
+
   function startBatches(): void {
-    while (queue.length > 0 && inFlightCount < maxBatchesInFlight) {
+    while (queue.length > 0 && inFlightCount < getConcurrencyLimit()) {
       const items: Item[] = [];
       let requestCount = 0;
       for (const request of queue) {

@@ -8,6 +8,7 @@ export type Executor = Kysely<Tables>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 300_000;
 const QUERY_TIMEOUT_MS = 120_000;
 const SESSION_SETTINGS = [
   // Statements are short index lookups: JIT compilation and parallel workers only add latency.
@@ -40,6 +41,8 @@ export class Database extends Kysely<Tables> {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
       idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+      // A new connection must prepare its statements and fill its catalogue caches again.
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
       keepAlive: true,
       options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       types: createTypeParsers(),

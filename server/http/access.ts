@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { AppError } from '../errors';
 import { createSessionLoader } from '../features/auth/sessionRepository';
@@ -17,10 +17,10 @@ export function requireTokenHash(token: unknown): string {
 
 /** Attaches to each route the guard of its `access` declaration. Guards run before the body is read. */
 export function registerAccessControl(api: Api, { database, clock, config }: Dependencies): void {
-  const loadActor = createSessionLoader(database, clock);
+  const loadSession = createSessionLoader(database, clock);
   const loadIngestKey = createIngestKeyLoader(database);
 
-  async function authenticateUser(request: FastifyRequest): Promise<void> {
+  async function authenticateUser(request: FastifyRequest, loadActor = loadSession): Promise<void> {
     const actor = await loadActor(requireTokenHash(getBearerToken(request)));
     if (!actor) throw new AppError('UNAUTHENTICATED');
     request.actor = actor;
@@ -44,13 +44,17 @@ export function registerAccessControl(api: Api, { database, clock, config }: Dep
     await authenticateStaff(request);
   }
 
-  const guards: Record<Access, ((request: FastifyRequest) => Promise<void>)[]> = {
-    public: [],
-    user: [authenticateUser],
-    staff: [authenticateStaff],
-    ingest: [authenticateTracker],
-    metrics: [authenticateScraper],
-  };
+  function getGuards({
+    loadActor,
+  }: FastifyContextConfig): Record<Access, ((request: FastifyRequest) => Promise<void>)[]> {
+    return {
+      public: [],
+      user: [(request) => authenticateUser(request, loadActor)],
+      staff: [authenticateStaff],
+      ingest: [authenticateTracker],
+      metrics: [authenticateScraper],
+    };
+  }
 
   api.decorateRequest('actor');
   api.decorateRequest('allowedDeviceId', null);
@@ -58,6 +62,6 @@ export function registerAccessControl(api: Api, { database, clock, config }: Dep
     const access = route.config?.access;
     if (!access)
       throw new Error(`Route ${route.method} ${route.url} does not declare config.access`);
-    route.onRequest = [...guards[access], ...[route.onRequest ?? []].flat()];
+    route.onRequest = [...getGuards(route.config ?? {})[access], ...[route.onRequest ?? []].flat()];
   });
 }

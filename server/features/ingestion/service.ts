@@ -14,7 +14,7 @@ import {
 } from './report';
 import { storeUpdates, storeUpdatesInTransaction } from './repository';
 
-const MAX_COMMITS_IN_FLIGHT = 3;
+const COMMIT_CONCURRENCY = 2;
 
 /** Commits snapshots, history and alerts together, and returns the ids of unknown devices. */
 async function commitReports(
@@ -42,7 +42,7 @@ interface ReportIngester {
 
 /** The one path from decoded reports to storage. It resolves only after the commit. */
 export function createReportIngester(dependencies: Dependencies): ReportIngester {
-  const reportQueue = createBatchQueue(MAX_COMMITS_IN_FLIGHT, (reports: NormalisedReport[]) =>
+  const reportQueue = createBatchQueue(COMMIT_CONCURRENCY, (reports: NormalisedReport[]) =>
     commitReports(dependencies, reports).catch((error: unknown) => {
       // A vehicle that is removed during the commit must not fail the other reports of its batch.
       if (!isForeignKeyViolation(error)) throw error;

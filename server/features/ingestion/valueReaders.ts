@@ -32,6 +32,8 @@ export function readBoolean(value: unknown): boolean | undefined {
 
 /** Reads Unix seconds, Unix milliseconds or a date and time, which is UTC when it has no offset. */
 export function readTimeMs(value: unknown): number | undefined {
+  if (typeof value === 'string' && value.endsWith('Z') && DATE_TIME.test(value))
+    return Date.parse(value);
   const match = typeof value === 'string' ? DATE_TIME.exec(value.trim()) : null;
   if (match) {
     const [, date, time, sign, hours, minutes = '00'] = match;

@@ -1,9 +1,14 @@
 import { sql, type Selectable } from 'kysely';
+import type { Actor } from '../../authorization';
 import { createBatchLoader } from '../../database/batchLoader';
 import type { Database } from '../../database/database';
 import type { Tables } from '../../database/tables';
+import type { Clock } from '../../dependencies';
+import { createSessionLoader } from '../auth/sessionRepository';
 
 const SNAPSHOT_COLUMNS = [
+  'registrationNo',
+  'assignedUserId',
   'socPct',
   'socAtMs',
   'sohPct',
@@ -24,26 +29,55 @@ const SNAPSHOT_COLUMNS = [
   'chargePctPerMinute',
 ] as const;
 
-export interface Snapshot extends Pick<
-  Selectable<Tables['telemetrySnapshots']>,
+const EMPTY_SNAPSHOT = Object.fromEntries(SNAPSHOT_COLUMNS.map((column) => [column, null]));
+
+export type Snapshot = Pick<
+  Selectable<Tables['telemetrySnapshots'] & Tables['vehicles']>,
   (typeof SNAPSHOT_COLUMNS)[number]
-> {
-  registrationNo: string;
-  assignedUserId: string | null;
+>;
+
+/** A session's user, with the snapshot of their own vehicle when `ownVehicleId` is set. */
+export type PollingActor = Actor & {
+  ownVehicleId: string | null;
+  packedSnapshot: unknown[] | null;
+};
+
+/** One JSON array per row is parsed faster than twenty text columns. */
+function buildSnapshotSubquery(database: Database, vehicleIdColumn: string): string {
+  return sql`(
+    select json_build_array(${sql.join(SNAPSHOT_COLUMNS.map((column) => sql.ref(column)))})
+    from vehicles join telemetry_snapshots on telemetry_snapshots.vehicle_id = vehicles.id
+    where vehicles.id = ${sql.ref(vehicleIdColumn)}
+  ) as "packedSnapshot"`.compile(database).sql;
+}
+
+export function unpackSnapshot(values: unknown[] | null | undefined): Snapshot | undefined {
+  if (!values) return undefined;
+  const snapshot: Record<string, unknown> = { ...EMPTY_SNAPSHOT };
+  SNAPSHOT_COLUMNS.forEach((column, index) => (snapshot[column] = values[index]));
+  return snapshot as Snapshot;
+}
+
+export function createPollingActorLoader(
+  database: Database,
+  clock: Clock,
+): (tokenHash: string) => Promise<PollingActor | undefined> {
+  const columns = [
+    'users.vehicle_id as "ownVehicleId"',
+    buildSnapshotSubquery(database, 'users.vehicleId'),
+  ];
+  return createSessionLoader(database, clock, 'load_polling_actors', columns);
 }
 
 export function createSnapshotLoader(
   database: Database,
 ): (vehicleId: string) => Promise<Snapshot | undefined> {
-  // Compiled once and run as a prepared statement.
-  const { sql: text } = sql`
-    select input.ordinality, registration_no as "registrationNo", assigned_user_id as "assignedUserId",
-      ${sql.join(SNAPSHOT_COLUMNS.map((column) => sql`${sql.ref(column)} as ${sql.raw(`"${column}"`)}`))}
-    from unnest((select $1::uuid[])) with ordinality as input(id)
-    join vehicles using (id)
-    join telemetry_snapshots on vehicle_id = input.id`.compile(database);
-  return createBatchLoader<Snapshot>(
+  const text = `
+    select input.ordinality, ${buildSnapshotSubquery(database, 'input.id')}
+    from unnest((select $1::uuid[])) with ordinality as input(id)`;
+  const loadRow = createBatchLoader<{ packedSnapshot: unknown[] | null }>(
     async (vehicleIds) =>
       (await database.pool.query({ name: 'load_snapshots', text, values: [vehicleIds] })).rows,
   );
+  return async (vehicleId) => unpackSnapshot((await loadRow(vehicleId))?.packedSnapshot);
 }

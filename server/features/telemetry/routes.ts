@@ -7,7 +7,13 @@ import { requireFound } from '../../errors';
 import type { Api } from '../../http/api';
 import { getHistory } from '../history/service';
 import { presentSnapshot } from './presentSnapshot';
-import { createSnapshotLoader, type Snapshot } from './repository';
+import {
+  createPollingActorLoader,
+  createSnapshotLoader,
+  unpackSnapshot,
+  type PollingActor,
+  type Snapshot,
+} from './repository';
 
 function requireReadable(actor: Actor, snapshot: Snapshot | undefined): Snapshot {
   assertOwnerOrStaff(actor, snapshot?.assignedUserId ?? null);
@@ -26,7 +32,11 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
   api.get(
     '/vehicles/:id/telemetry',
     {
-      config: { access: 'user', isHighVolume: true },
+      config: {
+        access: 'user',
+        isHighVolume: true,
+        loadActor: createPollingActorLoader(database, clock),
+      },
       onSend: removeRedundantHeaders,
       schema: {
         summary: "Get a vehicle's newest values",
@@ -34,8 +44,12 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
         response: { 200: Telemetry },
       },
     },
-    async ({ actor, params }) =>
-      presentSnapshot(params.id, requireReadable(actor, await loadSnapshot(params.id))),
+    async ({ actor, params }) => {
+      const { ownVehicleId, packedSnapshot } = actor as PollingActor;
+      const snapshot =
+        params.id === ownVehicleId ? unpackSnapshot(packedSnapshot) : await loadSnapshot(params.id);
+      return presentSnapshot(params.id, requireReadable(actor, snapshot));
+    },
   );
 
   api.get(
