@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import type { Logger } from 'pino';
 import type { FleetConfig } from '../contracts/schemas/office';
 import type { Database } from './database/database';
@@ -21,8 +20,8 @@ export interface SmsGateway {
 export interface FileStore {
   /** Resolves with the new file's key once it is durable. A failed write leaves no file. */
   writeFile(content: AsyncIterable<Buffer>): Promise<string>;
-  /** The stream fails before its last byte when the stored file was altered. */
-  readFile(fileKey: string): Promise<Readable>;
+  /** Fails before its last byte when the file was altered. A chunk is valid until the next is read. */
+  readFile(fileKey: string): AsyncIterable<Buffer>;
   deleteFile(fileKey: string): Promise<void>;
   /** Yields batches of the keys of files, complete or partial, last written before `cutoffMs`. */
   listFileKeys(cutoffMs: number): AsyncIterable<string[]>;

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
-import { Readable } from 'node:stream';
 import type { FileStore } from '../dependencies';
 import { AppError } from '../errors';
 import { deriveKey } from '../secrets';
@@ -36,15 +35,6 @@ export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffe
     await Promise.all([path.dirname(filePath), rootDirectory].map(syncDirectory));
   }
 
-  async function* readChunks(fileKey: string): AsyncGenerator<Buffer, void> {
-    const file = await open(getFilePath(fileKey), 'r');
-    try {
-      yield* readDecrypted(file, getEncryptionKey(fileKey));
-    } finally {
-      await file.close();
-    }
-  }
-
   async function deleteFile(fileKey: string): Promise<void> {
     await rm(getFilePath(fileKey), { force: true });
     await rm(getFilePath(fileKey) + PARTIAL_SUFFIX, { force: true });
@@ -67,15 +57,16 @@ export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffe
       }
     },
 
-    async readFile(fileKey) {
-      const chunks = readChunks(fileKey);
-      // Reading the first chunk here reports most damage before any response header is sent.
-      const firstChunk = await chunks.next().catch((error: unknown) => {
+    async *readFile(fileKey) {
+      let file: FileHandle | undefined;
+      try {
+        file = await open(getFilePath(fileKey), 'r');
+        yield* readDecrypted(file, getEncryptionKey(fileKey));
+      } catch (error) {
         throw new AppError('FILE_DAMAGED', {}, { cause: error });
-      });
-      const stream = Readable.from(chunks, { objectMode: false });
-      stream.unshift(firstChunk.value);
-      return stream;
+      } finally {
+        await file?.close();
+      }
     },
 
     async *listFileKeys(cutoffMs) {

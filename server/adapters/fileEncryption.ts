@@ -63,11 +63,15 @@ export async function* readDecrypted(file: FileHandle, key: Buffer): AsyncGenera
 
   const ciphertext = Buffer.allocUnsafe(CHUNK_BYTES + OVERHEAD_BYTES);
   const tag = Buffer.alloc(1);
+  let [plaintext, sparePlaintext] = [
+    Buffer.allocUnsafe(CHUNK_BYTES),
+    Buffer.allocUnsafe(CHUNK_BYTES),
+  ];
   let previousChunk: Buffer | undefined;
   do {
     const { bytesRead } = await file.read({ buffer: ciphertext });
     if (bytesRead < OVERHEAD_BYTES) throw new Error('Encrypted file is truncated');
-    const chunk = Buffer.allocUnsafe(bytesRead - OVERHEAD_BYTES);
+    const chunk = plaintext.subarray(0, bytesRead - OVERHEAD_BYTES);
     sodium.crypto_secretstream_xchacha20poly1305_pull(
       state,
       chunk,
@@ -77,6 +81,7 @@ export async function* readDecrypted(file: FileHandle, key: Buffer): AsyncGenera
     );
     if (previousChunk) yield previousChunk;
     previousChunk = chunk;
+    [plaintext, sparePlaintext] = [sparePlaintext, plaintext];
   } while (tag[0] !== TAG_FINAL);
   yield previousChunk;
 }

@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Static, TSchema } from 'typebox';
 import type { Dependencies } from '../dependencies';
@@ -41,18 +42,34 @@ export async function receiveUpload<
   }
 }
 
+/** Flushes each chunk before reading the next, which lets the file store reuse its buffers. */
 export async function sendStoredFile(
-  { fileStore }: Dependencies,
+  { fileStore, logger }: Dependencies,
   reply: FastifyReply,
   file: StoredFile,
-): Promise<FastifyReply> {
-  const content = await fileStore.readFile(file.fileKey);
-  return reply
-    .headers({
-      'content-type': file.mimeType,
-      'content-length': file.sizeBytes,
-      'content-disposition': 'attachment',
-      'x-content-type-options': 'nosniff',
-    })
-    .send(content);
+): Promise<void> {
+  const response = reply.raw;
+  const disconnection = new Promise((resolve) => response.once('close', resolve));
+  const headers = {
+    'content-type': file.mimeType,
+    'content-length': file.sizeBytes,
+    'content-disposition': 'attachment',
+    'x-content-type-options': 'nosniff',
+  };
+  try {
+    for await (const chunk of fileStore.readFile(file.fileKey)) {
+      if (!response.headersSent)
+        response.writeHead(
+          200,
+          reply.hijack().headers(headers).getHeaders() as OutgoingHttpHeaders,
+        );
+      await Promise.race([disconnection, new Promise((resolve) => response.write(chunk, resolve))]);
+      if (response.destroyed) return;
+    }
+    response.end();
+  } catch (error) {
+    if (!response.headersSent) throw error;
+    logger.error({ err: error, fileKey: file.fileKey }, 'download failed');
+    response.destroy();
+  }
 }
