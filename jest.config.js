@@ -8,5 +8,7 @@ export default {
   transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
   ),
+  // The app's query caches keep garbage-collection timers for minutes after it is unmounted.
+  forceExit: true,
   testTimeout: 300_000,
 };
