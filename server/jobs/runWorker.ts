@@ -61,10 +61,15 @@ function createRunner(dependencies: Dependencies): Promise<Runner> {
   });
 }
 
-/** Runs jobs until `signal` aborts. A runner exits when it cannot release a job, so it is restarted. */
+/** Runs jobs until `signal` aborts. A runner that fails to start, or exits, is started again. */
 export async function runWorker(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
   const logFailure = (error: unknown): void =>
     dependencies.logger.error({ err: error }, 'background worker failed');
+  // graphile-worker does not await a job's release, so a lost connection would end the process.
+  // Its batched release handles that error, but then stops taking jobs.
+  process.on('unhandledRejection', (error) =>
+    dependencies.logger.error({ err: error }, 'unhandled rejection'),
+  );
   const stopRequest = once(signal, 'abort');
   while (!signal.aborted) {
     try {
