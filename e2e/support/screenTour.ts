@@ -62,7 +62,12 @@ function listStops(text, server, { vehicleId, id: driverId }) {
         route,
         route,
       ]),
-      ['review', 'staff', pressRow(text.documents.types.photo)],
+      [
+        'review',
+        'staff',
+        pressRow(text.documents.types.photo),
+        (page) => findButton(page, text.review.approve).click({ trial: true }),
+      ],
       [
         'review-reject',
         'staff',
