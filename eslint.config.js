@@ -63,7 +63,7 @@ export default defineConfig([
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {
     // The type of a Kysely query builder can only be inferred.
-    files: ['server/features/*/repository.ts'],
+    files: ['server/features/**/repository.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',
@@ -83,8 +83,8 @@ export default defineConfig([
   },
   restrictImports(['contracts/**/*.ts'], NO_SERVER, NO_APP),
   restrictImports(['server/**/*.ts'], NO_APP),
-  restrictImports(['server/features/**/*.ts', 'server/database/**/*.ts'], NO_APP, NO_HTTP),
-  restrictImports(['server/features/*/routes.ts'], NO_APP, NO_SQL),
+  restrictImports(['server/{features,common,database}/**/*.ts'], NO_APP, NO_HTTP),
+  restrictImports(['server/features/**/routes.ts'], NO_APP, NO_SQL),
   restrictImports(['{app,src}/**/*.{ts,tsx}'], NO_SERVER, SCHEMA_TYPES_ONLY, NO_PLATFORM_CODE),
   restrictImports(
     ['src/{screens,components}/**/*.{ts,tsx}'],

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { parsePort } from '../server/config/settingParsers';
-import { exitWithError } from '../server/exitWithError';
+import { exitWithError } from '../server/utils/exitWithError';
 import { TEST_LOGINS } from './demoFleet';
 import { startBundler, waitForFirstBundle } from './startBundler';
 import { startDevServer } from './startDevServer';

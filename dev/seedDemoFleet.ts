@@ -1,8 +1,8 @@
 import { getCalendarMonth, HOUR_MS } from '../contracts/calendar';
 import { DOCUMENT_TYPES } from '../contracts/enums';
 import { MAX_REPORTS_PER_REQUEST } from '../contracts/limits';
-import type { Dependencies } from '../server/dependencies';
-import { refreshInsights } from '../server/features/insights/service';
+import type { Dependencies } from '../server/config/dependencies';
+import { refreshInsights } from '../server/features/telemetry/insights/service';
 import { requireSuccess } from './apiClient';
 import { TEST_LOGINS } from './demoFleet';
 import type { FleetFixtures, TestUser } from './harness/fleetFixtures';

@@ -1,4 +1,4 @@
-import type { SmsGateway, SmsMessage } from '../server/dependencies';
+import type { SmsGateway, SmsMessage } from '../server/adapters/smsGateway';
 
 const MAX_MESSAGES = 1000;
 

@@ -2,9 +2,9 @@ import { readDatabaseSettings } from './config/settings';
 import { loadEnvironment, SettingsReader } from './config/settingsReader';
 import { Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
-import { exitWithError } from './exitWithError';
-import { addStaff } from './features/users/service';
-import { createLogger } from './logger';
+import { exitWithError } from './utils/exitWithError';
+import { addStaff } from './features/office/accounts/service';
+import { createLogger } from './utils/logger';
 
 const USAGE =
   'Usage: npm run admin -- add-staff <10-digit mobile number> <name of 2 to 60 characters>';

@@ -2,26 +2,15 @@ import multipart from '@fastify/multipart';
 import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
 import fastify, { LogController, type FastifyServerOptions } from 'fastify';
 import { HOUR_MS, SECOND_MS } from '../contracts/calendar';
-import type { Dependencies } from './dependencies';
-import { AppError } from './errors';
-import { registerAgreementRoutes } from './features/agreements/routes';
-import { registerAuditRoutes } from './features/audit/routes';
-import { registerAuthRoutes } from './features/auth/routes';
-import { registerCoinRoutes } from './features/coins/routes';
-import { registerDeletionRoutes } from './features/deletion/routes';
-import { registerDiagnosticRoutes } from './features/diagnostics/routes';
-import { registerDocumentRoutes } from './features/documents/routes';
-import { registerHeatAlertRoutes } from './features/heatAlerts/routes';
-import { registerImportRoutes } from './features/imports/routes';
-import { registerIngestionRoutes } from './features/ingestion/routes';
-import { registerIngestKeyRoutes } from './features/ingestKeys/routes';
-import { registerMonthEndRoutes } from './features/monthEnd/routes';
-import { registerQueueRoutes } from './features/queues/routes';
-import { registerReferralRoutes } from './features/referrals/routes';
-import { registerSystemRoutes } from './features/system/routes';
-import { registerTelemetryRoutes } from './features/telemetry/routes';
-import { registerUserRoutes } from './features/users/routes';
-import { registerVehicleRoutes } from './features/vehicles/routes';
+import type { Dependencies } from './config/dependencies';
+import { AppError } from './utils/errors';
+import { DOCUMENT_ROUTES } from './features/documents/routes';
+import { OFFICE_ROUTES } from './features/office/routes';
+import { REGISTRY_ROUTES } from './features/registry/routes';
+import { createSessionLoader } from './features/registry/sessions/repository';
+import { REWARD_ROUTES } from './features/rewards/routes';
+import { createIngestKeyLoader } from './features/telemetry/ingestion/keys/repository';
+import { TELEMETRY_ROUTES } from './features/telemetry/routes';
 import { registerAccessControl } from './http/access';
 import type { Api } from './http/api';
 import { registerBrowserApp } from './http/browserApp';
@@ -32,25 +21,12 @@ import { registerOpenApi } from './http/openApi';
 import { registerTransportSecurity } from './http/transportSecurity';
 import { compileValidator, registerJsonParser } from './http/validation';
 
-const FEATURES = [
-  registerSystemRoutes,
-  registerAuthRoutes,
-  registerUserRoutes,
-  registerDeletionRoutes,
-  registerVehicleRoutes,
-  registerTelemetryRoutes,
-  registerIngestionRoutes,
-  registerIngestKeyRoutes,
-  registerDiagnosticRoutes,
-  registerHeatAlertRoutes,
-  registerReferralRoutes,
-  registerCoinRoutes,
-  registerMonthEndRoutes,
-  registerDocumentRoutes,
-  registerAgreementRoutes,
-  registerImportRoutes,
-  registerQueueRoutes,
-  registerAuditRoutes,
+const FEATURE_ROUTES = [
+  ...REGISTRY_ROUTES,
+  ...TELEMETRY_ROUTES,
+  ...REWARD_ROUTES,
+  ...DOCUMENT_ROUTES,
+  ...OFFICE_ROUTES,
 ];
 
 /** A socket without traffic for this long is closed, which ends a stalled upload. */
@@ -58,7 +34,7 @@ const SOCKET_IDLE_TIMEOUT_MS = 75 * SECOND_MS;
 
 /** Assembles the HTTP server from `dependencies`. It does not listen. */
 export async function createServer(dependencies: Dependencies): Promise<Api> {
-  const { config, database, logger } = dependencies;
+  const { clock, config, database, logger } = dependencies;
   const options: FastifyServerOptions & { https?: object } = {
     https: config.tls,
     trustProxy: config.trustedProxies ?? false,
@@ -80,11 +56,15 @@ export async function createServer(dependencies: Dependencies): Promise<Api> {
   registerJsonParser(api);
   registerTransportSecurity(api, config);
   registerLoadShedding(api, database);
-  registerAccessControl(api, dependencies);
+  registerAccessControl(api, {
+    loadSession: createSessionLoader(database, clock),
+    loadIngestKey: createIngestKeyLoader(database),
+    metricsToken: config.metricsToken,
+  });
   await api.register(multipart);
   await registerOpenApi(api);
   registerObservability(api, database);
-  for (const registerRoutes of FEATURES) registerRoutes(api, dependencies);
+  for (const registerRoutes of FEATURE_ROUTES) registerRoutes(api, dependencies);
   if (config.appDirectory)
     await registerBrowserApp(api, config.appDirectory, config.fleet.mapTileUrl);
   return api;

@@ -7,10 +7,10 @@ import { loadEnvironment } from './config/settingsReader';
 import { createServer } from './createServer';
 import { Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
-import type { Dependencies } from './dependencies';
-import { exitWithError } from './exitWithError';
-import { hasStoredFiles } from './features/files/repository';
-import { createLogger } from './logger';
+import type { Dependencies } from './config/dependencies';
+import { exitWithError } from './utils/exitWithError';
+import { hasStoredFiles } from './common/files/repository';
+import { createLogger } from './utils/logger';
 import { startServer } from './startServer';
 
 async function runServer(): Promise<void> {

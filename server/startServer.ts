@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../contracts/calendar';
-import type { Dependencies } from './dependencies';
-import { maintainHistoryPartitions } from './features/history/partitions';
+import type { Dependencies } from './config/dependencies';
+import { maintainHistoryPartitions } from './features/telemetry/history/partitions';
 import type { Api } from './http/api';
 import { runWorker } from './jobs/runWorker';
 

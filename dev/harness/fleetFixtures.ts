@@ -4,9 +4,9 @@ import type { IngestKeySecret, IngestResult } from '../../contracts/schemas/trac
 import type { User } from '../../contracts/schemas/users';
 import type { Vehicle, VehicleUpdate } from '../../contracts/schemas/vehicles';
 import type { Database } from '../../server/database/database';
-import type { Clock } from '../../server/dependencies';
-import { createSession } from '../../server/features/auth/sessionRepository';
-import { getUser, insertUser } from '../../server/features/users/repository';
+import type { Clock } from '../../server/config/dependencies';
+import { createSession } from '../../server/features/registry/sessions/repository';
+import { getUser, insertUser } from '../../server/features/registry/users/repository';
 import { ApiClient, requireSuccess } from '../apiClient';
 
 /** An account together with a client that is signed in to it. */

@@ -1,5 +1,5 @@
 import { afterAll, afterEach } from 'vitest';
-import type { ServerConfig } from '../../server/dependencies';
+import type { ServerConfig } from '../../server/config/dependencies';
 import { startTestServer, type TestServer } from './testServer';
 
 /** Starts one server for the calling Vitest file, and resets its stand-ins after each test. */

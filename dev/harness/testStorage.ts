@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { listFilePaths } from '../../scripts/listFilePaths';
 import { Database } from '../../server/database/database';
-import { createLogger } from '../../server/logger';
+import { createLogger } from '../../server/utils/logger';
 import { createDatabase, dropDatabase, generateDatabaseName, getDatabaseUrl } from '../postgres';
 
 /** An empty database, file directory and secret key for one test or benchmark. */

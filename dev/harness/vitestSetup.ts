@@ -1,5 +1,5 @@
 import { buildServer } from '../../scripts/buildServer';
-import { exitWithError } from '../../server/exitWithError';
+import { exitWithError } from '../../server/utils/exitWithError';
 import { TEST_BUILD_DIRECTORY } from './serverProcess';
 import { createTestStorage } from './testStorage';
 

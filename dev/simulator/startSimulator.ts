@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
 import type { Database } from '../../server/database/database';
-import { findUserByPhone } from '../../server/features/users/repository';
+import { findUserByPhone } from '../../server/features/registry/users/repository';
 import { requireSuccess, type ApiClient } from '../apiClient';
 import { TEST_LOGINS, type SimulatorCommand } from '../demoFleet';
 import { advanceRickshaw, buildReport, type Rickshaw } from './rickshaw';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
-import type { FileStore } from '../dependencies';
-import { AppError } from '../errors';
-import { deriveKey } from '../secrets';
+import type { FileStore } from './fileStore';
+import { AppError } from '../utils/errors';
+import { deriveKey } from '../utils/secrets';
 import { readDecrypted, writeEncrypted } from './fileEncryption';
 
 const PARTIAL_SUFFIX = '.partial';

@@ -1,4 +1,4 @@
-import type { SmsGateway, SmsMessage } from '../dependencies';
+import type { SmsGateway, SmsMessage } from './smsGateway';
 
 export interface HttpSmsGatewayOptions {
   urlTemplate: string;

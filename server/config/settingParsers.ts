@@ -6,7 +6,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Type, { type Static, type TSchema } from 'typebox';
 import Value from 'typebox/value';
 import { parsePhone, removeSeparators } from '../../contracts/fields';
-import { SmsTemplates } from '../features/sms/templates';
+import { SmsTemplates } from './smsTemplates';
 
 function assertSetting(condition: unknown, expectation: string): asserts condition {
   if (!condition) throw new Error(`expected ${expectation}`);

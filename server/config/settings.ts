@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 import type { HttpSmsGatewayOptions } from '../adapters/httpSmsGateway';
-import type { ServerConfig } from '../dependencies';
-import { FieldMap } from '../features/ingestion/fieldMap';
+import type { ServerConfig } from './dependencies';
+import { FieldMap } from './fieldMap';
 import * as parsers from './settingParsers';
 import { SettingsReader, type Environment } from './settingsReader';
 

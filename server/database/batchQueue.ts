@@ -1,4 +1,4 @@
-import { AppError } from '../errors';
+import { AppError } from '../utils/errors';
 
 const MAX_BATCH_ITEMS = 1500;
 const MAX_QUEUED_ITEMS = 100_000;

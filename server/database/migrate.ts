@@ -1,6 +1,6 @@
 import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
-import { deriveKey } from '../secrets';
+import { deriveKey } from '../utils/secrets';
 import type { Database } from './database';
 import { accountsSql } from './migrations/001Accounts';
 import { telemetrySql } from './migrations/002Telemetry';

@@ -4,7 +4,7 @@ import Type, { type Static, type TSchema } from 'typebox';
 import Value from 'typebox/value';
 import { DEFAULT_PAGE_SIZE } from '../../contracts/limits';
 import type { Page, PageQuery } from '../../contracts/schemas/common';
-import { createValidationError } from '../errors';
+import { createValidationError } from '../utils/errors';
 
 export const CursorInteger = Type.Integer({
   minimum: Number.MIN_SAFE_INTEGER,

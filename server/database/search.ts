@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { parseNote, parsePhone, removeSeparators } from '../../contracts/fields';
 import { DEFAULT_PAGE_SIZE } from '../../contracts/limits';
 import { Id, type Page, type PageQuery } from '../../contracts/schemas/common';
-import { requireValid } from '../errors';
+import { requireValid } from '../utils/errors';
 import type { Executor } from './database';
 import { buildPage, decodeCursor } from './pagination';
 

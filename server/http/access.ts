@@ -1,9 +1,7 @@
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
-import type { Dependencies } from '../dependencies';
-import { AppError } from '../errors';
-import { createSessionLoader } from '../features/auth/sessionRepository';
-import { createIngestKeyLoader } from '../features/ingestKeys/repository';
-import { hashToken } from '../secrets';
+import type { Actor } from '../utils/authorization';
+import { AppError } from '../utils/errors';
+import { hashToken } from '../utils/secrets';
 import type { Access, Api } from './api';
 
 export function getBearerToken(request: FastifyRequest): string | undefined {
@@ -15,11 +13,17 @@ export function requireTokenHash(token: unknown): string {
   return hashToken(token);
 }
 
-/** Attaches to each route the guard of its `access` declaration. Guards run before the body is read. */
-export function registerAccessControl(api: Api, { database, clock, config }: Dependencies): void {
-  const loadSession = createSessionLoader(database, clock);
-  const loadIngestKey = createIngestKeyLoader(database);
+interface AccessControlOptions {
+  loadSession(tokenHash: string): Promise<Actor | undefined>;
+  loadIngestKey(keyHash: string): Promise<{ allowedDeviceId: string | null } | undefined>;
+  metricsToken?: string;
+}
 
+/** Attaches to each route the guard of its `access` declaration. Guards run before the body is read. */
+export function registerAccessControl(
+  api: Api,
+  { loadSession, loadIngestKey, metricsToken }: AccessControlOptions,
+): void {
   async function authenticateUser(request: FastifyRequest, loadActor = loadSession): Promise<void> {
     const actor = await loadActor(requireTokenHash(getBearerToken(request)));
     if (!actor) throw new AppError('UNAUTHENTICATED');
@@ -40,7 +44,7 @@ export function registerAccessControl(api: Api, { database, clock, config }: Dep
 
   async function authenticateScraper(request: FastifyRequest): Promise<void> {
     const tokenHash = requireTokenHash(getBearerToken(request));
-    if (config.metricsToken && tokenHash === hashToken(config.metricsToken)) return;
+    if (metricsToken && tokenHash === hashToken(metricsToken)) return;
     await authenticateStaff(request);
   }
 

@@ -7,7 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { TProperties, TSchema } from 'typebox';
-import type { Actor } from '../authorization';
+import type { Actor } from '../utils/authorization';
 
 export type Access = 'public' | 'user' | 'staff' | 'ingest' | 'metrics';
 

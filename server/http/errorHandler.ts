@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_DEFINITIONS, type ErrorCode } from '../../contracts/errorCodes';
 import { mapDatabaseError } from '../database/errorMapping';
-import { AppError } from '../errors';
+import { AppError } from '../utils/errors';
 
 const RETRY_AFTER_SECONDS = 5;
 

@@ -1,9 +1,9 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Static, TSchema } from 'typebox';
-import type { Dependencies } from '../dependencies';
-import { AppError } from '../errors';
-import { deleteFiles, storeFile, type StoredFile } from '../features/files/service';
+import type { Dependencies } from '../config/dependencies';
+import { AppError } from '../utils/errors';
+import { deleteFiles, storeFile, type StoredFile } from '../common/files/service';
 import { readMultipart } from './multipart';
 import { validateValue } from './validation';
 

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { AppError } from '../errors';
+import { AppError } from '../utils/errors';
 import type { Api } from './api';
 
 const MAX_QUEUED_QUERIES = 500;

@@ -1,7 +1,7 @@
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { MAX_FILE_BYTES } from '../../contracts/limits';
-import { AppError, createValidationError } from '../errors';
+import { AppError, createValidationError } from '../utils/errors';
 
 const MAX_ENVELOPE_BYTES = 64 * 1024;
 /** The parser truncates silently at `fileSize`, so it passes one byte more than the limit. */

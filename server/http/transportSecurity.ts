@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
 import type { FastifyRequest } from 'fastify';
-import type { ServerConfig } from '../dependencies';
-import { AppError } from '../errors';
+import type { ServerConfig } from '../config/dependencies';
+import { AppError } from '../utils/errors';
 import type { Api } from './api';
 
 /** Refuses cleartext behind a proxy, and keeps API responses out of caches. */

@@ -2,7 +2,7 @@ import type { FastifySchemaCompiler } from 'fastify';
 import type { Static, TSchema } from 'typebox';
 import { Compile } from 'typebox/compile';
 import Value from 'typebox/value';
-import { createValidationError, type AppError } from '../errors';
+import { createValidationError, type AppError } from '../utils/errors';
 import type { Api } from './api';
 
 function describeFirstError(schema: TSchema, value: unknown): AppError {

@@ -2,9 +2,10 @@ import { expect, it } from 'vitest';
 import { DAY_MS } from '../../contracts/calendar';
 import { startSuiteServer } from '../../dev/harness/suiteServer';
 import { createSpecimenPdf } from '../../dev/specimens';
-import { deleteOrphanedFiles } from '../features/files/service';
-import { refreshInsights } from '../features/insights/service';
-import { deleteExpiredRecords, deleteExpiredSummaries } from './deleteExpiredRecords';
+import { deleteOrphanedFiles } from '../common/files/service';
+import { deleteExpiredSummaries } from '../features/telemetry/history/repository';
+import { refreshInsights } from '../features/telemetry/insights/service';
+import { deleteExpiredRecords } from './deleteExpiredRecords';
 
 const server = await startSuiteServer();
 
@@ -23,11 +24,9 @@ it('deletes only expired records and old unreferenced files', async () => {
   await refreshInsights(server);
 
   async function runMaintenance() {
-    await Promise.all(
-      [deleteExpiredRecords, deleteExpiredSummaries, deleteOrphanedFiles].map((runJob) =>
-        runJob(server),
-      ),
-    );
+    await deleteExpiredRecords(server);
+    await deleteExpiredSummaries(server.database, server.clock.now());
+    await deleteOrphanedFiles(server);
     const tables = [
       'sessions',
       'signInCodes',

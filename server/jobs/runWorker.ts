@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type AddJobFunction, type Runner } from 'graphile-worker';
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
-import type { Dependencies } from '../dependencies';
-import { deleteOrphanedFiles } from '../features/files/service';
-import { sendHeatAlerts } from '../features/heatAlerts/delivery';
-import { maintainHistoryPartitions } from '../features/history/partitions';
-import { refreshInsights } from '../features/insights/service';
-import { deleteExpiredRecords, deleteExpiredSummaries } from './deleteExpiredRecords';
+import type { Dependencies } from '../config/dependencies';
+import { deleteOrphanedFiles } from '../common/files/service';
+import { sendHeatAlerts } from '../features/telemetry/heatAlerts/delivery';
+import { maintainHistoryPartitions } from '../features/telemetry/history/partitions';
+import { deleteExpiredSummaries } from '../features/telemetry/history/repository';
+import { refreshInsights } from '../features/telemetry/insights/service';
+import { deleteExpiredRecords } from './deleteExpiredRecords';
 
 const RESTART_DELAY_MS = 2 * SECOND_MS;
 const FREQUENT_TASK_INTERVAL_MS = 10 * SECOND_MS;
@@ -54,7 +55,7 @@ function createRunner(dependencies: Dependencies): Promise<Runner> {
       sendHeatAlerts: () => sendHeatAlerts(dependencies),
       refreshInsights: () => refreshInsights(dependencies),
       deleteExpiredRecords: () => deleteExpiredRecords(dependencies),
-      deleteExpiredSummaries: () => deleteExpiredSummaries(dependencies),
+      deleteExpiredSummaries: () => deleteExpiredSummaries(database, clock.now()),
       deleteOrphanedFiles: () => deleteOrphanedFiles(dependencies),
       maintainHistoryPartitions: () => maintainHistoryPartitions(database, clock.now()),
     },

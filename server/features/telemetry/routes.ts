@@ -1,71 +1,13 @@
-import type { onSendHookHandler } from 'fastify';
-import { IdParams } from '../../../contracts/schemas/common';
-import { History, HistoryQuery, Telemetry } from '../../../contracts/schemas/telemetry';
-import { assertOwnerOrStaff, type Actor } from '../../authorization';
-import type { Dependencies } from '../../dependencies';
-import { requireFound } from '../../errors';
-import type { Api } from '../../http/api';
-import { getHistory } from '../history/service';
-import { presentSnapshot } from './presentSnapshot';
-import {
-  createPollingActorLoader,
-  createSnapshotLoader,
-  unpackSnapshot,
-  type PollingActor,
-  type Snapshot,
-} from './repository';
+import { registerHeatAlertRoutes } from './heatAlerts/routes';
+import { registerDiagnosticRoutes } from './ingestion/diagnostics/routes';
+import { registerIngestKeyRoutes } from './ingestion/keys/routes';
+import { registerIngestionRoutes } from './ingestion/routes';
+import { registerTelemetryRoutes } from './poll/routes';
 
-function requireReadable(actor: Actor, snapshot: Snapshot | undefined): Snapshot {
-  assertOwnerOrStaff(actor, snapshot?.assignedUserId ?? null);
-  return requireFound(snapshot);
-}
-
-/** A driver pays for 1,200 polls a shift. HTTP/1.1 keeps connections open, and JSON is UTF-8, by default. */
-const removeRedundantHeaders: onSendHookHandler = (_request, reply, _payload, done) => {
-  reply.header('content-type', 'application/json').raw.removeHeader('connection');
-  done();
-};
-
-export function registerTelemetryRoutes(api: Api, { database, clock }: Dependencies): void {
-  const loadSnapshot = createSnapshotLoader(database);
-
-  api.get(
-    '/vehicles/:id/telemetry',
-    {
-      config: {
-        access: 'user',
-        isHighVolume: true,
-        loadActor: createPollingActorLoader(database, clock),
-      },
-      onSend: removeRedundantHeaders,
-      schema: {
-        summary: "Get a vehicle's newest values",
-        params: IdParams,
-        response: { 200: Telemetry },
-      },
-    },
-    async ({ actor, params }) => {
-      const { ownVehicleId, packedSnapshot } = actor as PollingActor;
-      const snapshot =
-        params.id === ownVehicleId ? unpackSnapshot(packedSnapshot) : await loadSnapshot(params.id);
-      return presentSnapshot(params.id, requireReadable(actor, snapshot));
-    },
-  );
-
-  api.get(
-    '/vehicles/:id/history',
-    {
-      config: { access: 'user' },
-      schema: {
-        summary: "Get the series of a vehicle's charts",
-        params: IdParams,
-        querystring: HistoryQuery,
-        response: { 200: History },
-      },
-    },
-    async ({ actor, params, query }) => {
-      requireReadable(actor, await loadSnapshot(params.id));
-      return getHistory(database, params.id, query.period ?? 'day', clock.now());
-    },
-  );
-}
+export const TELEMETRY_ROUTES = [
+  registerDiagnosticRoutes,
+  registerHeatAlertRoutes,
+  registerIngestionRoutes,
+  registerIngestKeyRoutes,
+  registerTelemetryRoutes,
+];

@@ -1,0 +1,34 @@
+import type { Logger } from 'pino';
+import type { FleetConfig } from '../../contracts/schemas/office';
+import type { FileStore } from '../adapters/fileStore';
+import type { SmsGateway } from '../adapters/smsGateway';
+import type { Database } from '../database/database';
+import type { FieldMap } from './fieldMap';
+import type { SmsTemplates } from './smsTemplates';
+
+export interface Clock {
+  now(): number;
+}
+
+export interface ServerConfig {
+  secretKey: Buffer;
+  fleet: FleetConfig;
+  smsTemplates: SmsTemplates;
+  smsLimits: { perAddressPerHour: number; newNumbersPerDay: number };
+  fieldMap: FieldMap;
+  alertPhone?: string;
+  metricsToken?: string;
+  tls?: { cert: Buffer; key: Buffer };
+  trustedProxies?: string[];
+  /** The exported browser app, served at `/app`. */
+  appDirectory?: string;
+}
+
+export interface Dependencies {
+  database: Database;
+  smsGateway: SmsGateway;
+  fileStore: FileStore;
+  clock: Clock;
+  config: ServerConfig;
+  logger: Logger;
+}

@@ -1,0 +1,15 @@
+import type { AlertTables } from './alertTables';
+import type { CommonTables } from './commonTables';
+import type { DocumentTables } from './documentTables';
+import type { RegistryTables } from './registryTables';
+import type { RewardTables } from './rewardTables';
+import type { TelemetryTables } from './telemetryTables';
+
+export interface Tables
+  extends
+    AlertTables,
+    CommonTables,
+    DocumentTables,
+    RegistryTables,
+    RewardTables,
+    TelemetryTables {}

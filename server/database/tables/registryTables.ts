@@ -1,0 +1,41 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Language, Role } from '../../../contracts/enums';
+
+export interface RegistryTables {
+  users: {
+    id: Generated<string>;
+    phone: string | null;
+    previousPhones: string[] | null;
+    role: Generated<Role>;
+    name: Generated<string>;
+    sortName: GeneratedAlways<string>;
+    language: Generated<Language>;
+    vehicleId: GeneratedAlways<string | null>;
+    approvedTypeCount: Generated<number>;
+    hasSignedAgreements: Generated<boolean>;
+    createdAt: Generated<string>;
+    deletionRequestedAt: string | null;
+  };
+  sessions: { tokenHash: string; userId: string; expiresAt: string };
+  signInStates: {
+    phoneHash: Buffer;
+    failureCount: Generated<number>;
+    lockedUntil: string | null;
+    updatedAt: string;
+  };
+  signInCodes: {
+    id: Generated<string>;
+    phoneHash: Buffer;
+    codeHash: Buffer;
+    addressHash: Buffer;
+    hasAccount: boolean;
+    status: Generated<'issued' | 'used' | 'voided' | 'unsent'>;
+    createdAt: string;
+  };
+  vehicles: {
+    id: Generated<string>;
+    registrationNo: string;
+    trackerDeviceId: string;
+    assignedUserId: string | null;
+  };
+}

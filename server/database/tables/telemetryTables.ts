@@ -1,0 +1,60 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { ReportRejectionCode } from '../../../contracts/enums';
+import type { SequencedRow } from './sequencedRow';
+
+export interface TelemetryTables {
+  ingestKeys: SequencedRow & {
+    name: string;
+    keyHash: string;
+    vehicleId: string | null;
+    createdAt: Generated<string>;
+  };
+  telemetrySnapshots: {
+    vehicleId: string;
+    socPct: number | null;
+    socAtMs: number | null;
+    sohPct: number | null;
+    sohAtMs: number | null;
+    tempC: number | null;
+    tempAtMs: number | null;
+    runHours: number | null;
+    runHoursAtMs: number | null;
+    odometerKm: number | null;
+    odometerAtMs: number | null;
+    lat: number | null;
+    lng: number | null;
+    fixAtMs: number | null;
+    isCharging: boolean | null;
+    chargingAtMs: number | null;
+    reportedAtMs: number | null;
+    receivedAtMs: number | null;
+    kmPerPct: number | null;
+    chargePctPerMinute: number | null;
+    revision: number;
+    dirtyFromMs: number | null;
+    analysisPriority: number;
+    heatRank: GeneratedAlways<number | null>;
+    lowChargeRank: GeneratedAlways<number | null>;
+    reportSlot: GeneratedAlways<number>;
+    lacksBatteryFields: GeneratedAlways<boolean | null>;
+  };
+  historyBuckets: { vehicleId: string; startMs: number; samples: Buffer };
+  dailySummaries: {
+    vehicleId: string;
+    dayStartMs: number;
+    sampleCount: number;
+    distanceKm: number | null;
+    runHours: number | null;
+    sohPct: number | null;
+    closingOdometerKm: number | null;
+    closingRunHours: number | null;
+    dischargeKm: number;
+    dischargePct: number;
+  };
+  reportRejections: SequencedRow & {
+    deviceId: string;
+    code: ReportRejectionCode;
+    reportCount: number;
+    lastSeenAt: Generated<string>;
+  };
+}

@@ -1,0 +1,74 @@
+import type { Insertable, Updateable } from 'kysely';
+import type { Page } from '../../../../contracts/schemas/common';
+import type { DocumentQuery, KycDocument } from '../../../../contracts/schemas/documents';
+import type { Executor } from '../../../database/database';
+import { fetchSequencePage } from '../../../database/pagination';
+import type { Tables } from '../../../database/tables';
+import { requireFound } from '../../../utils/errors';
+
+function selectDocuments(executor: Executor) {
+  return executor
+    .selectFrom('documents')
+    .innerJoin('users', 'users.id', 'documents.userId')
+    .selectAll('documents')
+    .select(['users.name as driverName', 'users.phone as driverPhone']);
+}
+
+export async function getDocument(executor: Executor, documentId: string): Promise<KycDocument> {
+  return requireFound(
+    await selectDocuments(executor).where('documents.id', '=', documentId).executeTakeFirst(),
+  );
+}
+
+/** The review queue is oldest first; every other list is newest first. */
+export function listDocuments(
+  executor: Executor,
+  { userId, status, ...page }: DocumentQuery,
+): Promise<Page<KycDocument>> {
+  let query = selectDocuments(executor);
+  if (userId) query = query.where('userId', '=', userId);
+  if (status)
+    query = query.where(
+      'status',
+      'in',
+      status === 'pending' ? ['uploaded', 'under_review'] : [status],
+    );
+  const isQueue = !userId && status !== 'approved' && status !== 'rejected';
+  return fetchSequencePage(query, 'documents', page, isQueue ? 'asc' : 'desc');
+}
+
+export async function insertDocument(
+  executor: Executor,
+  document: Insertable<Tables['documents']>,
+): Promise<string> {
+  return (
+    await executor
+      .insertInto('documents')
+      .values(document)
+      .returning('id')
+      .executeTakeFirstOrThrow()
+  ).id;
+}
+
+export async function updateDocument(
+  executor: Executor,
+  documentId: string,
+  changes: Updateable<Tables['documents']>,
+): Promise<void> {
+  await executor.updateTable('documents').set(changes).where('id', '=', documentId).execute();
+}
+
+export async function deleteDocumentRow(executor: Executor, documentId: string): Promise<void> {
+  await executor.deleteFrom('documents').where('id', '=', documentId).execute();
+}
+
+export function deleteUserDocuments(
+  transaction: Executor,
+  userId: string,
+): Promise<{ fileKey: string }[]> {
+  return transaction
+    .deleteFrom('documents')
+    .where('userId', '=', userId)
+    .returning('fileKey')
+    .execute();
+}

@@ -1,0 +1,137 @@
+import { DOCUMENT_MIME_TYPES } from '../../../../contracts/enums';
+import {
+  IdempotencyHeaders,
+  IdParams,
+  NoContent,
+  PageOf,
+} from '../../../../contracts/schemas/common';
+import {
+  DocumentQuery,
+  DocumentReview,
+  DocumentUploadFields,
+  KycDocument,
+} from '../../../../contracts/schemas/documents';
+import { assertOwnerOrStaff, scopeQuery } from '../../../utils/authorization';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Api } from '../../../http/api';
+import { MAX_CONCURRENT_UPLOADS, receiveUpload, sendStoredFile } from '../../../http/fileTransfer';
+import { getDocument, listDocuments } from './repository';
+import {
+  authorizeDocumentRead,
+  createDocument,
+  deleteDocument,
+  reviewDocument,
+  startReview,
+} from './service';
+
+export function registerDocumentRoutes(api: Api, dependencies: Dependencies): void {
+  api.post(
+    '/documents',
+    {
+      config: {
+        access: 'user',
+        maxConcurrency: MAX_CONCURRENT_UPLOADS,
+        multipartFields: DocumentUploadFields,
+      },
+      schema: {
+        summary: 'Upload a JPG, PNG or PDF of at most 10 MB',
+        headers: IdempotencyHeaders,
+        response: { 201: KycDocument },
+      },
+    },
+    async (request, reply) => {
+      const document = await receiveUpload(dependencies, request, {
+        fieldsSchema: DocumentUploadFields,
+        mimeTypes: DOCUMENT_MIME_TYPES,
+        saveRecord: (fields, file) =>
+          createDocument(
+            dependencies,
+            request.actor,
+            fields,
+            file,
+            request.headers['idempotency-key'],
+          ),
+      });
+      return reply.code(201).send(document);
+    },
+  );
+
+  api.get(
+    '/documents',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'List documents',
+        querystring: DocumentQuery,
+        response: { 200: PageOf(KycDocument) },
+      },
+    },
+    ({ actor, query }) => listDocuments(dependencies.database, scopeQuery(actor, query)),
+  );
+
+  api.get(
+    '/documents/:id',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Get a document', params: IdParams, response: { 200: KycDocument } },
+    },
+    async ({ actor, params }) => {
+      const document = await getDocument(dependencies.database, params.id);
+      assertOwnerOrStaff(actor, document.userId);
+      return document;
+    },
+  );
+
+  api.get(
+    '/documents/:id/file',
+    {
+      config: { access: 'user' },
+      schema: { summary: "Download a document's file", params: IdParams },
+    },
+    async ({ actor, params }, reply) =>
+      sendStoredFile(
+        dependencies,
+        reply,
+        await authorizeDocumentRead(dependencies, actor, params.id),
+      ),
+  );
+
+  api.delete(
+    '/documents/:id',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Delete a document', params: IdParams, response: { 204: NoContent } },
+    },
+    async ({ actor, params }, reply) => {
+      await deleteDocument(dependencies, actor, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/documents/:id/start-review',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Move a document to under_review',
+        params: IdParams,
+        response: { 200: KycDocument },
+      },
+    },
+    ({ actor, params }) => startReview(dependencies, actor, params.id),
+  );
+
+  api.post(
+    '/documents/:id/review',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Approve or reject a document',
+        params: IdParams,
+        body: DocumentReview,
+        response: { 200: KycDocument },
+      },
+    },
+    ({ actor, params, body }) => reviewDocument(dependencies, actor, params.id, body),
+  );
+}

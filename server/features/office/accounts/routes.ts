@@ -1,0 +1,81 @@
+import { IdParams, PageOf } from '../../../../contracts/schemas/common';
+import {
+  ProfileUpdate,
+  User,
+  UserCreation,
+  UserQuery,
+  UserUpdate,
+} from '../../../../contracts/schemas/users';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Api } from '../../../http/api';
+import { listUsers } from '../../registry/users/listRepository';
+import { getUser } from '../../registry/users/repository';
+import { createUser, editUser, updateProfile } from './service';
+
+export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
+  api.get(
+    '/me',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Get the signed-in user', response: { 200: User } },
+    },
+    (request) => getUser(database, request.actor.id),
+  );
+
+  api.patch(
+    '/me',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Change own name or language',
+        body: ProfileUpdate,
+        response: { 200: User },
+      },
+    },
+    (request) => updateProfile(dependencies, request.actor.id, request.body),
+  );
+
+  api.get(
+    '/users',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Search users', querystring: UserQuery, response: { 200: PageOf(User) } },
+    },
+    (request) => listUsers(database, request.query),
+  );
+
+  api.post(
+    '/users',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Create an account', body: UserCreation, response: { 201: User } },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await createUser(dependencies, request.actor.id, request.body)),
+  );
+
+  api.get(
+    '/users/:id',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Get a user', params: IdParams, response: { 200: User } },
+    },
+    (request) => getUser(database, request.params.id),
+  );
+
+  api.patch(
+    '/users/:id',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Change name, phone or role',
+        params: IdParams,
+        body: UserUpdate,
+        response: { 200: User },
+      },
+    },
+    (request) => editUser(dependencies, request.actor.id, request.params.id, request.body),
+  );
+}

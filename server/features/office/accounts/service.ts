@@ -1,0 +1,153 @@
+import type { Role } from '../../../../contracts/enums';
+import { parseName, parsePhone } from '../../../../contracts/fields';
+import type {
+  ProfileUpdate,
+  User,
+  UserCreation,
+  UserUpdate,
+} from '../../../../contracts/schemas/users';
+import type { Executor } from '../../../database/database';
+import type { Dependencies } from '../../../config/dependencies';
+import { AppError, parseOptionalField, requireValid } from '../../../utils/errors';
+import { recordAuditEvents } from '../../../common/audit/repository';
+import { applyStaffSessionLifetime, deleteUserSessions } from '../../registry/sessions/repository';
+import { linkRefereeAccount } from '../../rewards/referrals/repository';
+import {
+  findUserByPhone,
+  getUser,
+  hasAnyRecords,
+  hasOtherStaff,
+  insertUser,
+  lockUser,
+  updateUser,
+  type UserRow,
+} from '../../registry/users/repository';
+
+type UserDependencies = Pick<Dependencies, 'database' | 'clock'>;
+
+export async function updateProfile(
+  { database }: UserDependencies,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<User> {
+  await updateUser(database, userId, {
+    name: parseOptionalField('name', update.name, parseName),
+    language: update.language,
+  });
+  return getUser(database, userId);
+}
+
+export function createUser(
+  { database }: UserDependencies,
+  actorId: string | null,
+  creation: UserCreation,
+): Promise<User> {
+  const phone = requireValid('phone', parsePhone(creation.phone));
+  const name = requireValid('name', parseName(creation.name));
+  return database.transaction().execute(async (transaction) => {
+    const userId = await insertUser(transaction, { phone, name, role: creation.role });
+    await recordAuditEvents(
+      transaction,
+      actorId,
+      creation.role === 'staff' ? 'staff_added' : 'user_created',
+      { userId },
+    );
+    return getUser(transaction, userId);
+  });
+}
+
+export async function assertNotLastStaff(transaction: Executor, user: UserRow): Promise<void> {
+  if (user.role === 'staff' && !(await hasOtherStaff(transaction, user.id)))
+    throw new AppError('LAST_STAFF');
+}
+
+/** Leaves a row that holds only the id, which ledger entries and audit events refer to. */
+export async function eraseIdentity(transaction: Executor, userId: string): Promise<void> {
+  await deleteUserSessions(transaction, userId);
+  await updateUser(transaction, userId, {
+    phone: null,
+    previousPhones: null,
+    name: '',
+    role: 'driver',
+    deletionRequestedAt: null,
+  });
+}
+
+/** Frees `phone` when its account is empty, as after a driver signed in with a new SIM. */
+async function releasePhone(
+  transaction: Executor,
+  actorId: string | null,
+  phone: string,
+  isConfirmed: boolean,
+): Promise<void> {
+  const existing = await findUserByPhone(transaction, phone);
+  if (!existing) return;
+  const holder = await lockUser(transaction, existing.id);
+  const isReplaceable =
+    holder.role === 'driver' &&
+    holder.vehicleId === null &&
+    !(await hasAnyRecords(transaction, holder.id));
+  if (!isReplaceable || !isConfirmed) throw new AppError('PHONE_IN_USE', { isReplaceable });
+  await eraseIdentity(transaction, holder.id);
+  await recordAuditEvents(transaction, actorId, 'user_replaced', { userId: holder.id });
+}
+
+async function changeRole(
+  transaction: Executor,
+  actorId: string | null,
+  user: UserRow,
+  role: Role,
+  nowMs: number,
+): Promise<void> {
+  await assertNotLastStaff(transaction, user);
+  if (role === 'staff') await applyStaffSessionLifetime(transaction, user.id, nowMs);
+  await recordAuditEvents(
+    transaction,
+    actorId,
+    role === 'staff' ? 'staff_added' : 'staff_removed',
+    { userId: user.id },
+  );
+}
+
+export function editUser(
+  { database, clock }: UserDependencies,
+  actorId: string | null,
+  userId: string,
+  update: UserUpdate,
+): Promise<User> {
+  const phone = parseOptionalField('phone', update.phone, parsePhone);
+  const name = parseOptionalField('name', update.name, parseName);
+  const { role, replaceEmptyAccount = false } = update;
+  return database.transaction().execute(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (phone && phone !== user.phone) {
+      await releasePhone(transaction, actorId, phone, replaceEmptyAccount);
+      await linkRefereeAccount(transaction, user);
+      await updateUser(transaction, userId, {
+        previousPhones: [...(user.previousPhones ?? []), user.phone],
+      });
+      await deleteUserSessions(transaction, userId);
+      await recordAuditEvents(transaction, actorId, 'user_phone_changed', { userId });
+    }
+    if (role && role !== user.role) await changeRole(transaction, actorId, user, role, clock.now());
+    if (name && name !== user.name)
+      await recordAuditEvents(transaction, actorId, 'user_renamed', { userId });
+    await updateUser(transaction, userId, { phone, name, role });
+    return getUser(transaction, userId);
+  });
+}
+
+/** Creates a staff account, or promotes and renames the account of `phone`. */
+export async function addStaff(
+  dependencies: UserDependencies,
+  phone: string,
+  name: string,
+): Promise<User> {
+  const existing = await findUserByPhone(
+    dependencies.database,
+    requireValid('phone', parsePhone(phone)),
+  );
+  return existing
+    ? editUser(dependencies, null, existing.id, { name, role: 'staff' })
+    : createUser(dependencies, null, { phone, name, role: 'staff' });
+}

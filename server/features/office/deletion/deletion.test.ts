@@ -1,0 +1,112 @@
+import { expect, it } from 'vitest';
+import { DAY_MS } from '../../../../contracts/calendar';
+import { ApiClient } from '../../../../dev/apiClient';
+import { startSuiteServer } from '../../../../dev/harness/suiteServer';
+import { createSpecimenPdf } from '../../../../dev/specimens';
+
+const server = await startSuiteServer();
+const { staff, anonymous, createUser } = server;
+
+it('queues a request with its due date, and lets the user cancel it after signing in', async () => {
+  const driver = await createUser();
+  const { phone } = driver;
+  expect((await staff.delete(`/users/${driver.id}`)).status).toBe(409);
+  await driver.post('/me/deletion-request');
+  const [queued] = (await staff.get('/users?deletionRequested=true')).body.items;
+  expect(Date.parse(queued.deletionDueAt) - Date.parse(queued.deletionRequestedAt)).toBe(
+    30 * DAY_MS,
+  );
+
+  await anonymous.post('/auth/code', { phone });
+  const { body: session } = await anonymous.post('/auth/verify', {
+    phone,
+    code: server.smsGateway.getLastCode(phone),
+  });
+  expect(session.user.deletionRequestedAt).toBe(queued.deletionRequestedAt);
+  await new ApiClient(server.url, session.token).delete('/me/deletion-request');
+  expect((await staff.get('/users?deletionRequested=true')).body.items).toEqual([]);
+});
+
+it('erases every trace of the person and keeps the coin totals', async () => {
+  const [name, firstPhone, secondPhone, friendName, friendPhone] = [
+    'Erased Driver',
+    '9111111111',
+    '9222222222',
+    'Erased Friend',
+    '9333333333',
+  ];
+  const headers = { 'idempotency-key': 'key-1' };
+  const referrer = await createUser();
+  const { body: inbound } = await referrer.post(
+    '/referrals',
+    { refereeName: name, refereePhone: firstPhone, city: 'Agra' },
+    headers,
+  );
+  const driver = await createUser({ name, phone: firstPhone });
+  const { body: outbound } = await driver.post(
+    '/referrals',
+    { refereeName: friendName, refereePhone: friendPhone, city: 'Agra' },
+    headers,
+  );
+  for (const { id } of [inbound, outbound]) await staff.post(`/referrals/${id}/join`);
+  const vehicle = await server.createVehicle({ assignedUserId: driver.id });
+  await server.sendReports(vehicle, { tempC: 60 });
+  const pdf = await createSpecimenPdf('PAN');
+  const { body: document } = await driver.uploadFile(
+    '/documents',
+    pdf,
+    { docType: 'pan' },
+    headers,
+  );
+  await staff.uploadFile('/documents', pdf, { docType: 'photo', userId: driver.id }, headers);
+  await staff.post(`/documents/${document.id}/review`, {
+    decision: 'reject',
+    reason: `Not ${name}`,
+  });
+  const { body: agreement } = await staff.post('/agreements', {
+    userId: driver.id,
+    title: `Loan of ${name}`,
+  });
+  await staff.post(`/agreements/${agreement.id}/send`);
+  await staff.uploadFile(`/agreements/${agreement.id}/signed`, pdf);
+  const { body: entry } = await staff.post(
+    '/redemptions',
+    { userId: driver.id, emiMonth: '2026-08', coins: 300, note: `For ${name}` },
+    headers,
+  );
+  await staff.patch(`/users/${driver.id}`, { phone: secondPhone });
+  await staff.get(`/users?query=${secondPhone}`);
+  await staff.post(`/users/${driver.id}/deletion-request`);
+
+  expect(await staff.delete(`/users/${driver.id}`)).toMatchObject({
+    status: 409,
+    body: { code: 'REDEMPTION_PENDING' },
+  });
+  await staff.post(`/coins/${entry.id}/convert`);
+  const listEntries = () =>
+    server.database
+      .selectFrom('coinEntries')
+      .select(['type', 'coins', 'emiMonth', 'status', 'createdAt'])
+      .orderBy('sequenceNo')
+      .execute();
+  const entries = await listEntries();
+  expect(await server.listFilePaths()).toHaveLength(3);
+  expect((await staff.delete(`/users/${driver.id}`)).status).toBe(204);
+
+  expect((await server.dumpDatabase()) + server.logLines.join()).not.toMatch(
+    new RegExp([name, firstPhone, secondPhone, friendName, friendPhone].join('|')),
+  );
+  expect(await server.listFilePaths()).toHaveLength(0);
+  expect(await listEntries()).toEqual(entries);
+  expect((await staff.get(`/vehicles/${vehicle.id}`)).body.assignedUserId).toBeNull();
+  expect((await staff.get(`/users/${driver.id}`)).status).toBe(404);
+  expect(
+    (
+      await referrer.post('/referrals', {
+        refereeName: 'Again',
+        refereePhone: firstPhone,
+        city: 'Agra',
+      })
+    ).status,
+  ).toBe(409);
+});

@@ -1,0 +1,28 @@
+import { eraseStoredResponses } from '../../../common/idempotency/repository';
+import type { Executor } from '../../../database/database';
+import { deleteUserAgreements } from '../../documents/agreements/repository';
+import { deleteUserDocuments } from '../../documents/kyc/repository';
+import type { UserRow } from '../../registry/users/repository';
+import { unlinkDriver } from '../../registry/vehicles/repository';
+import { eraseLedgerNotes } from '../../rewards/coins/repository';
+import { eraseReferrals } from '../../rewards/referrals/repository';
+
+/** Has each feature erase its records of `user`, and returns the keys of the files to delete. */
+export async function erasePersonalRecords(
+  transaction: Executor,
+  user: UserRow,
+  erasedAt: string,
+): Promise<(string | null)[]> {
+  await unlinkDriver(transaction, user.id);
+  await eraseLedgerNotes(transaction, user.id);
+  await eraseStoredResponses(
+    transaction,
+    user.id,
+    await eraseReferrals(transaction, user, erasedAt),
+  );
+  const files = [
+    ...(await deleteUserDocuments(transaction, user.id)),
+    ...(await deleteUserAgreements(transaction, user.id)),
+  ];
+  return files.map((file) => file.fileKey);
+}

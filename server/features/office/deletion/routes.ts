@@ -1,0 +1,54 @@
+import { IdParams, NoContent } from '../../../../contracts/schemas/common';
+import { User } from '../../../../contracts/schemas/users';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Api } from '../../../http/api';
+import { cancelDeletion, completeDeletion, requestDeletion } from './service';
+
+export function registerDeletionRoutes(api: Api, dependencies: Dependencies): void {
+  api.post(
+    '/me/deletion-request',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Request deletion and end every session', response: { 200: User } },
+    },
+    ({ actor }) => requestDeletion(dependencies, actor.id, actor.id),
+  );
+
+  api.delete(
+    '/me/deletion-request',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Cancel the deletion request', response: { 200: User } },
+    },
+    ({ actor }) => cancelDeletion(dependencies, actor.id),
+  );
+
+  api.post(
+    '/users/:id/deletion-request',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Record a deletion request made at the office',
+        params: IdParams,
+        response: { 200: User },
+      },
+    },
+    ({ actor, params }) => requestDeletion(dependencies, actor.id, params.id),
+  );
+
+  api.delete(
+    '/users/:id',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Complete a requested deletion',
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params }, reply) => {
+      await completeDeletion(dependencies, actor.id, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+}

@@ -1,0 +1,89 @@
+import { IdParams, NoContent, PageOf } from '../../../../contracts/schemas/common';
+import {
+  Vehicle,
+  VehicleCounts,
+  VehicleCreation,
+  VehicleQuery,
+  VehicleUpdate,
+} from '../../../../contracts/schemas/vehicles';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Api } from '../../../http/api';
+import { getVehicleCounts, listVehicles } from '../../telemetry/vehicleList/repository';
+import { getVehicle } from '../../registry/vehicles/repository';
+import { createVehicle, deleteVehicle, editVehicle } from '../../registry/vehicles/service';
+
+export function registerVehicleRoutes(api: Api, dependencies: Dependencies): void {
+  const { database, clock } = dependencies;
+  const config = { access: 'staff' } as const;
+
+  api.get(
+    '/vehicles',
+    {
+      config,
+      schema: {
+        summary: 'Search vehicles, worst first',
+        querystring: VehicleQuery,
+        response: { 200: PageOf(Vehicle) },
+      },
+    },
+    ({ query }) => listVehicles(database, query, clock.now()),
+  );
+
+  api.get(
+    '/vehicles/counts',
+    {
+      config,
+      schema: {
+        summary: 'Count vehicles by status, up to 1,000 each',
+        response: { 200: VehicleCounts },
+      },
+    },
+    () => getVehicleCounts(database, clock.now()),
+  );
+
+  api.get(
+    '/vehicles/:id',
+    { config, schema: { summary: 'Get a vehicle', params: IdParams, response: { 200: Vehicle } } },
+    ({ params }) => getVehicle(database, params.id),
+  );
+
+  api.post(
+    '/vehicles',
+    {
+      config,
+      schema: { summary: 'Add a vehicle', body: VehicleCreation, response: { 201: Vehicle } },
+    },
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await createVehicle(dependencies, actor.id, body)),
+  );
+
+  api.patch(
+    '/vehicles/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edit, link or unlink a vehicle',
+        params: IdParams,
+        body: VehicleUpdate,
+        response: { 200: Vehicle },
+      },
+    },
+    ({ actor, params, body }) => editVehicle(dependencies, actor.id, params.id, body),
+  );
+
+  api.delete(
+    '/vehicles/:id',
+    {
+      config,
+      schema: {
+        summary: 'Remove a vehicle with its history',
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params }, reply) => {
+      await deleteVehicle(dependencies, actor.id, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+}

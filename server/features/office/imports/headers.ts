@@ -1,0 +1,60 @@
+import { IMPORT_COLUMNS, type ImportColumn } from '../../../../contracts/enums';
+import { MAX_HEADER_ROW, type Table } from './readTables';
+
+/** Words that qualify a header without changing its meaning. Hindi is spelled without nukta. */
+const FILLER_WORDS = new Set(
+  'no nos num number id code sr serial details 1 s of the का की के नंबर नम्बर नं न संख्या सं क्रमांक आईडी'.split(
+    ' ',
+  ),
+);
+
+const VEHICLE = '(?:vehicle|veh|v|e?rickshaw|toto|auto|gaa?di|गाडी|वाहन|ई?रिक्शा)';
+const DRIVER = '(?:drivers?|pilot|customer|borrower|ड्राइवर|ड्राईवर|चालक|पायलट)';
+const TRACKER =
+  '(?:tracker|tracking|device|gps|imei|iot|vltd|telematics|unit|ट्रैकर|ट्रेकर|डिवाइस|जीपीएस|आईएमईआई)';
+const PHONE = '(?:phone|ph|mobile|mob|m|मो|cell|contact|telephone|मोबाइल|मोबाईल|फोन|संपर्क|सम्पर्क)';
+
+/** Each pattern matches a whole header, so "Guarantor Mobile" or "Vehicle Model" is ignored. */
+const HEADER_PATTERNS: Record<ImportColumn, RegExp> = {
+  registrationNo: new RegExp(
+    `^(?:${VEHICLE}|registration|reg[nd]?|rc|(?:licen[cs]e)?plate|रजिस्ट्रेशन|पंजीकरण|पंजीयन|प्लेट)+$`,
+  ),
+  trackerDeviceId: new RegExp(`^(?!unit$)${VEHICLE}?${TRACKER}+$`),
+  driverPhone: new RegExp(`^${DRIVER}?${PHONE}+${DRIVER}?$`),
+  driverName: new RegExp(`^${DRIVER}?(?:full)?(?:name|naam|नाम)${DRIVER}?$`),
+};
+const BARE_DRIVER_HEADER = new RegExp(`^${DRIVER}$`);
+
+function identifyColumn(header: string): ImportColumn | undefined {
+  const words = header
+    .slice(0, 100)
+    .normalize('NFKD')
+    .replace(/\u093c|\p{Cf}/gu, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/(no|number|id)\W*$/, ' $1')
+    .split(/[^\p{L}\p{M}\d]+/u);
+  if (BARE_DRIVER_HEADER.test(words.join(''))) return 'driverName';
+  const meaning = words.filter((word) => !FILLER_WORDS.has(word)).join('');
+  return IMPORT_COLUMNS.find((column) => HEADER_PATTERNS[column].test(meaning));
+}
+
+/** Returns the meaning of each cell of `row`, read as a header row. `/` separates translations. */
+export function identifyColumns(row: string[]): (ImportColumn | undefined)[] {
+  return row.map((cell) =>
+    cell
+      .replace(/\(\d+ digits?\)|\(optional\)/i, '')
+      .split('/', 3)
+      .map(identifyColumn)
+      .find(Boolean),
+  );
+}
+
+/** Finds the first row that names the most columns; title rows may precede it. */
+export function findHeaderRow(table: Table): { rowIndex: number; columnCount: number } {
+  const columnCounts = table
+    .slice(0, MAX_HEADER_ROW)
+    .map((row) => new Set(identifyColumns(row).filter(Boolean)).size);
+  const columnCount = Math.max(0, ...columnCounts);
+  return { rowIndex: Math.max(0, columnCounts.indexOf(columnCount)), columnCount };
+}

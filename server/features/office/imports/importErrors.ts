@@ -1,0 +1,17 @@
+import type { ImportError } from '../../../../contracts/schemas/vehicles';
+import { AppError } from '../../../utils/errors';
+
+const MAX_REPORTED_ERRORS = 1000;
+const MAX_VALUE_LENGTH = 80;
+
+export function createImportFailure(errors: ImportError[]): AppError {
+  const reportedErrors = errors
+    .toSorted((first, second) => first.rowNumber - second.rowNumber)
+    .slice(0, MAX_REPORTED_ERRORS)
+    .map((error) => ({ ...error, value: error.value?.slice(0, MAX_VALUE_LENGTH) }));
+  return new AppError(
+    'VALIDATION_FAILED',
+    { field: 'file', errors: reportedErrors, errorCount: errors.length },
+    { message: `file has ${errors.length} errors; nothing was imported` },
+  );
+}

@@ -1,0 +1,158 @@
+import {
+  IMPORT_COLUMNS,
+  type ImportColumn,
+  type ImportErrorCode,
+} from '../../../../contracts/enums';
+import {
+  isScientificNotation,
+  parseDeviceId,
+  parseName,
+  parsePhone,
+  parseRegistrationNo,
+} from '../../../../contracts/fields';
+import { MAX_IMPORT_ROWS } from '../../../../contracts/limits';
+import type { ImportError } from '../../../../contracts/schemas/vehicles';
+import { AppError } from '../../../utils/errors';
+import { findHeaderRow, identifyColumns } from './headers';
+import { createImportFailure } from './importErrors';
+import { readTables, type Table } from './readTables';
+
+/** The normalised cells of one row. An empty cell is undefined. */
+export interface ImportRow extends Partial<Record<ImportColumn, string>> {
+  rowNumber: number;
+}
+
+export interface ParsedImport {
+  /** The rows without errors. */
+  rows: ImportRow[];
+  errors: ImportError[];
+  header: { rowNumber: number; columns: (ImportColumn | undefined)[] };
+  ignoredHeaders: string[];
+}
+
+const CELL_RULES: Record<
+  ImportColumn,
+  { parseValue(text: string): string | null; errorCode: ImportErrorCode }
+> = {
+  registrationNo: { parseValue: parseRegistrationNo, errorCode: 'REGISTRATION_INVALID' },
+  trackerDeviceId: { parseValue: parseDeviceId, errorCode: 'DEVICE_ID_INVALID' },
+  driverPhone: { parseValue: parsePhone, errorCode: 'PHONE_INVALID' },
+  driverName: { parseValue: parseName, errorCode: 'NAME_INVALID' },
+};
+
+const EMPTY_MARKER = /^(?:[-–—]+|0|#?n\/?a|n\.a\.?|nil|null|none|nan)$/i;
+const TOTAL_LABEL = /^(?:(?:grand |sub ?)?totals?|कुल(?: योग)?)(?:[\s:]|$)/i;
+/** What Hindi becomes when a file is saved in a legacy code page. */
+const LOST_TEXT = /\?\?|\ufffd/;
+
+/** Removes what spreadsheets add to a value: text markers, digit grouping and a zero fraction. */
+function cleanCell(cell: string): string {
+  const text = cell
+    .replace(/\s+/g, ' ')
+    .replace(/[\u200b\u200e\u200f]/g, '')
+    .trim()
+    .replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2');
+  if (EMPTY_MARKER.test(text)) return '';
+  // Scientific notation is exact only while it still spells out every digit.
+  const [, leadingDigit, fraction, exponent] = /^(\d)\.(\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  if (fraction?.length === Number(exponent)) return leadingDigit + fraction;
+  return /^(?:\d+|\d{1,3}(?:,\d{2,3})+)(?:\.0{1,2})?$/.test(text)
+    ? text.replace(/,|\.0+$/g, '')
+    : text;
+}
+
+function selectTable(tables: Table[]): Table {
+  const candidates = tables.filter((table) => {
+    const { rowIndex, columnCount } = findHeaderRow(table);
+    return columnCount >= 2 && table.length > rowIndex + 1;
+  });
+  if (candidates.length > 1)
+    throw createImportFailure([{ rowNumber: 1, columnName: null, code: 'SHEET_AMBIGUOUS' }]);
+  return candidates[0] ?? tables[0] ?? [];
+}
+
+function assertUsableHeader(columns: (ImportColumn | undefined)[], rowNumber: number): void {
+  const hasKeyColumn =
+    columns.includes('registrationNo') ||
+    (columns.includes('driverPhone') && !columns.includes('trackerDeviceId'));
+  const isUsable = hasKeyColumn && new Set(columns.filter(Boolean)).size >= 2;
+  const errors = IMPORT_COLUMNS.flatMap((columnName): ImportError[] => {
+    if (columns.indexOf(columnName) !== columns.lastIndexOf(columnName))
+      return [{ rowNumber, columnName, code: 'COLUMN_AMBIGUOUS' }];
+    const isRequired = columnName === 'registrationNo' || columnName === 'trackerDeviceId';
+    return !isUsable && isRequired && !columns.includes(columnName)
+      ? [{ rowNumber, columnName, code: 'COLUMN_MISSING' }]
+      : [];
+  });
+  if (errors.length > 0) throw createImportFailure(errors);
+}
+
+function parseTable(table: Table): ParsedImport {
+  const { rowIndex: headerIndex } = findHeaderRow(table);
+  const headers = table[headerIndex] ?? [];
+  const columns = identifyColumns(headers);
+  assertUsableHeader(columns, headerIndex + 1);
+  const usedColumns = columns.flatMap((columnName, index) =>
+    columnName ? { columnName, index, seenValues: new Set<string>() } : [],
+  );
+
+  const rows: ImportRow[] = [];
+  const errors: ImportError[] = [];
+  const lastRowIndex = table.findLastIndex((cells) => cells.some((cell) => cell.trim()));
+  let dataRowCount = 0;
+  table.forEach((cells, rowIndex) => {
+    // A printed list repeats its header on each page.
+    if (
+      rowIndex <= headerIndex ||
+      usedColumns.every(({ index }) => cells[index] === headers[index])
+    )
+      return;
+    if (
+      TOTAL_LABEL.test(cells.find((cell) => cell.trim())?.trim() ?? '') &&
+      rowIndex === lastRowIndex
+    )
+      return;
+    const row: ImportRow = { rowNumber: rowIndex + 1 };
+    const previousErrorCount = errors.length;
+    let hasContent = false;
+    for (const { columnName, index, seenValues } of usedColumns) {
+      const text = cells[index] ? cleanCell(cells[index]) : '';
+      if (!text) continue;
+      hasContent = true;
+      // An identifier without a digit is a remark, such as "applied" or "pending".
+      const isUsable = columnName === 'driverName' ? !LOST_TEXT.test(text) : /\p{Nd}/u.test(text);
+      const value = isUsable ? CELL_RULES[columnName].parseValue(text) : null;
+      if (value !== null && !seenValues.has(value)) {
+        row[columnName] = value;
+        if (columnName !== 'driverName') seenValues.add(value);
+      } else {
+        errors.push({
+          rowNumber: row.rowNumber,
+          columnName,
+          code: value === null ? explainInvalidCell(columnName, text) : 'VALUE_REPEATED',
+          value: text,
+        });
+      }
+    }
+    if (hasContent && ++dataRowCount > MAX_IMPORT_ROWS) throw new AppError('IMPORT_TOO_LARGE');
+    if (hasContent && errors.length === previousErrorCount) rows.push(row);
+  });
+  const ignoredHeaders = headers.filter((header, index) => header.trim() && !columns[index]);
+  return {
+    rows,
+    errors,
+    header: { rowNumber: headerIndex + 1, columns },
+    ignoredHeaders: ignoredHeaders.slice(0, 50).map((header) => header.trim().slice(0, 60)),
+  };
+}
+
+function explainInvalidCell(columnName: ImportColumn, text: string): ImportErrorCode {
+  if (LOST_TEXT.test(text)) return 'TEXT_ENCODING_LOST';
+  return isScientificNotation(text) ? 'NUMBER_ROUNDED' : CELL_RULES[columnName].errorCode;
+}
+
+export async function parseImportFile(content: Buffer): Promise<ParsedImport> {
+  return parseTable(
+    selectTable(await readTables(content, (table) => findHeaderRow(table).columnCount)),
+  );
+}

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import type { ImportColumn } from '../../../../contracts/enums';
+import type { Executor } from '../../../database/database';
+import type { ImportRow } from './parseRows';
+import type { DriverRecord, FleetState, ImportPlan, VehicleRecord } from './planImport';
+
+/** Above this many changed rows the planner's statistics are refreshed at once. */
+const ANALYZE_THRESHOLD_ROWS = 1000;
+
+export async function loadFleetState(executor: Executor, rows: ImportRow[]): Promise<FleetState> {
+  const getValues = (column: ImportColumn): string[] => rows.flatMap((row) => row[column] ?? []);
+  const phones = getValues('driverPhone');
+  const { rows: vehicles } = await sql<VehicleRecord>`
+    select vehicles.* from unnest(${getValues('registrationNo')}::text[]) as input join vehicles on registration_no = input
+    union select vehicles.* from unnest(${getValues('trackerDeviceId')}::text[]) as input join vehicles on tracker_device_id = input
+    union select vehicles.* from unnest(${phones}::text[]) as input
+      join users on phone = input join vehicles on vehicles.id = users.vehicle_id`.execute(
+    executor,
+  );
+  const { rows: drivers } = await sql<DriverRecord>`
+    select id, phone, name, vehicle_id from unnest(${phones}::text[]) as input join users on phone = input
+    union select id, phone, name, vehicle_id
+    from unnest(${vehicles.map((vehicle) => vehicle.assignedUserId)}::uuid[]) as input join users on id = input`.execute(
+    executor,
+  );
+  const { rows: retired } = await sql<{ phone: string }>`
+    select unnest(previous_phones) as phone from users where previous_phones is not null`.execute(
+    executor,
+  );
+  return { drivers, vehicles, retiredPhones: new Set(retired.map((row) => row.phone)) };
+}
+
+export async function applyImportPlan(
+  transaction: Executor,
+  { drivers, vehicles }: ImportPlan,
+): Promise<void> {
+  const isLarge = drivers.length + vehicles.length > ANALYZE_THRESHOLD_ROWS;
+  if (isLarge)
+    await sql`set local gin_pending_list_limit = '64MB'; set local work_mem = '64MB'`.execute(
+      transaction,
+    );
+  // A new driver's vehicle_id is set here, which saves the link trigger one update per row.
+  await sql`
+    insert into users (id, phone, name, vehicle_id)
+    select * from json_to_recordset(${JSON.stringify(drivers)}) as input(id uuid, phone text, name text, "vehicleId" uuid)
+    on conflict (id) do update set name = excluded.name where users.phone is not null`.execute(
+    transaction,
+  );
+  // Foreign key checks and the link trigger would keep a sequential plan cached for a small table.
+  if (isLarge) await sql`analyze users`.execute(transaction);
+  await sql`
+    insert into vehicles (id, registration_no, tracker_device_id, assigned_user_id)
+    select * from json_to_recordset(${JSON.stringify(vehicles)})
+      as input(id uuid, "registrationNo" text, "trackerDeviceId" text, "assignedUserId" uuid)
+    on conflict (id) do update set tracker_device_id = excluded.tracker_device_id, assigned_user_id = excluded.assigned_user_id`.execute(
+    transaction,
+  );
+  if (isLarge)
+    await sql`
+      select gin_clean_pending_list(unnest('{users_name_search,users_phone_search,vehicles_search}'::regclass[]));
+      analyze vehicles, telemetry_snapshots`.execute(transaction);
+}

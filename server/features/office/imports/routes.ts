@@ -1,0 +1,30 @@
+import { buffer } from 'node:stream/consumers';
+import Type from 'typebox';
+import { ImportResult } from '../../../../contracts/schemas/vehicles';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Api } from '../../../http/api';
+import { readMultipart } from '../../../http/multipart';
+import { importFleet } from './service';
+
+const ImportQuery = Type.Object(
+  { dryRun: Type.Optional(Type.Boolean()) },
+  { additionalProperties: false },
+);
+
+export function registerImportRoutes(api: Api, dependencies: Dependencies): void {
+  api.post(
+    '/imports/vehicles',
+    {
+      config: { access: 'staff', maxConcurrency: 4, multipartFields: Type.Object({}) },
+      schema: {
+        summary: 'Import vehicles and drivers from CSV or XLSX',
+        querystring: ImportQuery,
+        response: { 200: ImportResult },
+      },
+    },
+    async (request) => {
+      const { file } = await readMultipart(request, buffer);
+      return importFleet(dependencies, request.actor.id, file, request.query.dryRun ?? false);
+    },
+  );
+}

@@ -1,0 +1,17 @@
+import { registerUserRoutes } from './accounts/routes';
+import { registerAuditRoutes } from './audit/routes';
+import { registerDeletionRoutes } from './deletion/routes';
+import { registerVehicleRoutes } from './fleet/routes';
+import { registerImportRoutes } from './imports/routes';
+import { registerQueueRoutes } from './queues/routes';
+import { registerSystemRoutes } from './system/routes';
+
+export const OFFICE_ROUTES = [
+  registerAuditRoutes,
+  registerDeletionRoutes,
+  registerImportRoutes,
+  registerQueueRoutes,
+  registerSystemRoutes,
+  registerUserRoutes,
+  registerVehicleRoutes,
+];

@@ -1,0 +1,183 @@
+import { describe, expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../contracts/calendar';
+import { ApiClient } from '../../../../dev/apiClient';
+import { startSuiteServer } from '../../../../dev/harness/suiteServer';
+import { runConcurrently } from '../../../../dev/harness/testData';
+
+const server = await startSuiteServer();
+const { anonymous, clock, smsGateway, generatePhone } = server;
+
+const requestCode = (phone, language) => anonymous.post('/auth/code', { phone, language });
+const verifyCode = (phone, code = smsGateway.getLastCode(phone)) =>
+  anonymous.post('/auth/verify', { phone, code });
+const verifyWrongCode = (phone) =>
+  verifyCode(phone, smsGateway.getLastCode(phone) === '000000' ? '000001' : '000000');
+
+describe('codes', () => {
+  it('creates a driver for a new number, whatever role the request claims', async () => {
+    expect((await requestCode('+91 98765-43210', 'hi')).body).toEqual({
+      resendAt: expect.any(String),
+    });
+    const [{ code, text }] = smsGateway.getMessages('9876543210');
+    expect(text).toContain(`${code} आपका`);
+    const { body } = await anonymous.post('/auth/verify', {
+      phone: '९८७६५४३२१०',
+      code,
+      language: 'hi',
+      role: 'staff',
+    });
+    expect(body.user).toMatchObject({
+      phone: '9876543210',
+      role: 'driver',
+      language: 'hi',
+      name: '',
+      vehicleId: null,
+    });
+    expect((await new ApiClient(server.url, body.token).get('/me')).body).toEqual(body.user);
+
+    expect(await server.dumpDatabase()).not.toMatch(
+      new RegExp(`[(,]${code}[,)]|${body.token}|${Buffer.from(body.token).toString('hex')}`),
+    );
+    expect(server.logLines.join()).not.toMatch(new RegExp(`"${code}|${body.token}|9876543210`));
+  });
+
+  it('accepts a code once, and allows a new one at once after that', async () => {
+    const phone = generatePhone();
+    await requestCode(phone);
+    const responses = await runConcurrently(4, () => verifyCode(phone));
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401]);
+    expect((await requestCode(phone)).status).toBe(200);
+  });
+
+  it('refuses a code after 10 minutes', async () => {
+    const phone = generatePhone();
+    await requestCode(phone);
+    clock.offsetMs = 10 * MINUTE_MS;
+    expect((await verifyCode(phone)).body).toMatchObject({
+      code: 'CODE_INCORRECT',
+      message: 'Code incorrect',
+    });
+  });
+
+  it('allows a resend after 30 seconds and keeps the earlier code valid', async () => {
+    const phone = generatePhone();
+    await requestCode(phone);
+    const firstCode = smsGateway.getLastCode(phone);
+    expect(await requestCode(phone)).toMatchObject({
+      status: 429,
+      body: { code: 'RESEND_TOO_SOON' },
+    });
+    clock.offsetMs = 30_000;
+    expect((await requestCode(phone)).status).toBe(200);
+    expect((await verifyCode(phone, firstCode)).status).toBe(200);
+  });
+
+  it('answers 502 when the gateway fails, and allows an immediate retry', async () => {
+    const phone = generatePhone();
+    smsGateway.isFailing = true;
+    expect(await requestCode(phone)).toMatchObject({ status: 502, body: { code: 'SMS_FAILED' } });
+    smsGateway.isFailing = false;
+    expect((await requestCode(phone)).status).toBe(200);
+  });
+});
+
+it('locks for 10 minutes on the fifth failure, across a resend, and voids the codes', async () => {
+  const phone = generatePhone();
+  await requestCode(phone);
+  for (let attempt = 1; attempt <= 4; attempt += 1) {
+    const { status, body } = await verifyWrongCode(phone);
+    expect([status, body.lockedUntil]).toEqual([401, undefined]);
+  }
+  clock.offsetMs = MINUTE_MS;
+  await requestCode(phone);
+  clock.offsetMs = 0;
+  const {
+    status,
+    body: { lockedUntil },
+  } = await verifyWrongCode(phone);
+  expect(status).toBe(401);
+  const locked = { status: 429, body: { code: 'SIGN_IN_LOCKED', lockedUntil } };
+  clock.offsetMs = 9 * MINUTE_MS;
+  expect(await verifyCode(phone)).toMatchObject(locked);
+  expect(await requestCode(phone)).toMatchObject(locked);
+  clock.offsetMs = 10 * MINUTE_MS;
+  expect((await verifyCode(phone)).status).toBe(401);
+  await requestCode(phone);
+  expect((await verifyCode(phone)).status).toBe(200);
+});
+
+describe('SMS limits', () => {
+  const requestFromAddress = async (remoteAddress, phone = generatePhone()) =>
+    (
+      await server.api.inject({
+        method: 'POST',
+        url: '/auth/code',
+        remoteAddress,
+        payload: { phone },
+      })
+    ).statusCode;
+
+  it('allows 5 unused codes an hour and 15 a day per number', async () => {
+    const phone = generatePhone();
+    const acceptedCounts = [];
+    for (let hour = 0; hour < 4; hour += 1) {
+      const sentCount = smsGateway.getMessages(phone).length;
+      for (let attempt = 0; attempt < 6; attempt += 1) {
+        clock.offsetMs = hour * 2 * HOUR_MS + attempt * MINUTE_MS;
+        await requestCode(phone);
+      }
+      acceptedCounts.push(smsGateway.getMessages(phone).length - sentCount);
+    }
+    expect(acceptedCounts).toEqual([5, 5, 5, 0]);
+  });
+
+  it('allows 200 an hour per address and 1,000 a day to numbers without an account', async () => {
+    await server.database.deleteFrom('signInCodes').execute();
+    for (let addressIndex = 1; addressIndex <= 5; addressIndex += 1) {
+      const address = `127.0.1.${addressIndex}`;
+      const statuses = [
+        ...(await runConcurrently(105, () => requestFromAddress(address))),
+        ...(await runConcurrently(105, () => requestFromAddress(address))),
+      ];
+      expect(statuses.filter((status) => status === 200)).toHaveLength(200);
+    }
+    expect(await requestFromAddress('127.0.1.6')).toBe(429);
+    expect(await requestFromAddress('127.0.1.6', server.staff.phone)).toBe(200);
+  });
+});
+
+describe('sessions', () => {
+  it.each([
+    ['driver', 180],
+    ['staff', 7],
+  ])('expires a %s session after %d days', async (role, days) => {
+    const user = await server.createUser({ role });
+    clock.offsetMs = days * DAY_MS - HOUR_MS;
+    expect((await user.get('/me')).status).toBe(200);
+    clock.offsetMs = days * DAY_MS;
+    expect((await user.get('/me')).status).toBe(401);
+  });
+
+  it.each([
+    ['sign-out', (user) => user.post('/auth/sign-out')],
+    ['a deletion request', (user) => user.post('/me/deletion-request')],
+    [
+      'a phone change',
+      (user) => server.staff.patch(`/users/${user.id}`, { phone: generatePhone() }),
+    ],
+  ])('revokes the session on %s', async (_event, revokeSession) => {
+    const user = await server.createUser();
+    await revokeSession(user);
+    expect((await user.get('/me')).status).toBe(401);
+  });
+
+  it('applies a role change on the next request, with the staff lifetime', async () => {
+    const user = await server.createUser();
+    await server.staff.patch(`/users/${user.id}`, { role: 'staff' });
+    expect((await user.get('/users')).status).toBe(200);
+    await server.staff.patch(`/users/${user.id}`, { role: 'driver' });
+    expect((await user.get('/users')).status).toBe(403);
+    clock.offsetMs = 7 * DAY_MS;
+    expect((await user.get('/me')).status).toBe(401);
+  });
+});

@@ -1,0 +1,166 @@
+import { randomInt, timingSafeEqual } from 'node:crypto';
+import { DAY_MS, HOUR_MS, toTimestamp } from '../../../../contracts/calendar';
+import { parsePhone, parseSignInCode } from '../../../../contracts/fields';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MS,
+  SIGN_IN_LOCK_DURATION_MS,
+  SIGN_IN_MAX_FAILURES,
+  SIGN_IN_RESEND_DELAY_MS,
+} from '../../../../contracts/limits';
+import type {
+  CodeReceipt,
+  CodeRequest,
+  CodeVerification,
+  Session,
+} from '../../../../contracts/schemas/users';
+import type { Executor } from '../../../database/database';
+import type { Dependencies } from '../../../config/dependencies';
+import { AppError, requireValid } from '../../../utils/errors';
+import { computeKeyedHash } from '../../../utils/secrets';
+import { renderSmsMessage } from '../../../common/notifications/templates';
+import { findUserByPhone, getUser, upsertSignedInUser } from '../users/repository';
+import {
+  insertCode,
+  listCodes,
+  lockQuotaUsage,
+  lockSignInState,
+  setCodeStatus,
+  updateSignInState,
+  voidIssuedCodes,
+  type SignInCode,
+  type SignInState,
+} from './codeRepository';
+import { createSession } from '../sessions/repository';
+
+const MAX_UNUSED_CODES_PER_HOUR = 5;
+const MAX_UNUSED_CODES_PER_DAY = 15;
+
+function assertNotLocked({ lockedUntil }: SignInState, nowMs: number): void {
+  if (lockedUntil && Date.parse(lockedUntil) > nowMs)
+    throw new AppError('SIGN_IN_LOCKED', { lockedUntil });
+}
+
+/** Applies a sliding-window limit to `usage`, which is sorted newest first. */
+function assertWithinQuota(
+  usage: { createdAt: string }[],
+  limit: number,
+  windowMs: number,
+  nowMs: number,
+): void {
+  const oldestCounted = usage[limit - 1];
+  const retryAtMs = oldestCounted ? Date.parse(oldestCounted.createdAt) + windowMs : 0;
+  if (retryAtMs > nowMs)
+    throw new AppError('CODE_LIMIT_REACHED', { retryAt: toTimestamp(retryAtMs) });
+}
+
+function assertNumberMayRequest(recentCodes: SignInCode[], nowMs: number): void {
+  const newestIssued = recentCodes.find((code) => code.status === 'issued');
+  const resendAtMs = newestIssued
+    ? Date.parse(newestIssued.createdAt) + SIGN_IN_RESEND_DELAY_MS
+    : 0;
+  if (resendAtMs > nowMs)
+    throw new AppError('RESEND_TOO_SOON', { resendAt: toTimestamp(resendAtMs) });
+  const unusedCodes = recentCodes.filter(
+    (code) => code.status === 'issued' || code.status === 'voided',
+  );
+  assertWithinQuota(unusedCodes, MAX_UNUSED_CODES_PER_DAY, DAY_MS, nowMs);
+  assertWithinQuota(unusedCodes, MAX_UNUSED_CODES_PER_HOUR, HOUR_MS, nowMs);
+}
+
+export async function sendSignInCode(
+  { database, smsGateway, clock, config }: Dependencies,
+  request: CodeRequest,
+  clientAddress: string,
+): Promise<CodeReceipt> {
+  const phone = requireValid('phone', parsePhone(request.phone));
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const phoneHash = computeKeyedHash(config.secretKey, 'phone', phone);
+  const codeHash = computeKeyedHash(config.secretKey, 'code', phone + code);
+  const addressHash = computeKeyedHash(config.secretKey, 'address', clientAddress);
+  const { perAddressPerHour, newNumbersPerDay } = config.smsLimits;
+  const user = await findUserByPhone(database, phone);
+  const nowMs = clock.now();
+
+  const { id: codeId } = await database.transaction().execute(async (transaction) => {
+    assertNotLocked(await lockSignInState(transaction, phoneHash, nowMs), nowMs);
+    assertNumberMayRequest(await listCodes(transaction, phoneHash, nowMs - DAY_MS), nowMs);
+    const addressUsage = await lockQuotaUsage(transaction, addressHash, perAddressPerHour);
+    assertWithinQuota(addressUsage, perAddressPerHour, HOUR_MS, nowMs);
+    if (!user) {
+      const newNumberUsage = await lockQuotaUsage(transaction, null, newNumbersPerDay);
+      assertWithinQuota(newNumberUsage, newNumbersPerDay, DAY_MS, nowMs);
+    }
+    return insertCode(transaction, {
+      phoneHash,
+      codeHash,
+      addressHash,
+      hasAccount: user !== undefined,
+      createdAt: toTimestamp(nowMs),
+    });
+  });
+
+  const language = request.language ?? user?.language ?? 'en';
+  try {
+    await smsGateway.sendMessage(
+      renderSmsMessage(config.smsTemplates, 'signInCode', { phone, language }, { code }),
+    );
+  } catch (error) {
+    await setCodeStatus(database, codeId, 'unsent');
+    throw new AppError('SMS_FAILED', {}, { cause: error });
+  }
+  return { resendAt: toTimestamp(nowMs + SIGN_IN_RESEND_DELAY_MS) };
+}
+
+async function recordFailure(
+  transaction: Executor,
+  phoneHash: Buffer,
+  failureCount: number,
+  nowMs: number,
+): Promise<AppError> {
+  const remainingAttempts = SIGN_IN_MAX_FAILURES - failureCount;
+  if (remainingAttempts > 0) {
+    await updateSignInState(transaction, phoneHash, { failureCount, lockedUntil: null });
+    return new AppError('CODE_INCORRECT', { remainingAttempts });
+  }
+  const lockedUntil = toTimestamp(nowMs + SIGN_IN_LOCK_DURATION_MS);
+  await updateSignInState(transaction, phoneHash, { failureCount: 0, lockedUntil });
+  await voidIssuedCodes(transaction, phoneHash);
+  return new AppError('CODE_INCORRECT', { remainingAttempts, lockedUntil });
+}
+
+export async function verifySignInCode(
+  { database, clock, config }: Dependencies,
+  request: CodeVerification,
+): Promise<Session> {
+  const phone = requireValid('phone', parsePhone(request.phone));
+  const code = requireValid('code', parseSignInCode(request.code));
+  const phoneHash = computeKeyedHash(config.secretKey, 'phone', phone);
+  const codeHash = computeKeyedHash(config.secretKey, 'code', phone + code);
+  const nowMs = clock.now();
+
+  // A wrong code is returned, not thrown, so that the transaction commits the failure count.
+  const result = await database
+    .transaction()
+    .execute(async (transaction): Promise<Session | AppError> => {
+      const state = await lockSignInState(transaction, phoneHash, nowMs);
+      assertNotLocked(state, nowMs);
+      const recentCodes = await listCodes(transaction, phoneHash, nowMs - SIGN_IN_CODE_LIFETIME_MS);
+      const match = recentCodes.find(
+        (candidate) =>
+          candidate.status === 'issued' && timingSafeEqual(candidate.codeHash, codeHash),
+      );
+      if (!match) return recordFailure(transaction, phoneHash, state.failureCount + 1, nowMs);
+
+      await setCodeStatus(transaction, match.id, 'used');
+      await voidIssuedCodes(transaction, phoneHash);
+      await updateSignInState(transaction, phoneHash, { failureCount: 0, lockedUntil: null });
+      const user = await getUser(
+        transaction,
+        await upsertSignedInUser(transaction, phone, request.language),
+      );
+      return { token: await createSession(transaction, user, nowMs), user };
+    });
+  if (result instanceof AppError) throw result;
+  return result;
+}

@@ -1,0 +1,3 @@
+import { registerAuthRoutes } from './auth/routes';
+
+export const REGISTRY_ROUTES = [registerAuthRoutes];

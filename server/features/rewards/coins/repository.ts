@@ -1,0 +1,133 @@
+import { sql, type Insertable, type NotNull } from 'kysely';
+import type { Page, PageQuery } from '../../../../contracts/schemas/common';
+import type {
+  CoinEntry,
+  Ledger,
+  Redemption,
+  RedemptionFilter,
+  RedemptionQuery,
+} from '../../../../contracts/schemas/rewards';
+import type { Database, Executor } from '../../../database/database';
+import { fetchSequencePage } from '../../../database/pagination';
+import { matchAnyId } from '../../../database/queryHelpers';
+import type { Tables } from '../../../database/tables';
+
+/** An overdraft violates `coin_balance_not_negative`, which maps to INSUFFICIENT_COINS. */
+export function insertCoinEntry(
+  executor: Executor,
+  entry: Insertable<Tables['coinEntries']>,
+): Promise<CoinEntry> {
+  return executor.insertInto('coinEntries').values(entry).returningAll().executeTakeFirstOrThrow();
+}
+
+export function lockCoinEntries(transaction: Executor, entryIds: string[]): Promise<CoinEntry[]> {
+  return transaction
+    .selectFrom('coinEntries')
+    .selectAll()
+    .where(matchAnyId('id', entryIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export async function markEntriesConverted(
+  transaction: Executor,
+  entryIds: string[],
+): Promise<void> {
+  await transaction
+    .updateTable('coinEntries')
+    .set({ status: 'converted' })
+    .where(matchAnyId('id', entryIds))
+    .execute();
+}
+
+export async function deleteCoinEntry(transaction: Executor, entryId: string): Promise<void> {
+  await transaction.deleteFrom('coinEntries').where('id', '=', entryId).execute();
+}
+
+/** Reads totals and entries from one snapshot, so that they always agree. */
+export function getLedger(database: Database, userId: string, page: PageQuery): Promise<Ledger> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (transaction) => {
+      const totals = await transaction
+        .selectFrom('coinBalances')
+        .selectAll()
+        .where('userId', '=', userId)
+        .executeTakeFirst();
+      const { totalEarned = 0, totalRedeemed = 0 } = totals ?? {};
+      const emiMonths = await transaction
+        .selectFrom('coinEntries')
+        .select([
+          'emiMonth',
+          sql<number>`sum(coins)`.as('coins'),
+          sql<number>`coalesce(sum(coins) filter (where status = 'pending'), 0)`.as('pendingCoins'),
+        ])
+        .where('userId', '=', userId)
+        .where('type', '=', 'redeem')
+        .groupBy('emiMonth')
+        .orderBy('emiMonth', 'desc')
+        .$narrowType<{ emiMonth: NotNull }>()
+        .execute();
+      const entriesQuery = transaction
+        .selectFrom('coinEntries')
+        .leftJoin('referrals', 'referrals.id', 'coinEntries.referralId')
+        .selectAll('coinEntries')
+        .select('referrals.refereeName')
+        .where('userId', '=', userId);
+      const { items: entries, nextCursor } = await fetchSequencePage(
+        entriesQuery,
+        'coinEntries',
+        page,
+      );
+      const pendingCoins = emiMonths.reduce((total, month) => total + month.pendingCoins, 0);
+      return {
+        balance: totalEarned - totalRedeemed,
+        totalEarned,
+        totalRedeemed,
+        pendingCoins,
+        emiMonths,
+        entries,
+        nextCursor,
+      };
+    });
+}
+
+function selectRedemptions(executor: Executor, { userId, emiMonth, status }: RedemptionFilter) {
+  return executor
+    .selectFrom('coinEntries')
+    .innerJoin('users', 'users.id', 'coinEntries.userId')
+    .leftJoin('vehicles', 'vehicles.id', 'users.vehicleId')
+    .selectAll('coinEntries')
+    .select(['users.name as driverName', 'users.phone as driverPhone', 'vehicles.registrationNo'])
+    .where((builder) => builder.and({ type: 'redeem', userId, emiMonth, status }));
+}
+
+/** The pending queue is oldest first; every other list is newest first. */
+export function listRedemptions(
+  executor: Executor,
+  query: RedemptionQuery,
+): Promise<Page<Redemption>> {
+  return fetchSequencePage(
+    selectRedemptions(executor, query),
+    'coinEntries',
+    query,
+    query.status === 'pending' ? 'asc' : 'desc',
+  );
+}
+
+export function listAllRedemptions(
+  executor: Executor,
+  filter: RedemptionFilter,
+): Promise<Redemption[]> {
+  return selectRedemptions(executor, filter).orderBy('coinEntries.sequenceNo').execute();
+}
+
+export async function eraseLedgerNotes(transaction: Executor, userId: string): Promise<void> {
+  await transaction
+    .updateTable('coinEntries')
+    .set({ note: '' })
+    .where('userId', '=', userId)
+    .execute();
+}

@@ -1,0 +1,114 @@
+import {
+  IdempotencyHeaders,
+  IdParams,
+  NoContent,
+  PageOf,
+} from '../../../../contracts/schemas/common';
+import {
+  BulkConversion,
+  BulkConversionResult,
+  CoinEntry,
+  Ledger,
+  LedgerQuery,
+  Redemption,
+  RedemptionCreation,
+  RedemptionQuery,
+} from '../../../../contracts/schemas/rewards';
+import { MAX_FILE_BYTES } from '../../../../contracts/limits';
+import { scopeQuery } from '../../../utils/authorization';
+import type { Dependencies } from '../../../config/dependencies';
+import { requireFound } from '../../../utils/errors';
+import type { Api } from '../../../http/api';
+import { getLedger, listRedemptions } from './repository';
+import { cancelRedemption, convertRedemptions, createRedemption, normaliseFilter } from './service';
+
+export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
+  api.get(
+    '/coins',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Get the balance and a page of the ledger',
+        querystring: LedgerQuery,
+        response: { 200: Ledger },
+      },
+    },
+    ({ actor, query }) => getLedger(database, scopeQuery(actor, query).userId ?? actor.id, query),
+  );
+
+  api.post(
+    '/redemptions',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Redeem coins against an EMI month',
+        headers: IdempotencyHeaders,
+        body: RedemptionCreation,
+        response: { 201: CoinEntry },
+      },
+    },
+    async ({ actor, body, headers }, reply) =>
+      reply
+        .code(201)
+        .send(await createRedemption(dependencies, actor, body, headers['idempotency-key'])),
+  );
+
+  api.get(
+    '/redemptions',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'List redemptions',
+        querystring: RedemptionQuery,
+        response: { 200: PageOf(Redemption) },
+      },
+    },
+    ({ query }) => listRedemptions(database, normaliseFilter(query)),
+  );
+
+  api.delete(
+    '/redemptions/:id',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Cancel a pending redemption',
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params }, reply) => {
+      await cancelRedemption(dependencies, actor, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/coins/:id/convert',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Mark a redemption converted',
+        params: IdParams,
+        response: { 200: CoinEntry },
+      },
+    },
+    async ({ actor, params }) =>
+      requireFound((await convertRedemptions(dependencies, actor, [params.id])).entries[0]),
+  );
+
+  api.post(
+    '/coins/convert',
+    {
+      config: { access: 'staff' },
+      bodyLimit: MAX_FILE_BYTES,
+      schema: {
+        summary: 'Mark redemptions converted, all or nothing',
+        body: BulkConversion,
+        response: { 200: BulkConversionResult },
+      },
+    },
+    ({ actor, body }) => convertRedemptions(dependencies, actor, body.entryIds),
+  );
+}

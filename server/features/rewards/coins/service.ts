@@ -1,0 +1,110 @@
+import { parseCoins, parseEmiMonth, parseNote } from '../../../../contracts/fields';
+import type {
+  CoinEntry,
+  RedemptionCreation,
+  RedemptionFilter,
+} from '../../../../contracts/schemas/rewards';
+import { assertNotOwnRecord, type Actor } from '../../../utils/authorization';
+import type { Executor } from '../../../database/database';
+import type { Dependencies } from '../../../config/dependencies';
+import { AppError, parseOptionalField, requireFound, requireValid } from '../../../utils/errors';
+import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
+import { runIdempotentTransaction } from '../../../common/idempotency/repository';
+import { lockUser } from '../../registry/users/repository';
+import {
+  deleteCoinEntry,
+  insertCoinEntry,
+  lockCoinEntries,
+  markEntriesConverted,
+} from './repository';
+
+function toAuditSubject({ id, userId, coins, emiMonth }: CoinEntry): AuditSubject {
+  return { userId, recordId: id, details: { coins, emiMonth: emiMonth ?? undefined } };
+}
+
+export function normaliseFilter<Filter extends RedemptionFilter>(filter: Filter): Filter {
+  return { ...filter, emiMonth: parseOptionalField('emiMonth', filter.emiMonth, parseEmiMonth) };
+}
+
+export function createRedemption(
+  dependencies: Dependencies,
+  actor: Actor,
+  creation: RedemptionCreation,
+  key?: string,
+): Promise<CoinEntry> {
+  const input = {
+    userId: creation.userId,
+    emiMonth: requireValid('emiMonth', parseEmiMonth(creation.emiMonth)),
+    coins: requireValid('coins', parseCoins(creation.coins)),
+    note: requireValid('note', parseNote(creation.note ?? '')),
+  };
+  assertNotOwnRecord(actor, input.userId);
+  return runIdempotentTransaction(
+    dependencies,
+    { userId: actor.id, scope: 'redemptions', key, input },
+    async (transaction) => {
+      await lockUser(transaction, input.userId);
+      const entry = await insertCoinEntry(transaction, {
+        ...input,
+        type: 'redeem',
+        status: 'pending',
+        createdBy: actor.id,
+      });
+      await recordAuditEvents(transaction, actor.id, 'redemption_created', toAuditSubject(entry));
+      return entry;
+    },
+  );
+}
+
+export async function convertLockedEntries(
+  transaction: Executor,
+  actor: Actor,
+  entries: CoinEntry[],
+): Promise<void> {
+  await markEntriesConverted(
+    transaction,
+    entries.map((entry) => entry.id),
+  );
+  await recordAuditEvents(
+    transaction,
+    actor.id,
+    'redemption_converted',
+    entries.map(toAuditSubject),
+  );
+}
+
+/** Converts all of `entryIds` or none. Repeating a completed conversion converts 0 entries. */
+export function convertRedemptions(
+  { database }: Dependencies,
+  actor: Actor,
+  entryIds: string[],
+): Promise<{ entries: CoinEntry[]; convertedCount: number }> {
+  return database.transaction().execute(async (transaction) => {
+    const entries = await lockCoinEntries(transaction, entryIds);
+    if (entries.length < new Set(entryIds).size) throw new AppError('NOT_FOUND');
+    for (const entry of entries) assertNotOwnRecord(actor, entry.userId);
+    if (entries.some((entry) => entry.type !== 'redeem' || entry.status !== entries[0]?.status))
+      throw new AppError('STATUS_CONFLICT');
+    if (entries[0]?.status === 'converted') return { entries, convertedCount: 0 };
+
+    await convertLockedEntries(transaction, actor, entries);
+    return {
+      entries: entries.map((entry) => ({ ...entry, status: 'converted' })),
+      convertedCount: entries.length,
+    };
+  });
+}
+
+export function cancelRedemption(
+  { database }: Dependencies,
+  actor: Actor,
+  entryId: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const entry = requireFound((await lockCoinEntries(transaction, [entryId]))[0]);
+    assertNotOwnRecord(actor, entry.userId);
+    if (entry.status !== 'pending') throw new AppError('STATUS_CONFLICT');
+    await deleteCoinEntry(transaction, entryId);
+    await recordAuditEvents(transaction, actor.id, 'redemption_cancelled', toAuditSubject(entry));
+  });
+}

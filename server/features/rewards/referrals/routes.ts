@@ -1,0 +1,57 @@
+import { IdempotencyHeaders, IdParams, PageOf } from '../../../../contracts/schemas/common';
+import { Referral, ReferralCreation, ReferralQuery } from '../../../../contracts/schemas/rewards';
+import { scopeQuery } from '../../../utils/authorization';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Api } from '../../../http/api';
+import { listReferrals } from './repository';
+import { createReferral, decideReferral } from './service';
+
+export function registerReferralRoutes(api: Api, dependencies: Dependencies): void {
+  api.post(
+    '/referrals',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Refer a driver',
+        headers: IdempotencyHeaders,
+        body: ReferralCreation,
+        response: { 201: Referral },
+      },
+    },
+    async ({ actor, body, headers }, reply) =>
+      reply
+        .code(201)
+        .send(await createReferral(dependencies, actor, body, headers['idempotency-key'])),
+  );
+
+  api.get(
+    '/referrals',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'List referrals',
+        querystring: ReferralQuery,
+        response: { 200: PageOf(Referral) },
+      },
+    },
+    ({ actor, query }) => listReferrals(dependencies.database, scopeQuery(actor, query)),
+  );
+
+  for (const [action, status] of [
+    ['join', 'joined'],
+    ['reject', 'rejected'],
+  ] as const) {
+    api.post(
+      `/referrals/:id/${action}`,
+      {
+        config: { access: 'staff' },
+        schema: {
+          summary: `Mark a referral ${status}`,
+          params: IdParams,
+          response: { 200: Referral },
+        },
+      },
+      ({ actor, params }) => decideReferral(dependencies, actor, params.id, status),
+    );
+  }
+}

@@ -1,0 +1,5 @@
+import { registerCoinRoutes } from './coins/routes';
+import { registerMonthEndRoutes } from './monthEnd/routes';
+import { registerReferralRoutes } from './referrals/routes';
+
+export const REWARD_ROUTES = [registerCoinRoutes, registerMonthEndRoutes, registerReferralRoutes];

@@ -1,0 +1,119 @@
+/**
+ * A history bucket is a concatenation of 17-byte big-endian records, in arrival order:
+ * offset in the bucket (uint16, 10 ms), charge, health and temperature (int16, hundredths; -32768
+ * when absent), run hours and odometer (float32; NaN when absent), charging (int8; -1 when absent).
+ */
+import { HISTORY_BUCKET_MS } from '../../../../contracts/limits';
+import { METRICS, type Metric } from '../../../../contracts/telemetryRules';
+
+export interface Sample extends Partial<Record<Metric, number>> {
+  atMs: number;
+  isCharging?: boolean;
+}
+
+export interface Bucket {
+  startMs: number;
+  samples: Buffer;
+}
+
+type SampleInput = Omit<Sample, Metric> & Partial<Record<Metric, number | null>>;
+
+const RECORD_BYTES = 17;
+const TIME_UNIT_MS = 10;
+const ABSENT_HUNDREDTHS = -32768;
+
+export function getBucketStartMs(timeMs: number): number {
+  return timeMs - (timeMs % HISTORY_BUCKET_MS);
+}
+
+/** Rounds down, so that a stored temperature never reaches a threshold that the report did not. */
+function toHundredths(value: number | null | undefined): number {
+  return typeof value === 'number' ? Math.floor(value * 100 + 1e-6) : ABSENT_HUNDREDTHS;
+}
+
+function fromHundredths(value: number): number | undefined {
+  return value === ABSENT_HUNDREDTHS ? undefined : value / 100;
+}
+
+function fromFloat(value: number): number | undefined {
+  return Number.isFinite(value) ? value : undefined;
+}
+
+function hasValues(sample: SampleInput): boolean {
+  return (
+    (sample.socPct ??
+      sample.sohPct ??
+      sample.tempC ??
+      sample.runHours ??
+      sample.odometerKm ??
+      sample.isCharging) !== undefined
+  );
+}
+
+function encodeRecord(sample: SampleInput): Buffer {
+  const record = Buffer.allocUnsafe(RECORD_BYTES);
+  record.writeUInt16BE(Math.floor((sample.atMs % HISTORY_BUCKET_MS) / TIME_UNIT_MS), 0);
+  record.writeInt16BE(toHundredths(sample.socPct), 2);
+  record.writeInt16BE(toHundredths(sample.sohPct), 4);
+  record.writeInt16BE(toHundredths(sample.tempC), 6);
+  record.writeFloatBE(sample.runHours ?? NaN, 8);
+  record.writeFloatBE(sample.odometerKm ?? NaN, 12);
+  record.writeInt8(Number(sample.isCharging ?? -1), 16);
+  return record;
+}
+
+function decodeRecord({ startMs, samples }: Bucket, offset: number): Sample {
+  const chargingFlag = samples.readInt8(offset + 16);
+  return {
+    atMs: startMs + samples.readUInt16BE(offset) * TIME_UNIT_MS,
+    socPct: fromHundredths(samples.readInt16BE(offset + 2)),
+    sohPct: fromHundredths(samples.readInt16BE(offset + 4)),
+    tempC: fromHundredths(samples.readInt16BE(offset + 6)),
+    runHours: fromFloat(samples.readFloatBE(offset + 8)),
+    odometerKm: fromFloat(samples.readFloatBE(offset + 12)),
+    isCharging: chargingFlag < 0 ? undefined : chargingFlag === 1,
+  };
+}
+
+function isSameSample(first: SampleInput, second: SampleInput | undefined): boolean {
+  return (
+    first.atMs === second?.atMs &&
+    first.isCharging === second.isCharging &&
+    METRICS.every((metric) => first[metric] === second[metric])
+  );
+}
+
+/** Encodes one vehicle's `samples`, which are sorted oldest first. */
+export function encodeBuckets(samples: SampleInput[]): Bucket[] {
+  const buckets: Bucket[] = [];
+  samples.forEach((sample, index) => {
+    if (!hasValues(sample) || isSameSample(sample, samples[index + 1])) return;
+    const startMs = getBucketStartMs(sample.atMs);
+    const lastBucket = buckets.at(-1);
+    if (lastBucket?.startMs === startMs)
+      lastBucket.samples = Buffer.concat([lastBucket.samples, encodeRecord(sample)]);
+    else buckets.push({ startMs, samples: encodeRecord(sample) });
+  });
+  return buckets;
+}
+
+/** Returns one vehicle's samples oldest first. A report that was resent in another batch appears once. */
+export function decodeBuckets(buckets: Bucket[]): Sample[] {
+  const samples: Sample[] = [];
+  for (const bucket of buckets) {
+    for (let offset = 0; offset < bucket.samples.length; offset += RECORD_BYTES)
+      samples.push(decodeRecord(bucket, offset));
+  }
+  samples.sort((first, second) => first.atMs - second.atMs);
+  return samples.filter((sample, index) => !isSameSample(sample, samples[index + 1]));
+}
+
+/** Narrows `samples` to those that carry every one of `metrics`. */
+export function selectSamplesWith<Name extends Metric>(
+  samples: Sample[],
+  ...metrics: Name[]
+): (Sample & Record<Name, number>)[] {
+  return samples.filter((sample): sample is Sample & Record<Name, number> =>
+    metrics.every((metric) => sample[metric] !== undefined),
+  );
+}

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { isInRange, METRICS } from '../../../../../contracts/telemetryRules';
+import { decodeBuckets, encodeBuckets } from '../../history/sampleCodec';
+import { decodeNativeReport, decodeOsmAndRequest, decodeTraccarMessage } from './decoders';
+import { mapAttributes } from './fieldMap';
+import { normaliseReport } from '../normaliseReport';
+import { isRejected } from './report';
+
+it.each([
+  '1799303400',
+  '1799303400000',
+  '2027-01-07T06:30:00Z',
+  '2027-01-07T12:00:00+05:30',
+  '2027-01-07T12:00:00 05:30',
+  '2027-01-07T12:00:00+0530',
+  '2027-01-07 06:30:00',
+])('reads the timestamp %s', (timestamp) => {
+  expect(decodeOsmAndRequest({ deviceid: '1', timestamp }, {}).reportedAtMs).toBe(
+    Date.parse('2027-01-07T06:30:00Z'),
+  );
+});
+
+it('applies a configured row with a multiplier and a signed width', () => {
+  const fieldMap = { tempC: [{ attribute: 'io151', multiplier: 0.1, signedBitWidth: 16 }] };
+  expect(mapAttributes({ io151: 450, batteryTemp: 20, soc: 9 }, fieldMap)).toMatchObject({
+    tempC: 45,
+    socPct: 9,
+  });
+  expect(mapAttributes({ io151: 65486 }, fieldMap).tempC).toBe(-5);
+});
+
+it("never maps the attributes of the tracker's own cell", () => {
+  expect(
+    mapAttributes({ batt: 1, batteryLevel: 2, battery: 3, charge: true, totalDistance: 5 }, {}),
+  ).toEqual({});
+});
+
+it('turns any JSON into a rejection or a storable report', () => {
+  const nowMs = Date.parse('2027-01-07T06:30:00Z');
+  const value = fc.oneof(
+    fc.jsonValue({ maxDepth: 2 }),
+    fc.double(),
+    fc.nat(130),
+    fc.constantFrom(1e39, '1e999', '\0', '12', nowMs - 1.5),
+  );
+  const names = [
+    ...METRICS,
+    'lat',
+    'lng',
+    'lon',
+    'location',
+    'timestamp',
+    'reportedAt',
+    'fixAt',
+    'valid',
+    'isCharging',
+    'id',
+    'latitude',
+    'fixTime',
+  ];
+  fc.assert(
+    fc.property(
+      fc.dictionary(fc.constantFrom(...names), value, { maxKeys: 4 }),
+      value,
+      (fields, arbitraryValue) => {
+        const decodedReports = [
+          decodeNativeReport({ deviceId: '1', ...fields }),
+          decodeOsmAndRequest({ id: '1', ...fields }, {}),
+          decodeTraccarMessage(
+            { device: { uniqueId: '1' }, position: { ...fields, attributes: fields } },
+            {},
+          ),
+          ...[decodeNativeReport, decodeOsmAndRequest, decodeTraccarMessage].map((decodeReport) =>
+            decodeReport(arbitraryValue, {}),
+          ),
+        ];
+        const reports = decodedReports
+          .filter((report) => !isRejected(report))
+          .map((report) => normaliseReport(report, nowMs));
+        for (const report of reports.filter((candidate) => !isRejected(candidate))) {
+          expect(Number.isInteger(report.atMs) && report.atMs <= nowMs).toBe(true);
+          for (const sample of [report, ...decodeBuckets(encodeBuckets([report]))]) {
+            expect(METRICS.every((metric) => isInRange(metric, sample[metric] ?? 0))).toBe(true);
+          }
+        }
+      },
+    ),
+    { seed: 4, numRuns: 3000 },
+  );
+});

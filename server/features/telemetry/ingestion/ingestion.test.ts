@@ -1,0 +1,257 @@
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { toTimestamp } from '../../../../contracts/calendar';
+import { ApiClient } from '../../../../dev/apiClient';
+import { startSuiteServer } from '../../../../dev/harness/suiteServer';
+import {
+  buildTraccarMessage,
+  getPastTimestamp,
+  shuffleItems,
+} from '../../../../dev/harness/testData';
+import { loadSamples } from '../history/repository';
+
+const server = await startSuiteServer();
+const { staff, tracker, sendReports } = server;
+let vehicle;
+beforeEach(async () => {
+  vehicle = await server.createVehicle();
+});
+
+const getTelemetry = async ({ id } = vehicle) =>
+  (await staff.get(`/vehicles/${id}/telemetry`)).body;
+const getSamples = async () =>
+  (await loadSamples(server.database, [{ vehicleId: vehicle.id, fromMs: 0 }], Date.now())).get(
+    vehicle.id,
+  ) ?? [];
+
+describe('report rules', () => {
+  it('returns nulls for a vehicle that never reported', async () => {
+    expect(await getTelemetry()).toMatchObject({
+      socPct: null,
+      receivedAt: null,
+      measuredAt: { tempC: null },
+      isCharging: null,
+    });
+  });
+
+  it('keeps battery values and their time when a report carries only a position', async () => {
+    const reportedAt = getPastTimestamp(20);
+    await sendReports(vehicle, { reportedAt, socPct: 80 });
+    await sendReports(vehicle, { lat: 28.6, lng: 77.2, socPct: '', tempC: null });
+    expect(await getTelemetry()).toMatchObject({
+      socPct: 80,
+      lat: 28.6,
+      measuredAt: { socPct: reportedAt, tempC: null },
+    });
+  });
+
+  it('stores an older or repeated report once in history and keeps the newer value', async () => {
+    const [older, newer] = [
+      { reportedAt: getPastTimestamp(2.1), socPct: 90 },
+      { reportedAt: getPastTimestamp(2), socPct: 70 },
+    ];
+    for (const reports of [[newer], [older, older], [older, newer], [older]])
+      await sendReports(vehicle, ...reports);
+    expect((await getTelemetry()).socPct).toBe(70);
+    expect((await getSamples()).map((sample) => sample.socPct)).toEqual([90, 70]);
+  });
+
+  it.each([
+    ['socPct', 255],
+    ['tempC', 255],
+    ['tempC', 2550],
+  ])('nulls %s %d without an alert or history', async (metric, value) => {
+    await sendReports(vehicle, { reportedAt: getPastTimestamp(1), socPct: 30, tempC: 30 });
+    await sendReports(vehicle, { [metric]: value, odometerKm: '12.5' });
+    expect(await getTelemetry()).toMatchObject({ [metric]: null, odometerKm: 12.5 });
+    expect((await getSamples()).map((sample) => sample[metric])).toEqual([30, undefined]);
+    expect((await staff.get('/heat-alerts')).body.items).toEqual([]);
+  });
+
+  it('ignores the battery values of a sleeping controller', async () => {
+    await sendReports(vehicle, { socPct: 64, sohPct: 95, tempC: 31 });
+    await sendReports(vehicle, { socPct: 0, sohPct: 0, tempC: 0, odometerKm: 9 });
+    expect(await getTelemetry()).toMatchObject({
+      socPct: 64,
+      sohPct: 95,
+      tempC: 31,
+      odometerKm: 9,
+    });
+  });
+
+  it('accepts a zero counter only before a positive one', async () => {
+    await sendReports(vehicle, { odometerKm: 0, runHours: 0 });
+    expect(await getTelemetry()).toMatchObject({ odometerKm: 0, runHours: 0 });
+    await sendReports(vehicle, { odometerKm: 120, runHours: 8 });
+    await sendReports(vehicle, { odometerKm: 0, runHours: 0 });
+    expect(await getTelemetry()).toMatchObject({ odometerKm: 120, runHours: 8 });
+  });
+
+  it.each([{ lat: 0, lng: 0 }, { lat: 91, lng: 77 }, { lat: 28, lng: 181 }, { lat: 28 }])(
+    'keeps the previous fix after %j',
+    async (position) => {
+      const fixAt = getPastTimestamp(5);
+      await sendReports(vehicle, { lat: 28.6, lng: 77.2, fixAt });
+      await sendReports(vehicle, position);
+      expect(await getTelemetry()).toMatchObject({ lat: 28.6, lng: 77.2, fixAt });
+    },
+  );
+
+  it('dates a future report at its receipt', async () => {
+    await sendReports(vehicle, { reportedAt: getPastTimestamp(-600), socPct: 10, lat: 1, lng: 1 });
+    await sendReports(vehicle, { socPct: 11, lat: 2, lng: 2 });
+    expect(await getTelemetry()).toMatchObject({ socPct: 11, lat: 2 });
+  });
+
+  it('refuses only the unusable reports of a batch, and lists them for staff', async () => {
+    const result = await sendReports(
+      vehicle,
+      { reportedAt: getPastTimestamp(401 * 24 * 60) },
+      { deviceId: 'stranger' },
+      { socPct: 'full' },
+      { deviceId: null },
+      { socPct: 55 },
+    );
+    expect(result).toEqual({
+      acceptedCount: 1,
+      rejectedReports: [
+        'TIMESTAMP_INVALID',
+        'DEVICE_UNKNOWN',
+        'REPORT_INVALID',
+        'REPORT_INVALID',
+      ].map((code, index) => ({ index, code })),
+    });
+    expect((await getTelemetry()).socPct).toBe(55);
+    expect((await staff.get('/diagnostics/rejections')).body.items).toContainEqual(
+      expect.objectContaining({ deviceId: 'stranger', code: 'DEVICE_UNKNOWN', reportCount: 1 }),
+    );
+  });
+
+  it('ends in the same snapshot for any order and batching', async () => {
+    const optional = (...values) => fc.constantFrom(undefined, ...values);
+    const report = fc.record({
+      socPct: optional(0, 40, 255),
+      sohPct: optional(0, 90),
+      odometerKm: optional(0, 5, 7, -1),
+      lat: optional(0, 28, 29),
+      lng: optional(0, 77),
+      isCharging: optional(true, false),
+    });
+    const startMs = Date.now() - 3_600_000;
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(report, { minLength: 2, maxLength: 10 }),
+        fc.nat(),
+        async (values, seed) => {
+          const reports = values.map((value, index) => ({
+            ...value,
+            reportedAt: toTimestamp(startMs + index * 60_000),
+          }));
+          const [ordered, shuffled] = [await server.createVehicle(), await server.createVehicle()];
+          await sendReports(ordered, ...reports);
+          for (const single of shuffleItems(reports, seed)) await sendReports(shuffled, single);
+          const ignoredFields = { vehicleId: '', registrationNo: '', receivedAt: '' };
+          expect({ ...(await getTelemetry(shuffled)), ...ignoredFields }).toEqual({
+            ...(await getTelemetry(ordered)),
+            ...ignoredFields,
+          });
+        },
+      ),
+      { seed: 3, numRuns: 60 },
+    );
+  });
+});
+
+describe('limits and keys', () => {
+  it('refuses more than 1,000 reports, and keeps at most 1,000 rejection rows', async () => {
+    const buildReports = (count, prefix) =>
+      Array.from({ length: count }, (_item, index) => ({ deviceId: `${prefix}${index}` }));
+    expect((await tracker.post('/ingest/reports', buildReports(1001, 'a'))).status).toBe(422);
+    for (const prefix of ['b', 'c'])
+      await tracker.post('/ingest/reports', buildReports(1000, prefix));
+    expect(
+      await server.database.selectFrom('reportRejections').select('id').execute(),
+    ).toHaveLength(1000);
+  });
+
+  it('restricts a vehicle key to its vehicle, and refuses it once revoked', async () => {
+    const other = await server.createVehicle();
+    const { id, key } = (
+      await staff.post('/ingest-keys', { name: 'One unit', vehicleId: vehicle.id })
+    ).body;
+    const unit = new ApiClient(server.url, key);
+    const reports = [vehicle, other].map(({ trackerDeviceId }) => ({
+      deviceId: trackerDeviceId,
+      socPct: 5,
+    }));
+    expect((await unit.post('/ingest/reports', reports)).body.rejectedReports).toEqual([
+      { index: 1, code: 'DEVICE_UNKNOWN' },
+    ]);
+    expect(JSON.stringify((await staff.get('/ingest-keys')).body)).not.toContain(key);
+    await staff.delete(`/ingest-keys/${id}`);
+    expect((await unit.post('/ingest/reports', reports)).status).toBe(401);
+  });
+});
+
+describe('Traccar', () => {
+  it("takes the vehicle's charge, not the tracker's own", async () => {
+    await tracker.post('/ingest/traccar', buildTraccarMessage(vehicle.trackerDeviceId));
+    expect(await getTelemetry()).toMatchObject({
+      socPct: 72,
+      odometerKm: 12345.678,
+      runHours: 1234,
+      lat: 28.6139,
+    });
+  });
+
+  it.each([
+    { valid: false },
+    { latitude: 0, longitude: 0, fixTime: '1980-01-06T00:00:00.000+00:00' },
+  ])('stores sensor values without the position of %j', async (position) => {
+    await tracker.post('/ingest/traccar', buildTraccarMessage(vehicle.trackerDeviceId, position));
+    expect(await getTelemetry()).toMatchObject({ socPct: 72, lat: null, fixAt: null });
+  });
+});
+
+describe('OsmAnd', () => {
+  it('merges query and form, answers with an empty body and does not log the key', async () => {
+    const path = `/ingest/osmand?key=${tracker.token}&id=${vehicle.trackerDeviceId}`;
+    const response = await server.anonymous.post(path, 'location=28.5,77.1&soc=61&batt=99', {
+      'content-type': 'application/x-www-form-urlencoded',
+    });
+    expect([response.status, response.body.length]).toEqual([200, 0]);
+    expect(await getTelemetry()).toMatchObject({ socPct: 61, lat: 28.5, lng: 77.1 });
+    await server.anonymous.get(`/ingest/osmand?key=${tracker.token}x`);
+    expect(server.logLines.join()).not.toContain(tracker.token);
+  });
+
+  it('reads the JSON of newer clients', async () => {
+    const location = {
+      timestamp: getPastTimestamp(1),
+      coords: { latitude: 28.4, longitude: 77.3 },
+      odometer: 1500,
+      extras: { batteryTemp: 33 },
+    };
+    await tracker.post('/ingest/osmand', { device_id: vehicle.trackerDeviceId, location });
+    expect(await getTelemetry()).toMatchObject({
+      tempC: 33,
+      odometerKm: 1.5,
+      lat: 28.4,
+      fixAt: location.timestamp,
+    });
+  });
+
+  it('answers 200 for an unusable report and 401 for a device id alone', async () => {
+    expect((await tracker.get('/ingest/osmand?id=nobody&timestamp=never')).status).toBe(200);
+    expect(
+      (
+        await tracker.post('/ingest/osmand', '{"device_id":', {
+          'content-type': 'application/json',
+        })
+      ).status,
+    ).toBe(200);
+    expect(
+      (await server.anonymous.get(`/ingest/osmand?id=${vehicle.trackerDeviceId}`)).status,
+    ).toBe(401);
+  });
+});
