@@ -1,0 +1,46 @@
+export const imports = {
+  import: {
+    title: 'Import',
+    intro:
+      "Choose a CSV or Excel (.xlsx) list with registration number, tracker ID, driver's mobile and driver's name, in any order. You see every change before it is saved. Empty cells erase nothing. Up to 1,00,000 rows and 10 MB.",
+    choose: 'Choose a file',
+    template: 'Download template',
+    checking: 'Checking the file…',
+    applying: 'Saving the changes…',
+    preview: 'Not saved yet: {{created}} new, {{updated}} changed, {{unchanged}} unchanged.',
+    applied: 'Imported: {{created}} new, {{updated}} changed, {{unchanged}} unchanged.',
+    ignoredHeaders: 'Columns not used: {{headers}}',
+    apply: 'Import these changes',
+    newAccount: 'New driver account',
+    driverReplaced: 'Current driver is unlinked',
+    openFleet: 'Open the fleet',
+    failed_one: 'Nothing was imported. Fix {{count}} problem and choose the file again.',
+    failed_other: 'Nothing was imported. Fix {{count}} problems and choose the file again.',
+    unreadable: 'This file cannot be read. Save it as .xlsx without a password, or as CSV UTF-8.',
+    row: 'Row {{rowNumber}}',
+    actions: {
+      create: 'New',
+      update: 'Changed',
+    },
+    errors: {
+      COLUMN_MISSING: "No column with this heading was found. Use the template's headings.",
+      COLUMN_AMBIGUOUS: 'Two columns could be this one. Rename or remove one of them.',
+      SHEET_AMBIGUOUS: 'More than one sheet holds a list. Keep one sheet per file.',
+      QUOTE_UNCLOSED: 'A quotation mark is not closed. Remove it.',
+      VALUE_MISSING: 'This row needs a value here.',
+      VALUE_REPEATED: 'This is already in an earlier row.',
+      NUMBER_ROUNDED: 'Excel has rounded this number. Format the column as Text and type it again.',
+      TEXT_ENCODING_LOST:
+        'These letters were lost in saving. Save the original as .xlsx or CSV UTF-8.',
+      REGISTRATION_INVALID: 'Use 4 to 20 letters and digits, as on the number plate.',
+      DEVICE_ID_INVALID: 'Use the ID printed on the tracker.',
+      LEADING_ZERO_LOST:
+        'The saved ID starts with 0, which Excel has dropped. Format the column as Text.',
+      PHONE_INVALID: 'This is not a 10-digit mobile number.',
+      PHONE_RETIRED: 'This driver has moved to a new number. Put the new one in your list.',
+      NAME_INVALID: 'A name needs 2 to 60 characters.',
+      TRACKER_IN_USE: 'Another vehicle uses this tracker.',
+      DRIVER_HAS_VEHICLE: 'This driver has another vehicle. Unlink it first.',
+    },
+  },
+};

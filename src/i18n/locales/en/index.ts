@@ -1,0 +1,29 @@
+import { account } from './account';
+import { audit } from './audit';
+import { common } from './common';
+import { documents } from './documents';
+import { errors } from './errors';
+import { fleet } from './fleet';
+import { forms } from './forms';
+import { imports } from './imports';
+import { info } from './info';
+import { outbox } from './outbox';
+import { rewards } from './rewards';
+import { staff } from './staff';
+import { vehicle } from './vehicle';
+
+export const en = {
+  ...account,
+  ...audit,
+  ...common,
+  ...documents,
+  ...errors,
+  ...fleet,
+  ...forms,
+  ...imports,
+  ...info,
+  ...outbox,
+  ...rewards,
+  ...staff,
+  ...vehicle,
+};

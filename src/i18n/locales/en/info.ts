@@ -1,0 +1,104 @@
+export const info = {
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    operator: 'This service is run by {{fleetName}}.',
+    licences: 'Licences',
+    licencesIntro:
+      'Tipahiya is built with this open-source software. The coastline is from Natural Earth.',
+    sections: {
+      purpose: {
+        title: 'Tipahiya',
+        body: "See your e-rickshaw's battery and location, earn coins off your EMI by referring drivers, and keep your documents in one place.",
+      },
+    },
+  },
+  support: {
+    title: 'Help',
+    sections: {
+      heat: {
+        title: 'The battery is very hot or smoking',
+        body: 'Stop and get everyone away from the vehicle. Switch the charger off only if that is safe. If there is smoke or fire, call 112.',
+      },
+      code: {
+        title: 'The code does not arrive',
+        body: 'Check the number and your signal, then ask for a new code. A code works for 10 minutes.',
+      },
+      stale: {
+        title: 'The values are old',
+        body: "The vehicle's tracker may be off or out of range. If this continues while you drive, tell the office.",
+      },
+      sim: {
+        title: 'I lost my phone or SIM',
+        body: 'Tell the office. They can move your account, with its coins and documents, to a new number.',
+      },
+    },
+  },
+  terms: {
+    title: 'Terms',
+    sections: {
+      use: {
+        title: 'Your account',
+        body: "The app is for the fleet's drivers and staff. Keep your code to yourself and upload only your own, genuine documents.",
+      },
+      readings: {
+        title: 'Readings and alerts',
+        body: "Values come from the vehicle's tracker and can be late or wrong. Kilometres left is an estimate, and an SMS alert may not arrive. Watch the vehicle itself, and do not use the app while driving.",
+      },
+      coins: {
+        title: 'Coins',
+        body: 'You get 500 coins when the office confirms that a driver you referred has joined. Ask them before you share their number. Each number counts once. 1 coin is ₹1 off an EMI; coins are not cash.',
+      },
+      loan: {
+        title: 'Your loan',
+        body: 'Your signed agreements govern the loan and the vehicle. Deleting your account does not end them.',
+      },
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    sections: {
+      account: {
+        title: 'What is kept about you',
+        body: "Your mobile number, name, language, documents, agreements, coins, and the name, number and city of people you refer. They stay on the fleet's own server until your account is deleted.",
+      },
+      vehicle: {
+        title: 'What is kept about the vehicle',
+        body: 'Its latest location only, never its route. Battery readings stay for 35 days; daily totals and heat alerts for 400 days.',
+      },
+      phone: {
+        title: 'What stays on your phone',
+        body: "Your phone's location is never uploaded, though the map's provider sees which area the map shows. A copy of your own data, and anything unsent, stays on the phone until you sign out.",
+      },
+      access: {
+        title: 'Who can see it',
+        body: "You and the fleet's staff. Each time staff open your document, that is recorded. Files are encrypted on the way and in storage. The fleet's SMS provider receives your number to deliver codes and alerts. There is no advertising or tracking.",
+      },
+      signIn: {
+        title: 'Sign-in records',
+        body: 'Code requests are kept for a day, in unreadable form, to stop misuse. A sign-in lasts 180 days, or 7 for staff.',
+      },
+      rights: {
+        title: 'Your choices',
+        body: 'In Settings you can correct your name or ask for deletion, which the office completes within 30 days. For questions or complaints, contact the office.',
+      },
+    },
+  },
+  deletionGuide: {
+    title: 'Delete your account',
+    sections: {
+      steps: {
+        title: 'How to ask',
+        body: 'Sign in to Tipahiya, in the app or on this website, open Settings and tap “Request data deletion”. If you cannot sign in, ask the office. It is completed within 30 days; until then you can sign in and cancel.',
+      },
+      erased: {
+        title: 'What is erased',
+        body: 'Your name, number, documents, agreements, their files, the link to your vehicle, and the names and numbers in referrals by or of you.',
+      },
+      kept: {
+        title: 'What is kept',
+        body: 'Coin entries and the record of staff actions stay without your name or number. An unreadable code of each referred number stays, so that it cannot earn twice. Backups hold your data until the fleet replaces them.',
+      },
+    },
+  },
+};

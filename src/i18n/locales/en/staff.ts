@@ -1,0 +1,59 @@
+export const staff = {
+  staff: {
+    tab: 'Staff',
+    title: 'Staff queue',
+    queues: {
+      documents: 'Documents pending',
+      referrals: 'Referrals pending',
+      redemptionEntry: 'Redemption entry',
+      redemptions: 'To convert',
+      agreements: 'Agreements',
+      deletions: 'Deletions',
+    },
+    emptyQueue: 'Nothing is waiting',
+    emptyQueueHint: 'New items appear here, oldest first.',
+  },
+  drivers: {
+    title: 'Drivers',
+    add: {
+      driver: 'Add driver',
+      staff: 'Add staff',
+    },
+    search: 'Search by name, mobile or registration',
+    filters: {
+      all: 'All',
+      kyc_incomplete: 'KYC incomplete',
+      agreement_unsigned: 'Agreement unsigned',
+      no_vehicle: 'No vehicle',
+      staff: 'Staff',
+    },
+    empty: 'Nobody found',
+    promoteHint: 'If they already have an account, open it and choose Account, then Make staff.',
+    select: 'Select a driver to see their page',
+  },
+  driver: {
+    sections: {
+      documents: 'Documents',
+      agreements: 'Agreements',
+      coins: 'Coins',
+      referrals: 'Referrals',
+      account: 'Account',
+    },
+    linkVehicle: 'Link a vehicle',
+    noFreeVehicle: 'No vehicle without a driver was found.',
+    changePhone: 'Move to a new number',
+    changePhoneHint:
+      'Coins, documents and vehicle move with the account. The old number is signed out.',
+    replaceQuestion:
+      '{{phone}} has already made an account, with no vehicle, coins or documents. Replace it with this one?',
+    replace: 'Replace account',
+    setRole: {
+      staff: 'Make staff',
+      driver: 'Remove from staff',
+    },
+    roleQuestion: {
+      staff: "Staff see every driver's documents and can change coins, vehicles and accounts.",
+      driver: 'This person loses access to the office screens at once.',
+    },
+  },
+};

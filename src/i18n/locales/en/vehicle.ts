@@ -1,0 +1,80 @@
+export const vehicle = {
+  metrics: {
+    socPct: 'Battery charge',
+    sohPct: 'Health',
+    tempC: 'Temperature',
+    runHours: 'Run hours',
+    odometerKm: 'Odometer',
+  },
+  home: {
+    title: 'Home',
+    noVehicle: 'No vehicle linked yet — contact your fleet office',
+    neverReported:
+      'Your vehicle has not sent any battery data yet. If this lasts, tell the office.',
+    updated: 'Updated {{age}}',
+    notReported: 'No data yet',
+    stale: 'Stale',
+    range: 'About {{km}} km left',
+    charging: 'Charging',
+    full: 'Fully charged',
+    chargingUntilFull: 'Charging · full in about {{duration}}',
+    lowCharge: 'Low charge. Charge soon.',
+    heatLevel: {
+      warning: 'Hot',
+      critical: 'Very hot',
+    },
+    heatAdvice: {
+      warning: 'Battery is hot. Stop, unplug the charger and let it cool.',
+      critical: 'Battery very hot. Stop, unplug the charger and move away.',
+    },
+    askName: 'What is your name?',
+    askNameHint: 'It helps the office find you.',
+    addName: 'Add name',
+  },
+  speech: {
+    stale: 'This information is old, from {{age}}.',
+    charge: 'Battery charge is {{percent}} percent.',
+    chargeUnknown: 'Battery charge is not known.',
+    range: 'About {{km}} kilometres left.',
+  },
+  history: {
+    title: 'History',
+    periods: {
+      day: '24 hours',
+      month: '30 days',
+      year: '1 year',
+    },
+    series: {
+      socPct: 'Battery charge',
+      tempC: 'Battery temperature',
+      distanceKm: 'Kilometres per day',
+      runHours: 'Hours per day',
+      sohPct: 'Battery health',
+    },
+    lowestHighest: 'Lowest {{lowest}} · highest {{highest}}',
+    total: 'Total {{total}}',
+    empty: 'The vehicle sent no data in this period.',
+  },
+  map: {
+    title: 'Map',
+    states: {
+      vehicle: 'Vehicle location',
+      phone: "Showing your phone's location",
+      denied: 'Location permission is off',
+      unavailable: "No location is available. Turn on your phone's location.",
+      searching: 'Finding the location…',
+    },
+    lastKnown: "Vehicle's last known location",
+    phoneMarker: 'Your phone',
+    lastSeen: 'Vehicle last seen {{age}} (grey marker)',
+    noVehicle: 'No vehicle linked',
+    noFix: 'No location from the vehicle',
+    recentre: 'Recentre',
+    openInMapsApp: 'Open in maps app',
+    explainer:
+      "Allow location to see where you are when the vehicle's location is missing. It stays on your phone.",
+    browserSteps:
+      'Tap the icon beside the address at the top of your browser, open Permissions and allow Location. Then try again.',
+    keyMissing: 'This build has no map. Set {{setting}} and build it again.',
+  },
+};

@@ -1,0 +1,60 @@
+import type * as english from '../en/staff';
+
+export const staff: typeof english.staff = {
+  staff: {
+    tab: 'काम',
+    title: 'ऑफ़िस का काम',
+    queues: {
+      documents: 'कागज़ात बाकी',
+      referrals: 'नए नाम',
+      redemptionEntry: 'कॉइन लगाएँ',
+      redemptions: 'छूट देनी है',
+      agreements: 'एग्रीमेंट',
+      deletions: 'खाते मिटाने हैं',
+    },
+    emptyQueue: 'कोई काम बाकी नहीं',
+    emptyQueueHint: 'नया काम यहाँ दिखेगा, सबसे पुराना ऊपर।',
+  },
+  drivers: {
+    title: 'ड्राइवर',
+    add: {
+      driver: 'ड्राइवर जोड़ें',
+      staff: 'स्टाफ़ जोड़ें',
+    },
+    search: 'नाम, मोबाइल या गाड़ी नंबर से खोजें',
+    filters: {
+      all: 'सभी',
+      kyc_incomplete: 'कागज़ात अधूरे',
+      agreement_unsigned: 'साइन बाकी',
+      no_vehicle: 'गाड़ी नहीं',
+      staff: 'स्टाफ़',
+    },
+    empty: 'कोई नहीं मिला',
+    promoteHint: 'इनका खाता पहले से हो तो उसे खोलें, फिर “खाता” में “स्टाफ़ बनाएँ” दबाएँ।',
+    select: 'पेज देखने के लिए ड्राइवर चुनें',
+  },
+  driver: {
+    sections: {
+      documents: 'कागज़ात',
+      agreements: 'एग्रीमेंट',
+      coins: 'कॉइन',
+      referrals: 'भेजे नाम',
+      account: 'खाता',
+    },
+    linkVehicle: 'गाड़ी दें',
+    noFreeVehicle: 'बिना ड्राइवर वाली कोई गाड़ी नहीं मिली।',
+    changePhone: 'नया नंबर लगाएँ',
+    changePhoneHint: 'कॉइन, कागज़ात और गाड़ी खाते के साथ रहेंगे। पुराना नंबर लॉग आउट हो जाएगा।',
+    replaceQuestion:
+      '{{phone}} से एक खाता बन चुका है, जिसमें गाड़ी, कॉइन या कागज़ात नहीं हैं। उसकी जगह यह खाता लगा दें?',
+    replace: 'खाता बदल दें',
+    setRole: {
+      staff: 'स्टाफ़ बनाएँ',
+      driver: 'स्टाफ़ से हटाएँ',
+    },
+    roleQuestion: {
+      staff: 'स्टाफ़ हर ड्राइवर के कागज़ात देख सकता है और कॉइन, गाड़ियाँ और खाते बदल सकता है।',
+      driver: 'इनके लिए ऑफ़िस के पेज तुरंत बंद हो जाएँगे।',
+    },
+  },
+};
