@@ -10,8 +10,21 @@ export type OnboardingFilter = (typeof ONBOARDING_FILTERS)[number];
 export const VEHICLE_STATUSES = ['overheated', 'low_charge', 'stale', 'unassigned'] as const;
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
 
-export const TRACKER_FAULTS = ['never_reported', 'silent', 'no_battery_fields'] as const;
+export const TRACKER_FAULTS = [
+  'never_reported',
+  'silent',
+  'no_battery_fields',
+  'corrected',
+] as const;
 export type TrackerFault = (typeof TRACKER_FAULTS)[number];
+
+export const TRACKER_CORRECTIONS = [
+  'clock',
+  'gps_distance',
+  'odometer_increments',
+  'gps_run_hours',
+] as const;
+export type TrackerCorrection = (typeof TRACKER_CORRECTIONS)[number];
 
 export const REPORT_REJECTION_CODES = [
   'DEVICE_UNKNOWN',

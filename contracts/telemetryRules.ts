@@ -3,12 +3,15 @@ import { MINUTE_MS } from './calendar';
 export const METRICS = ['socPct', 'sohPct', 'tempC', 'runHours', 'odometerKm'] as const;
 export type Metric = (typeof METRICS)[number];
 
+export const MAX_ODOMETER_KM = 1_000_000;
+export const MAX_TEMP_C = 120;
+
 const METRIC_RANGES: Record<Metric, { min: number; max: number }> = {
   socPct: { min: 0, max: 100 },
   sohPct: { min: 0, max: 100 },
-  tempC: { min: -30, max: 120 },
-  runHours: { min: 0, max: Number.MAX_VALUE },
-  odometerKm: { min: 0, max: Number.MAX_VALUE },
+  tempC: { min: -30, max: MAX_TEMP_C },
+  runHours: { min: 0, max: 200_000 },
+  odometerKm: { min: 0, max: MAX_ODOMETER_KM },
 };
 
 export const STALE_AFTER_MS = 10 * MINUTE_MS;

@@ -1,10 +1,12 @@
 import Type, { type Static } from 'typebox';
 import {
   IMPORT_COLUMNS,
+  TRACKER_CORRECTIONS,
   VEHICLE_STATUSES,
   type ImportColumn,
   type ImportErrorCode,
 } from '../enums';
+import { MAX_ODOMETER_KM } from '../telemetryRules';
 import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
 
 export const Vehicle = Type.Object({
@@ -20,6 +22,9 @@ export const Vehicle = Type.Object({
   lng: Nullable(Type.Number()),
   fixAt: Nullable(Timestamp),
   reportedAt: Nullable(Timestamp),
+  clockOffsetMinutes: Type.Integer({ description: "Positive when the tracker's clock is ahead" }),
+  trackerCorrections: Type.Array(StringEnum(TRACKER_CORRECTIONS)),
+  lacksBatteryData: Type.Boolean(),
 });
 export type Vehicle = Static<typeof Vehicle>;
 
@@ -30,7 +35,19 @@ export const VehicleCreation = Type.Object({
 });
 export type VehicleCreation = Static<typeof VehicleCreation>;
 
-export const VehicleUpdate = Type.Partial(VehicleCreation);
+export const VehicleUpdate = Type.Partial(
+  Type.Object({
+    ...VehicleCreation.properties,
+    odometerKm: Type.Number({
+      minimum: 0,
+      maximum: MAX_ODOMETER_KM,
+      description: "The dashboard's reading, from which the total continues",
+    }),
+    discardTelemetry: Type.Boolean({
+      description: "Erases the values and history that another vehicle's tracker sent",
+    }),
+  }),
+);
 export type VehicleUpdate = Static<typeof VehicleUpdate>;
 
 export const VehicleQuery = Type.Object({
