@@ -36,6 +36,23 @@ export type ReportRejectionCode = (typeof REPORT_REJECTION_CODES)[number];
 export const HEAT_ALERT_LEVELS = ['spike', 'critical'] as const;
 export type HeatAlertLevel = (typeof HEAT_ALERT_LEVELS)[number];
 
+/** Sorted by severity, worst first. */
+export const ALERT_KINDS = ['heat_critical', 'heat_spike'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const ALERT_STATUSES = ['open', 'acknowledged'] as const;
+export type AlertStatus = (typeof ALERT_STATUSES)[number];
+
+/** `unconfirmed`: the gateway timed out and may have sent the message. */
+export const SMS_STATUSES = [
+  'queued',
+  'sent',
+  'unconfirmed',
+  'expired',
+  'template_missing',
+] as const;
+export type SmsStatus = (typeof SMS_STATUSES)[number];
+
 export const HISTORY_PERIODS = ['day', 'month', 'year'] as const;
 export type HistoryPeriod = (typeof HISTORY_PERIODS)[number];
 

@@ -1,0 +1,31 @@
+import Type, { type Static } from 'typebox';
+import { ALERT_KINDS, ALERT_STATUSES, SMS_STATUSES } from '../enums';
+import { Id, Nullable, PageQuery, StringEnum, Timestamp } from './common';
+
+export const Alert = Type.Object({
+  id: Id,
+  kind: StringEnum(ALERT_KINDS),
+  vehicleId: Id,
+  registrationNo: Type.String(),
+  /** The vehicle's driver at `raisedAt`. */
+  driverName: Nullable(Type.String()),
+  driverPhone: Nullable(Type.String()),
+  raisedAt: Timestamp,
+  /** The battery's temperature at `raisedAt`. */
+  tempC: Nullable(Type.Number()),
+  currentTempC: Nullable(Type.Number()),
+  currentTempAt: Nullable(Timestamp),
+  status: StringEnum(ALERT_STATUSES),
+  acknowledgedAt: Nullable(Timestamp),
+  acknowledgedByName: Nullable(Type.String()),
+  /** The status of the driver's message, or without one of the office's. */
+  smsStatus: Nullable(StringEnum(SMS_STATUSES)),
+});
+export type Alert = Static<typeof Alert>;
+
+export const AlertQuery = Type.Object({
+  ...PageQuery.properties,
+  vehicleId: Type.Optional(Id),
+  status: Type.Optional(StringEnum(ALERT_STATUSES)),
+});
+export type AlertQuery = Static<typeof AlertQuery>;
