@@ -4,7 +4,7 @@ import { toTimestamp } from '../../contracts/calendar';
 import { useAccount } from '../contexts/AccountContext';
 import type { LocalFile } from '../platform/types';
 import type { OutboxItem } from '../services/outbox/outboxStorage';
-import { getServerTimeMs } from '../services/serverClock';
+import { getServerTimeMs } from '../services/api/serverClock';
 import { ClientError } from '../utils/clientError';
 
 /** How long a form waits for the server's answer before it reports the item as queued. */

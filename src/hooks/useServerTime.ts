@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '../../contracts/calendar';
-import { getServerTimeMs } from '../services/serverClock';
+import { getServerTimeMs } from '../services/api/serverClock';
 
 function subscribeToClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, SECOND_MS);

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useConnection } from '../../stores/connectionStore';
 import { spacing } from '../../theme/tokens';
-import { Header, type HeaderProps } from '../navigation/Header';
 import { AppText } from './AppText';
+import { Header, type HeaderProps } from './Header';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 

@@ -3,7 +3,7 @@ import type { ErrorCode } from '../../../contracts/errorCodes';
 import type { Bytes, FileAdapter, LocalFile } from '../../platform/types';
 import { useConnection } from '../../stores/connectionStore';
 import { ClientError } from '../../utils/clientError';
-import { synchroniseClock } from '../serverClock';
+import { synchroniseClock } from './serverClock';
 
 const JSON_TIMEOUT_MS = 15_000;
 const TRANSFER_STALL_TIMEOUT_MS = 60_000;

@@ -7,10 +7,10 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { usePreferences } from '../../stores/preferencesStore';
 import { radii, spacing } from '../../theme/tokens';
 import { goBack } from '../../utils/goBack';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
 
 export interface HeaderProps {
   title: string;

@@ -1,4 +1,4 @@
-import { usePreferences } from '../stores/preferencesStore';
+import { usePreferences } from '../../stores/preferencesStore';
 
 /** The Date header has whole seconds and arrives late, so smaller differences are noise. */
 const MIN_CORRECTION_MS = 2000;
