@@ -8,6 +8,7 @@ import {
   parseEmiMonth,
   parseName,
   parseNote,
+  parseOdometerKm,
   parsePhone,
   parseRegistrationNo,
   parseSignInCode,
@@ -72,6 +73,18 @@ it('parseCoins accepts whole positive amounts only', () => {
   expect(['३००', '1,25,000', '₹ 300'].map(parseCoins)).toEqual([300, 125000, 300]);
 });
 
+it.each([
+  ['21,400', 21400],
+  ['२१,४०० किमी', 21400],
+  [' 21 400 KM ', 21400],
+  ['021400.5', 21400.5],
+  ['0', 0],
+  ['10,00,000', 1_000_000],
+  ...['', 'km', '-5', '21,4', '21.400', '1e3', '1000000.1'].map((input) => [input, null]),
+])('parseOdometerKm reads %j as %j', (input, expected) => {
+  expect(parseOdometerKm(input)).toBe(expected);
+});
+
 it('parseEmiMonth accepts a past month and refuses month 13', () => {
   expect(['2026-08', '2026-13'].map(parseEmiMonth)).toEqual(['2026-08', null]);
 });
@@ -99,6 +112,7 @@ it.each(
     parseEmiMonth,
     parseName,
     parseNote,
+    parseOdometerKm,
     parsePhone,
     parseRegistrationNo,
     parseSignInCode,

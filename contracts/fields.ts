@@ -1,12 +1,15 @@
 /** Parsers for typed input. Each returns the normalised value, or null when the input is invalid. */
 import { getCalendarDate } from './calendar';
 import { MAX_COINS_PER_ENTRY } from './limits';
+import { isInRange } from './telemetryRules';
 
 /** Direction marks, zero-width space and BOM. ZWJ and ZWNJ are excluded: they shape Devanagari. */
 const INVISIBLE_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const SEPARATORS = /[\s().\u200c\u2010-\u2015\u2212-]|\u200d/g;
 /** With the `u` flag the surrogate range matches unpaired surrogates only. */
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/u;
+/** Plain digits, or digits in Indian or international groups. */
+const WHOLE_NUMBER = /^(?:\d+|\d{1,3}(?:,\d{2,3})*,\d{3})$/;
 const DEVANAGARI_ZERO = 0x966;
 
 function normaliseDigits(input: string): string {
@@ -71,9 +74,19 @@ export function parseDeviceId(input: string): string | null {
 
 export function parseCoins(input: string | number): number | null {
   const text = normaliseDigits(String(input)).replace(/^₹\s*/, '');
-  if (!/^(?:\d+|\d{1,3}(?:,\d{2,3})*,\d{3})$/.test(text)) return null;
+  if (!WHOLE_NUMBER.test(text)) return null;
   const coins = Number(text.replace(/,/g, ''));
   return coins >= 1 && coins <= MAX_COINS_PER_ENTRY ? coins : null;
+}
+
+/** Parses a dashboard reading such as `21,400.5 km`. Three decimals are refused as ambiguous. */
+export function parseOdometerKm(input: string): number | null {
+  const text = normaliseDigits(input)
+    .replace(/\s*(?:kms?|किमी|किलोमीटर)\.?$/i, '')
+    .replace(/,?\s+/g, ',');
+  if (!WHOLE_NUMBER.test(text.replace(/\.\d{1,2}$/, ''))) return null;
+  const odometerKm = Number(text.replace(/,/g, ''));
+  return isInRange('odometerKm', odometerKm) ? odometerKm : null;
 }
 
 export function parseEmiMonth(input: string): string | null {

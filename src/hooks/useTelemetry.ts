@@ -1,4 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { HistoryPeriod } from '../../contracts/enums';
 import type { History, Telemetry } from '../../contracts/schemas/telemetry';
 import { useAccount } from '../contexts/AccountContext';
@@ -35,4 +36,20 @@ export function useHistory(vehicleId: string, period: HistoryPeriod): UseQueryRe
     (http) => fetchHistory(http, vehicleId, period),
     { isPersisted },
   );
+}
+
+/** Drops the cached values of every other vehicle, at launch and when the user's vehicle changes. */
+export function useVehicleCachePruning(): void {
+  const { vehicleId } = useAccount().user;
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  useEffect(() => {
+    if (isRestoring) return;
+    // Unlike `removeQueries`, a reset also clears the data of a screen that is open.
+    for (const resource of ['telemetry', 'history'])
+      void queryClient.resetQueries({
+        queryKey: [resource],
+        predicate: ({ queryKey }) => queryKey[1] !== vehicleId,
+      });
+  }, [queryClient, vehicleId, isRestoring]);
 }

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { HeatAlert } from '../../contracts/schemas/telemetry';
 import type { Vehicle, VehicleCounts, VehicleQuery } from '../../contracts/schemas/vehicles';
 import * as api from '../services/api/vehicles';
 import { useAction, useApiQuery, usePagedQuery, type Actions, type PagedQuery } from './useApi';
@@ -16,19 +15,14 @@ export function useVehicleCounts(): UseQueryResult<VehicleCounts> {
   return useApiQuery(['vehicleCounts'], api.fetchVehicleCounts, { isPolled: true });
 }
 
-export function useHeatAlerts(): PagedQuery<HeatAlert> {
-  return usePagedQuery('heatAlerts', api.fetchHeatAlerts, { limit: 2 }, { isPolled: true });
-}
-
 export function useVehicleActions(): Actions<
   typeof api,
-  'createVehicle' | 'updateVehicle' | 'deleteVehicle' | 'importVehicles' | 'acknowledgeHeatAlert'
+  'createVehicle' | 'updateVehicle' | 'deleteVehicle' | 'importVehicles'
 > {
   return {
     createVehicle: useAction(api.createVehicle),
     updateVehicle: useAction(api.updateVehicle),
     deleteVehicle: useAction(api.deleteVehicle),
     importVehicles: useAction(api.importVehicles),
-    acknowledgeHeatAlert: useAction(api.acknowledgeHeatAlert),
   };
 }

@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { TFunction } from 'i18next';
 import { FLEET_TIME_ZONE } from '../../contracts/calendar';
 import { MAX_COUNT } from '../../contracts/limits';
+import { getDisplayValue } from '../../contracts/telemetryRules';
 
 export const MISSING_VALUE = '—';
 
@@ -27,6 +28,11 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 export function formatNumber(value: number | null): string {
   return value === null ? MISSING_VALUE : numberFormat.format(value);
+}
+
+export function formatTemperature(tempC: number | null): string {
+  const value = getDisplayValue('tempC', tempC);
+  return value === null ? MISSING_VALUE : `${formatNumber(value)}\u00a0°C`;
 }
 
 export function formatCappedCount(count: number): string {
@@ -55,6 +61,16 @@ export function formatAge(t: TFunction, time: string, nowMs: number): string {
   return hours < 24
     ? t('age.hours', { count: hours })
     : t('age.days', { count: Math.floor(hours / 24) });
+}
+
+export function formatDuration(t: TFunction, totalMinutes: number): string {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  return [
+    hours > 0 && t('duration.hours', { count: hours }),
+    minutes > 0 && t('duration.minutes', { count: minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Names a person by name, else by number; an erased account has neither. */

@@ -6,8 +6,9 @@ import {
   isLowCharge,
   isStale,
   type Metric,
+  type TemperatureLevel,
 } from '../../contracts/telemetryRules';
-import { formatAge, formatNumber } from './format';
+import { formatAge, formatDuration, formatNumber } from './format';
 
 export interface MetricReading {
   value: number | null;
@@ -15,13 +16,33 @@ export interface MetricReading {
   isStale: boolean;
 }
 
-export function readMetric(telemetry: Telemetry, metric: Metric, nowMs: number): MetricReading {
-  const measuredAt = telemetry.measuredAt[metric];
+function buildReading(
+  value: number | null,
+  measuredAt: string | null,
+  nowMs: number,
+): MetricReading {
   return {
-    value: getDisplayValue(metric, telemetry[metric]),
+    value,
     measuredAt,
     isStale: measuredAt !== null && isStale(Date.parse(measuredAt), nowMs),
   };
+}
+
+export function readMetric(telemetry: Telemetry, metric: Metric, nowMs: number): MetricReading {
+  return buildReading(
+    getDisplayValue(metric, telemetry[metric]),
+    telemetry.measuredAt[metric],
+    nowMs,
+  );
+}
+
+/** A cache written by 1.0.0 lacks both `packVoltage` fields. */
+export function readVoltage({ packVoltage, measuredAt }: Telemetry, nowMs: number): MetricReading {
+  return buildReading(packVoltage ?? null, measuredAt.packVoltage ?? null, nowMs);
+}
+
+export function getHeatLevel({ tempC, isTempOverRange }: Telemetry): TemperatureLevel {
+  return isTempOverRange ? 'critical' : getTemperatureLevel(getDisplayValue('tempC', tempC) ?? 0);
 }
 
 export function getChargeState(telemetry: Telemetry, nowMs: number): 'charging' | 'low' | 'normal' {
@@ -42,14 +63,7 @@ export function describeCharging(
 ): string {
   if (getDisplayValue('socPct', socPct) === 100) return t('home.full');
   if (!estimatedMinutesToFull) return t('home.charging');
-  const totalMinutes = Math.ceil(estimatedMinutesToFull / 5) * 5;
-  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-  const duration = [
-    hours > 0 && t('duration.hours', { count: hours }),
-    minutes > 0 && t('duration.minutes', { count: minutes }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const duration = formatDuration(t, Math.ceil(estimatedMinutesToFull / 5) * 5);
   return t('home.chargingUntilFull', { duration });
 }
 
@@ -57,14 +71,20 @@ export function describeCharging(
 export function buildSpokenSummary(t: TFunction, telemetry: Telemetry, nowMs: number): string {
   const charge = readMetric(telemetry, 'socPct', nowMs);
   const temperature = readMetric(telemetry, 'tempC', nowMs);
-  const staleSince = [charge, temperature].find((reading) => reading.isStale)?.measuredAt;
-  const level = getTemperatureLevel(temperature.value ?? 0);
+  const voltage = readVoltage(telemetry, nowMs);
+  const staleSince = [charge.value === null ? voltage : charge, temperature].find(
+    (reading) => reading.isStale,
+  )?.measuredAt;
+  const level = getHeatLevel(telemetry);
   const sentences = [
     staleSince && t('speech.stale', { age: formatAge(t, staleSince, nowMs) }),
     level !== 'normal' && t(`home.heatAdvice.${level}`),
     charge.value === null
       ? t('speech.chargeUnknown')
       : t('speech.charge', { percent: charge.value }),
+    charge.value === null &&
+      voltage.value !== null &&
+      t('speech.voltage', { volts: formatNumber(voltage.value) }),
     telemetry.estimatedRangeKm !== null &&
       t('speech.range', { km: Math.round(telemetry.estimatedRangeKm) }),
     getChargeState(telemetry, nowMs) === 'low' && t('home.lowCharge'),

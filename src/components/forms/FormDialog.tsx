@@ -12,7 +12,7 @@ interface FormDialogProps<Name extends string> extends FieldFormOptions<Name> {
   onClose(): void;
 }
 
-/** A dialog with text fields below `children`. It closes once `onSubmit` succeeds. */
+/** A dialog with fields below `children`. It closes once `onSubmit` succeeds. */
 export function FormDialog<Name extends string>({
   title,
   submitLabel,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useTask } from '../../hooks/useTask';
 import { toClientError, type ClientErrorCode } from '../../utils/clientError';
 import { ErrorNotice } from '../ui/Notice';
+import { RadioField, type RadioOption } from '../ui/RadioField';
 import { TextField } from '../ui/TextField';
 import { FIELD_KINDS, type FieldKind } from './fieldKinds';
 
@@ -12,6 +13,10 @@ interface FieldDefinition {
   kind: FieldKind;
   label: string;
   initialValue?: string;
+  /** The answers of a `choice` field. */
+  options?: RadioOption[];
+  /** A hidden field is not validated, and its submitted value is the empty string. */
+  isHidden?: boolean;
   /** Server refusals that are shown at this field. */
   errorCodes?: ClientErrorCode[];
 }
@@ -65,15 +70,16 @@ export function useFieldForm<Name extends string>({
 
   const submitForm = (): void =>
     void handleSubmit((values) => {
-      const parsedEntries = entries.map(([name, { kind }]) => [
+      const parsedEntries = entries.map(([name, { kind, isHidden }]) => [
         name,
-        String(FIELD_KINDS[kind].parseValue(values[name] ?? '')),
+        isHidden ? '' : String(FIELD_KINDS[kind].parseValue(values[name] ?? '')),
       ]);
       runTask(Object.fromEntries(parsedEntries));
     })();
 
-  const inputs = entries.map(([name, { kind, label }], index) => {
-    const nextName = entries[index + 1]?.[0];
+  const visibleEntries = entries.filter(([, field]) => !field.isHidden);
+  const inputs = visibleEntries.map(([name, { kind, label, options }], index) => {
+    const nextName = visibleEntries.slice(index + 1).find(([, field]) => !field.options)?.[0];
     return (
       <Controller
         key={name}
@@ -84,18 +90,29 @@ export function useFieldForm<Name extends string>({
             FIELD_KINDS[kind].parseValue(value) !== null || `fieldErrors.${kind}`,
           onChange: () => onChange?.(getValues()),
         }}
-        render={({ field, fieldState }) => (
-          <TextField
-            {...FIELD_KINDS[kind].inputProps}
-            ref={field.ref}
-            label={label}
-            value={field.value}
-            onChangeText={field.onChange}
-            errorMessage={fieldState.error && t(fieldState.error.message as ParseKeys)}
-            enterKeyHint={nextName ? 'next' : 'done'}
-            onSubmitEditing={() => (nextName ? setFocus(nextName) : submitForm())}
-          />
-        )}
+        render={({ field, fieldState }) => {
+          const errorMessage = fieldState.error && t(fieldState.error.message as ParseKeys);
+          return options ? (
+            <RadioField
+              label={label}
+              options={options}
+              selected={field.value}
+              onSelect={field.onChange}
+              errorMessage={errorMessage}
+            />
+          ) : (
+            <TextField
+              {...FIELD_KINDS[kind].inputProps}
+              ref={field.ref}
+              label={label}
+              value={field.value}
+              onChangeText={field.onChange}
+              errorMessage={errorMessage}
+              enterKeyHint={nextName ? 'next' : 'done'}
+              onSubmitEditing={() => (nextName ? setFocus(nextName) : submitForm())}
+            />
+          );
+        }}
       />
     );
   });

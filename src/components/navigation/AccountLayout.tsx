@@ -7,6 +7,7 @@ import { useCaptureRecovery } from '../../hooks/useCaptureRecovery';
 import { useOfflineData } from '../../hooks/useOfflineData';
 import { useQueueCounts } from '../../hooks/useOffice';
 import { useProfileSync } from '../../hooks/useProfile';
+import { useVehicleCachePruning } from '../../hooks/useTelemetry';
 import { Row } from '../ui/Layout';
 import { SideBar } from './SideBar';
 
@@ -27,6 +28,7 @@ function AccountNavigator(): ReactNode {
   useQueueCounts({ isPolled: true });
   useCaptureRecovery();
   useOfflineData();
+  useVehicleCachePruning();
   return (
     <Row grows gap="none" style={{ alignItems: 'stretch' }}>
       {isWide && <SideBar />}

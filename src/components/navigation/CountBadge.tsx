@@ -6,7 +6,7 @@ import { formatCappedCount } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import type { NavigationItem } from './useNavigationItems';
 
-/** The staff queue is routine work. The other badges count heat alerts or refused items. */
+/** The staff queue is routine work. The other badges count open alerts or refused items. */
 export function CountBadge({
   item,
   style,

@@ -8,7 +8,7 @@ import {
   isStale,
 } from '../../../contracts/telemetryRules';
 import { useServerTime } from '../../hooks/useServerTime';
-import { formatAge, formatNumber, formatPerson, joinCaption } from '../../utils/format';
+import { formatAge, formatPerson, formatTemperature, joinCaption } from '../../utils/format';
 import { TEMPERATURE_TONES } from '../telemetry/MetricCard';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
@@ -28,10 +28,7 @@ export function VehicleRow({
         key="heat"
         tone={TEMPERATURE_TONES[level]}
         icon="thermometer-outline"
-        label={joinCaption(
-          t(`home.heatLevel.${level}`),
-          `${formatNumber(getDisplayValue('tempC', tempC))} °C`,
-        )}
+        label={joinCaption(t(`home.heatLevel.${level}`), formatTemperature(tempC))}
       />
     ),
     socPct !== null && isLowCharge(socPct) && (

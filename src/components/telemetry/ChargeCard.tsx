@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
+import type { Tone } from '../../theme/colors';
 import { radii } from '../../theme/tokens';
-import { MISSING_VALUE } from '../../utils/format';
+import { formatNumber, MISSING_VALUE } from '../../utils/format';
 import {
   describeCharging,
   describeRange,
   getChargeState,
   readMetric,
+  readVoltage,
 } from '../../utils/telemetrySummary';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -20,39 +22,68 @@ import { ReadingAge } from './ReadingAge';
 
 const STATE_TONES = { charging: 'success', low: 'warning', normal: 'brand' } as const;
 
-export function ChargeCard({ telemetry, nowMs, onPress }: TelemetryCardProps): ReactNode {
+interface BatteryGaugeProps {
+  socPct: number;
+  tone: Tone;
+}
+
+function BatteryGauge({ socPct, tone }: BatteryGaugeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const reading = readMetric(telemetry, 'socPct', nowMs);
+  return (
+    <Row grows gap="none" aria-hidden>
+      <Column grows style={[styles.battery, { borderColor: colors.outline }]}>
+        <ProgressBar label={t('metrics.socPct')} height={40} fraction={socPct / 100} tone={tone} />
+      </Column>
+      <View style={[styles.terminal, { backgroundColor: colors.outline }]} />
+    </Row>
+  );
+}
+
+/** Without a charge the card shows the pack's voltage, which maps to no reliable percentage. */
+export function ChargeCard({ telemetry, nowMs, onPress }: TelemetryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const charge = readMetric(telemetry, 'socPct', nowMs);
+  const voltage = readVoltage(telemetry, nowMs);
+  const voltageText = t('home.voltage', { volts: formatNumber(voltage.value) });
+  const isVoltageOnly = charge.value === null && voltage.value !== null;
+  // The card shows one age, so a secondary voltage must be as fresh as the charge.
+  const hasSecondaryVoltage =
+    charge.value !== null && voltage.value !== null && (charge.isStale || !voltage.isStale);
   const state = getChargeState(telemetry, nowMs);
   const range = describeRange(t, telemetry);
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row wraps gap="xs" style={styles.heading}>
-        <AppText variant="label">{t('metrics.socPct')}</AppText>
-        <ReadingAge reading={reading} nowMs={nowMs} />
-      </Row>
-      <Row gap="md">
-        <AppText variant="display">
-          {reading.value === null ? MISSING_VALUE : `${reading.value}%`}
+      <Row wraps gap="xs" style={styles.spacedRow}>
+        <AppText variant="label">
+          {t(isVoltageOnly ? 'metrics.packVoltage' : 'metrics.socPct')}
         </AppText>
-        <Row grows gap="none" aria-hidden>
-          <Column grows style={[styles.battery, { borderColor: colors.outline }]}>
-            <ProgressBar
-              label={t('metrics.socPct')}
-              height={40}
-              fraction={(reading.value ?? 0) / 100}
-              tone={reading.isStale ? 'neutral' : STATE_TONES[state]}
-            />
-          </Column>
-          <View style={[styles.terminal, { backgroundColor: colors.outline }]} />
+        <ReadingAge reading={isVoltageOnly ? voltage : charge} nowMs={nowMs} />
+      </Row>
+      {isVoltageOnly ? (
+        <>
+          <AppText variant="display">{voltageText}</AppText>
+          <AppText variant="small">{t('home.noChargeReported')}</AppText>
+        </>
+      ) : (
+        <Row gap="md">
+          <AppText variant="display">
+            {charge.value === null ? MISSING_VALUE : `${charge.value}%`}
+          </AppText>
+          <BatteryGauge
+            socPct={charge.value ?? 0}
+            tone={charge.isStale ? 'neutral' : STATE_TONES[state]}
+          />
         </Row>
-      </Row>
-      {range !== null && (
-        <AppText variant="title" tone={reading.isStale ? 'neutral' : 'brand'}>
-          {range}
-        </AppText>
       )}
+      <Row wraps gap="xs" style={styles.spacedRow}>
+        {range !== null && (
+          <AppText variant="title" tone={charge.isStale ? 'neutral' : 'brand'}>
+            {range}
+          </AppText>
+        )}
+        {hasSecondaryVoltage && <AppText variant="small">{voltageText}</AppText>}
+      </Row>
       {state === 'charging' && (
         <Chip tone="success" icon="flash-outline" label={describeCharging(t, telemetry)} />
       )}
@@ -65,7 +96,7 @@ export function ChargeCard({ telemetry, nowMs, onPress }: TelemetryCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 12 },
-  heading: { justifyContent: 'space-between' },
+  spacedRow: { justifyContent: 'space-between' },
   battery: { borderWidth: 2, borderRadius: radii.md, padding: 3 },
   terminal: {
     width: 5,

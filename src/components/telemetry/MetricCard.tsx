@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Telemetry } from '../../../contracts/schemas/telemetry';
-import { getTemperatureLevel } from '../../../contracts/telemetryRules';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatNumber } from '../../utils/format';
-import { readMetric } from '../../utils/telemetrySummary';
+import { getHeatLevel, readMetric } from '../../utils/telemetrySummary';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
@@ -41,7 +40,7 @@ export function MetricCard({
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const reading = readMetric(telemetry, metric, nowMs);
-  const level = metric === 'tempC' ? getTemperatureLevel(reading.value ?? 0) : 'normal';
+  const level = metric === 'tempC' ? getHeatLevel(telemetry) : 'normal';
   const tone = TEMPERATURE_TONES[level];
   const { icon, unit } = APPEARANCES[metric];
   return (

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HistoryPeriod } from '../../../contracts/enums';
 import type { Telemetry } from '../../../contracts/schemas/telemetry';
-import { getTemperatureLevel, type Metric } from '../../../contracts/telemetryRules';
+import type { Metric } from '../../../contracts/telemetryRules';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatAge, joinCaption } from '../../utils/format';
-import { buildSpokenSummary, readMetric } from '../../utils/telemetrySummary';
+import { buildSpokenSummary, getHeatLevel, readMetric } from '../../utils/telemetrySummary';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -29,8 +29,8 @@ const METRIC_PERIODS: Record<Metric, HistoryPeriod> = {
 export function TelemetryCards({ telemetry }: { telemetry: Telemetry }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useServerTime();
-  const { value: tempC, measuredAt, isStale } = readMetric(telemetry, 'tempC', nowMs);
-  const level = getTemperatureLevel(tempC ?? 0);
+  const { measuredAt, isStale } = readMetric(telemetry, 'tempC', nowMs);
+  const level = getHeatLevel(telemetry);
   const getCardProps = (metric: Metric): TelemetryCardProps => ({
     telemetry,
     nowMs,

@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { fontFamilies, radii, spacing, TOUCH_TARGET_PX } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { FieldError } from './FieldError';
+import { Column } from './Layout';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -38,14 +38,7 @@ export function TextField({
           style,
         ]}
       />
-      {errorMessage !== undefined && (
-        <Row gap="xs" role="alert" aria-live="polite">
-          <Icon name="alert-circle-outline" size={16} tone="danger" />
-          <AppText variant="small" tone="danger">
-            {errorMessage}
-          </AppText>
-        </Row>
-      )}
+      <FieldError message={errorMessage} />
     </Column>
   );
 }

@@ -14,8 +14,8 @@ import { SplitView } from '../../components/ui/SplitView';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useVehicleActions, useVehicleCounts, useVehicles } from '../../hooks/useVehicles';
+import { OpenAlertList } from './AlertLists';
 import { FleetMap } from './FleetMap';
-import { HeatAlertList } from './HeatAlertList';
 import { VehicleDetail } from './VehicleDetail';
 import { VehicleDialog } from './VehicleDialog';
 
@@ -37,7 +37,7 @@ export function FleetScreen(): ReactNode {
 
   const header = (
     <>
-      <HeatAlertList onSelect={selectItem} />
+      <OpenAlertList onSelect={selectItem} />
       <Row wraps>
         <DialogButton
           grows

@@ -6,7 +6,9 @@ import type { Telemetry } from '../../../contracts/schemas/telemetry';
 import type { Vehicle } from '../../../contracts/schemas/vehicles';
 import { isStale } from '../../../contracts/telemetryRules';
 import { CallButton } from '../../components/account/CallButton';
+import { FormDialog } from '../../components/forms/FormDialog';
 import { DriverPickerDialog } from '../../components/staff/PickerDialogs';
+import { TrackerChips } from '../../components/staff/TrackerChips';
 import { MapPanel } from '../../components/telemetry/MapPanel';
 import { TelemetryCards } from '../../components/telemetry/TelemetryCards';
 import { AppText } from '../../components/ui/AppText';
@@ -24,6 +26,7 @@ import { useTelemetry } from '../../hooks/useTelemetry';
 import { useVehicle, useVehicleActions } from '../../hooks/useVehicles';
 import { formatAge, formatPerson, formatPhone } from '../../utils/format';
 import { goBack } from '../../utils/goBack';
+import { OpenAlertList, PastAlertSection } from './AlertLists';
 import { VehicleDialog } from './VehicleDialog';
 
 function PositionSection({
@@ -121,12 +124,14 @@ export function VehicleDetail({
             <QueryView query={telemetryQuery}>
               {(telemetry) => <TelemetryCards telemetry={telemetry} />}
             </QueryView>
+            <OpenAlertList vehicleId={vehicleId} />
             <DriverLinkSection vehicle={vehicle} />
             {telemetryQuery.data && <PositionSection telemetry={telemetryQuery.data} />}
             <ListRow
               icon="radio-outline"
               title={vehicle.trackerDeviceId}
               caption={t('fields.trackerDeviceId')}
+              chips={<TrackerChips vehicle={vehicle} />}
             />
             <Row wraps>
               <DialogButton
@@ -142,6 +147,25 @@ export function VehicleDetail({
                   />
                 )}
               />
+              <DialogButton
+                grows
+                variant="secondary"
+                label={t('vehicle.setOdometer')}
+                renderDialog={(closeDialog) => (
+                  <FormDialog
+                    title={t('vehicle.setOdometer')}
+                    fields={{ odometerKm: { kind: 'odometerKm', label: t('fields.odometerKm') } }}
+                    onSubmit={({ odometerKm }) =>
+                      updateVehicle(vehicleId, { odometerKm: Number(odometerKm) })
+                    }
+                    onClose={closeDialog}
+                  >
+                    <AppText>
+                      {t('vehicle.odometerHint', { registrationNo: vehicle.registrationNo })}
+                    </AppText>
+                  </FormDialog>
+                )}
+              />
               <ConfirmButton
                 grows
                 variant="dangerOutline"
@@ -150,6 +174,7 @@ export function VehicleDetail({
                 onConfirm={() => deleteVehicle(vehicleId).then(onRemoved)}
               />
             </Row>
+            <PastAlertSection vehicleId={vehicleId} />
           </>
         )}
       </QueryView>

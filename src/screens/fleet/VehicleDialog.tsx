@@ -1,19 +1,27 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Vehicle, VehicleCreation } from '../../../contracts/schemas/vehicles';
+import { parseDeviceId } from '../../../contracts/fields';
+import type { Vehicle, VehicleCreation, VehicleUpdate } from '../../../contracts/schemas/vehicles';
 import { FormDialog } from '../../components/forms/FormDialog';
+
+const TRACKER_CHANGES = ['replaced', 'mistyped'] as const;
 
 interface VehicleDialogProps {
   title: string;
   vehicle?: Vehicle;
-  onSubmit(values: VehicleCreation): Promise<unknown>;
+  onSubmit(values: VehicleCreation & Pick<VehicleUpdate, 'discardTelemetry'>): Promise<unknown>;
   onClose(): void;
 }
 
-export function VehicleDialog({ vehicle, ...dialogProps }: VehicleDialogProps): ReactNode {
+export function VehicleDialog({
+  vehicle,
+  onSubmit,
+  ...dialogProps
+}: VehicleDialogProps): ReactNode {
   const { t } = useTranslation();
+  const [hasNewTrackerId, setHasNewTrackerId] = useState(false);
   return (
-    <FormDialog<'registrationNo' | 'trackerDeviceId'>
+    <FormDialog<'registrationNo' | 'trackerDeviceId' | 'trackerChange'>
       {...dialogProps}
       fields={{
         registrationNo: {
@@ -28,7 +36,25 @@ export function VehicleDialog({ vehicle, ...dialogProps }: VehicleDialogProps): 
           initialValue: vehicle?.trackerDeviceId,
           errorCodes: ['TRACKER_IN_USE'],
         },
+        trackerChange: {
+          kind: 'choice',
+          label: t('vehicle.trackerChange.question'),
+          isHidden: !hasNewTrackerId,
+          options: TRACKER_CHANGES.map((value) => ({
+            value,
+            label: t(`vehicle.trackerChange.${value}`),
+            hint: t(`vehicle.trackerChange.${value}Hint`),
+          })),
+        },
       }}
+      onChange={({ trackerDeviceId = '' }) =>
+        setHasNewTrackerId(
+          vehicle !== undefined && parseDeviceId(trackerDeviceId) !== vehicle.trackerDeviceId,
+        )
+      }
+      onSubmit={({ trackerChange, ...values }) =>
+        onSubmit(trackerChange === 'mistyped' ? { ...values, discardTelemetry: true } : values)
+      }
     />
   );
 }

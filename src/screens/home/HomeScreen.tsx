@@ -16,6 +16,8 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useProfileActions } from '../../hooks/useProfile';
 import { useOwnTelemetry } from '../../hooks/useTelemetry';
 
+const BATTERY_FIELDS = ['socPct', 'tempC', 'packVoltage'] as const;
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
@@ -25,7 +27,7 @@ export function HomeScreen(): ReactNode {
     <Screen kind="tab" title={t('home.title')} hasRefreshButton hasFailedPoll={query.isError}>
       <ScrollBody>
         <DeletionNotice />
-        {query.data && !query.data.measuredAt.socPct && !query.data.measuredAt.tempC && (
+        {query.data && !BATTERY_FIELDS.some((field) => query.data.measuredAt[field]) && (
           <Notice tone="neutral" icon="radio-outline" message={t('home.neverReported')}>
             <CallOfficeButton />
           </Notice>

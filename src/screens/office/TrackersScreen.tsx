@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRACKER_FAULTS, type TrackerFault } from '../../../contracts/enums';
+import { TrackerChips } from '../../components/staff/TrackerChips';
 import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
@@ -23,23 +24,30 @@ function FaultList({ fault, header }: { fault: TrackerFault; header: ReactNode }
       header={header}
       query={useTrackerFaults(fault)}
       emptyState={{ ...HEALTHY_APPEARANCE, title: t('trackers.noFaults') }}
-      renderItem={({ id, registrationNo, trackerDeviceId, reportedAt }) => (
+      renderItem={(vehicle) => (
         <ListRow
           icon="radio-outline"
-          title={registrationNo}
-          caption={trackerDeviceId}
+          title={vehicle.registrationNo}
+          caption={vehicle.trackerDeviceId}
           chips={
-            <Chip
-              tone="warning"
-              icon="warning-outline"
-              label={
-                fault === 'silent' && reportedAt
-                  ? t('trackers.silentSince', { time: formatDate(t, reportedAt, 'dateTime') })
-                  : t(`trackers.tabs.${fault}`)
-              }
-            />
+            <>
+              {(fault === 'silent' || fault === 'never_reported') && (
+                <Chip
+                  tone="warning"
+                  icon="warning-outline"
+                  label={
+                    vehicle.reportedAt
+                      ? t('trackers.silentSince', {
+                          time: formatDate(t, vehicle.reportedAt, 'dateTime'),
+                        })
+                      : t('trackers.tabs.never_reported')
+                  }
+                />
+              )}
+              <TrackerChips vehicle={vehicle} />
+            </>
           }
-          onPress={() => router.navigate(`/vehicle/${id}`)}
+          onPress={() => router.navigate(`/vehicle/${vehicle.id}`)}
         />
       )}
     />

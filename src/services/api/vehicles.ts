@@ -1,6 +1,6 @@
 import type { HistoryPeriod } from '../../../contracts/enums';
-import type { Page, PageQuery } from '../../../contracts/schemas/common';
-import type { HeatAlert, History, Telemetry } from '../../../contracts/schemas/telemetry';
+import type { Page } from '../../../contracts/schemas/common';
+import type { History, Telemetry } from '../../../contracts/schemas/telemetry';
 import type {
   ImportResult,
   Vehicle,
@@ -58,12 +58,4 @@ export function importVehicles(
   isDryRun: boolean,
 ): Promise<ImportResult> {
   return http.uploadFile(`/imports/vehicles?dryRun=${isDryRun}`, file);
-}
-
-export function fetchHeatAlerts(http: HttpClient, query: PageQuery): Promise<Page<HeatAlert>> {
-  return http.get('/heat-alerts', query);
-}
-
-export function acknowledgeHeatAlert(http: HttpClient, alertId: string): Promise<void> {
-  return http.post(`/heat-alerts/${alertId}/acknowledge`);
 }

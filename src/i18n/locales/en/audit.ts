@@ -25,6 +25,7 @@ export const audit = {
       ingest_key_created: 'Tracker key created',
       ingest_key_revoked: 'Tracker key revoked',
       heat_alert_acknowledged: 'Heat alert acknowledged',
+      alert_acknowledged: 'Alert acknowledged',
       referral_joined: 'Referral marked joined',
       referral_rejected: 'Referral rejected',
       redemption_created: 'Redemption entered',

@@ -14,19 +14,23 @@ export const fleet = {
     emptyHint: 'Add a vehicle, or import your list.',
     mapLegend:
       'On the map: {{count}}. Red: very hot. Amber: hot or low charge. Grey: old location.',
-    alerts: {
-      critical: 'Heat alert: {{tempC}} °C',
-      spike: 'Heating fast: {{tempC}} °C',
-    },
-    acknowledge: 'Acknowledge',
   },
   vehicle: {
     title: 'Vehicle',
     linkDriver: 'Link a driver',
     noFreeDriver: 'No driver without a vehicle was found.',
     unlink: 'Unlink driver',
-    unlinkQuestion: '{{name}} will no longer see {{registrationNo}} or get its heat alerts.',
+    unlinkQuestion: '{{name}} will no longer see {{registrationNo}} or get its alerts.',
     edit: 'Edit number or tracker',
+    trackerChange: {
+      question: 'Replaced or mistyped?',
+      replaced: 'The tracker was replaced',
+      replacedHint: 'Totals and history continue.',
+      mistyped: 'The old ID was mistyped',
+      mistypedHint: 'Readings, totals and history so far are deleted for good.',
+    },
+    setOdometer: 'Set odometer',
+    odometerHint: 'The total of {{registrationNo}} continues from the reading that you enter.',
     remove: 'Remove vehicle',
     removeQuestion: '{{registrationNo}}, its history and its own keys will be deleted for good.',
   },
@@ -37,6 +41,7 @@ export const fleet = {
       never_reported: 'Never reported',
       silent: 'Silent',
       no_battery_fields: 'No battery data',
+      corrected: 'Corrected',
       rejections: 'Unknown or refused',
     },
     hints: {
@@ -45,6 +50,8 @@ export const fleet = {
       silent: "No new report for over 10 minutes. Check the tracker's power, SIM and clock.",
       no_battery_fields:
         "Reports arrive without battery values. Check the battery cable and the server's field map.",
+      corrected:
+        'These trackers send a wrong time, or no usable counter. The server corrects it by itself.',
       rejections:
         "Reports refused in the last 7 days. An unknown device matches no vehicle, or used another vehicle's key.",
     },
@@ -53,6 +60,17 @@ export const fleet = {
       TIMESTAMP_INVALID: 'Wrong date or time',
       REPORT_INVALID: 'Unreadable report',
     },
+    clock: {
+      ahead: 'Clock corrected: {{duration}} ahead',
+      behind: 'Clock corrected: {{duration}} behind',
+      rollover: 'Date corrected: about {{years}} years off (GPS week rollover)',
+    },
+    corrections: {
+      gps_distance: 'Distance from GPS',
+      odometer_increments: 'Counter differs from the total: only its increases count',
+      gps_run_hours: 'Run hours from GPS',
+    },
+    lacksBatteryData: 'Sends no battery data',
     silentSince: 'Silent since {{time}}',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',

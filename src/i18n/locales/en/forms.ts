@@ -13,6 +13,7 @@ export const forms = {
     keyName: 'Key name',
     registrationNo: 'Registration number',
     trackerDeviceId: 'Tracker ID',
+    odometerKm: 'Reading on the dashboard (km)',
     driverPhone: "Driver's mobile",
     driverName: "Driver's name",
   },
@@ -25,6 +26,8 @@ export const forms = {
     title: 'Enter 2 to 120 characters.',
     note: 'Use at most 300 characters.',
     reason: 'Choose a reason, or type one of at most 300 characters.',
+    odometerKm: 'Enter kilometres from 0 to 10,00,000, such as 21,400.',
+    choice: 'Choose one answer.',
     date: 'Enter today or an earlier date, such as 7/1/2027.',
   },
 };

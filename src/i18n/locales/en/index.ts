@@ -1,4 +1,5 @@
 import { account } from './account';
+import { alerts } from './alerts';
 import { audit } from './audit';
 import { common } from './common';
 import { documents } from './documents';
@@ -14,6 +15,7 @@ import { vehicle } from './vehicle';
 
 export const en = {
   ...account,
+  ...alerts,
   ...audit,
   ...common,
   ...documents,

@@ -4,6 +4,7 @@ export const vehicle = {
     sohPct: 'Health',
     tempC: 'Temperature',
     runHours: 'Run hours',
+    packVoltage: 'Battery voltage',
     odometerKm: 'Odometer',
   },
   home: {
@@ -15,6 +16,8 @@ export const vehicle = {
     notReported: 'No data yet',
     stale: 'Stale',
     range: 'About {{km}} km left',
+    voltage: '{{volts}} V',
+    noChargeReported: 'The vehicle is not sending a charge level.',
     charging: 'Charging',
     full: 'Fully charged',
     chargingUntilFull: 'Charging · full in about {{duration}}',
@@ -34,6 +37,7 @@ export const vehicle = {
   speech: {
     stale: 'This information is old, from {{age}}.',
     charge: 'Battery charge is {{percent}} percent.',
+    voltage: 'Battery voltage is {{volts}} volts.',
     chargeUnknown: 'Battery charge is not known.',
     range: 'About {{km}} kilometres left.',
   },

@@ -27,6 +27,7 @@ export const audit: typeof english.audit = {
       ingest_key_created: 'ट्रैकर की चाबी बनाई',
       ingest_key_revoked: 'ट्रैकर की चाबी बंद की',
       heat_alert_acknowledged: 'गर्मी का अलर्ट देखा',
+      alert_acknowledged: 'अलर्ट देखा',
       referral_joined: 'नए ड्राइवर के कॉइन दिए',
       referral_rejected: 'भेजा हुआ नाम मना किया',
       redemption_created: 'किस्त में कॉइन लगाए',

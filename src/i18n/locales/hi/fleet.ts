@@ -15,11 +15,6 @@ export const fleet: typeof english.fleet = {
     empty: 'कोई गाड़ी नहीं मिली',
     emptyHint: 'गाड़ी जोड़ें या अपनी लिस्ट डालें।',
     mapLegend: 'मैप पर: {{count}}। लाल: बहुत गर्म। नारंगी: गर्म या चार्ज कम। स्लेटी: पुरानी लोकेशन।',
-    alerts: {
-      critical: 'गर्मी का अलर्ट: {{tempC}} °C',
-      spike: 'तेज़ी से गर्म: {{tempC}} °C',
-    },
-    acknowledge: 'देख लिया',
   },
   vehicle: {
     title: 'गाड़ी',
@@ -28,6 +23,15 @@ export const fleet: typeof english.fleet = {
     unlink: 'ड्राइवर हटाएँ',
     unlinkQuestion: '{{name}} को {{registrationNo}} नहीं दिखेगी और उसके अलर्ट नहीं मिलेंगे।',
     edit: 'नंबर या ट्रैकर बदलें',
+    trackerChange: {
+      question: 'ट्रैकर बदला है या नंबर गलत लिखा था?',
+      replaced: 'ट्रैकर बदला है',
+      replacedHint: 'किलोमीटर, घंटे और रिकॉर्ड आगे चलते रहेंगे।',
+      mistyped: 'पुराना नंबर गलत लिखा था',
+      mistypedHint: 'अब तक के किलोमीटर, घंटे और रिकॉर्ड हमेशा के लिए मिट जाएँगे।',
+    },
+    setOdometer: 'कुल किलोमीटर डालें',
+    odometerHint: '{{registrationNo}} के कुल किलोमीटर इसी रीडिंग से आगे बढ़ेंगे।',
     remove: 'गाड़ी हटाएँ',
     removeQuestion: '{{registrationNo}}, उसका रिकॉर्ड और उसकी चाबियाँ हमेशा के लिए मिट जाएँगी।',
   },
@@ -38,6 +42,7 @@ export const fleet: typeof english.fleet = {
       never_reported: 'कभी जानकारी नहीं आई',
       silent: 'बंद पड़े',
       no_battery_fields: 'बैटरी की जानकारी नहीं',
+      corrected: 'सुधार लागू',
       rejections: 'अनजान या गलत',
     },
     hints: {
@@ -45,6 +50,7 @@ export const fleet: typeof english.fleet = {
       never_reported: 'इनसे कभी कुछ नहीं आया। ट्रैकर नंबर और चाबी जाँचें।',
       silent: '10 मिनट से नई जानकारी नहीं आई। ट्रैकर की बिजली, सिम और घड़ी जाँचें।',
       no_battery_fields: 'जानकारी आ रही है, पर बैटरी की नहीं। बैटरी का तार और सर्वर की सेटिंग जाँचें।',
+      corrected: 'ये ट्रैकर समय गलत भेजते हैं, या इनका मीटर काम का नहीं। सर्वर इसे खुद ठीक कर लेता है।',
       rejections:
         'पिछले 7 दिन में लौटाई गई जानकारी। अनजान ट्रैकर किसी गाड़ी में दर्ज नहीं है, या उसमें दूसरी गाड़ी की चाबी लगी है।',
     },
@@ -53,6 +59,17 @@ export const fleet: typeof english.fleet = {
       TIMESTAMP_INVALID: 'तारीख या समय गलत',
       REPORT_INVALID: 'जानकारी पढ़ी नहीं गई',
     },
+    clock: {
+      ahead: 'समय सुधारा: घड़ी {{duration}} आगे है',
+      behind: 'समय सुधारा: घड़ी {{duration}} पीछे है',
+      rollover: 'तारीख सुधारी: जीपीएस में लगभग {{years}} साल का फ़र्क है',
+    },
+    corrections: {
+      gps_distance: 'किलोमीटर जीपीएस से',
+      odometer_increments: 'ट्रैकर का मीटर अलग है: सिर्फ़ बढ़े हुए किलोमीटर जुड़ते हैं',
+      gps_run_hours: 'घंटे जीपीएस से',
+    },
+    lacksBatteryData: 'बैटरी की जानकारी नहीं भेजता',
     silentSince: 'आखिरी जानकारी: {{time}}',
     reportCount_one: '{{count}} बार',
     reportCount_other: '{{count}} बार',

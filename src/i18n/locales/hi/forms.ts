@@ -15,6 +15,7 @@ export const forms: typeof english.forms = {
     keyName: 'चाबी का नाम',
     registrationNo: 'गाड़ी नंबर',
     trackerDeviceId: 'ट्रैकर नंबर',
+    odometerKm: 'गाड़ी के मीटर की रीडिंग (किमी)',
     driverPhone: 'ड्राइवर का मोबाइल',
     driverName: 'ड्राइवर का नाम',
   },
@@ -27,6 +28,8 @@ export const forms: typeof english.forms = {
     title: '2 से 120 अक्षर लिखें।',
     note: '300 अक्षर तक ही लिखें।',
     reason: 'वजह चुनें, या 300 अक्षर तक लिखें।',
+    odometerKm: '0 से 10,00,000 तक किलोमीटर लिखें, जैसे 21,400।',
+    choice: 'कोई एक जवाब चुनें।',
     date: 'आज की या पहले की तारीख लिखें, जैसे 7/1/2027।',
   },
 };

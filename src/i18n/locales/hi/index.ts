@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { account } from './account';
+import { alerts } from './alerts';
 import { audit } from './audit';
 import { common } from './common';
 import { documents } from './documents';
@@ -16,6 +17,7 @@ import { vehicle } from './vehicle';
 /** Spoken Hindi with its English loanwords. Model-written; no native speaker has reviewed it. */
 export const hi: typeof en = {
   ...account,
+  ...alerts,
   ...audit,
   ...common,
   ...documents,

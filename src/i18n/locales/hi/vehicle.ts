@@ -6,6 +6,7 @@ export const vehicle: typeof english.vehicle = {
     sohPct: 'बैटरी की सेहत',
     tempC: 'बैटरी की गर्मी',
     runHours: 'कुल घंटे चली',
+    packVoltage: 'बैटरी वोल्टेज',
     odometerKm: 'कुल किलोमीटर',
   },
   home: {
@@ -16,6 +17,8 @@ export const vehicle: typeof english.vehicle = {
     notReported: 'जानकारी नहीं आई',
     stale: 'पुरानी जानकारी',
     range: 'लगभग {{km}} किमी और चलेगी',
+    voltage: '{{volts}} वोल्ट',
+    noChargeReported: 'गाड़ी से चार्ज की जानकारी नहीं आ रही।',
     charging: 'चार्ज हो रही है',
     full: 'पूरी चार्ज हो गई',
     chargingUntilFull: 'चार्ज हो रही है · लगभग {{duration}} में फ़ुल',
@@ -35,6 +38,7 @@ export const vehicle: typeof english.vehicle = {
   speech: {
     stale: 'यह जानकारी पुरानी है, {{age}} की।',
     charge: 'बैटरी {{percent}} परसेंट चार्ज है।',
+    voltage: 'बैटरी में {{volts}} वोल्ट हैं।',
     chargeUnknown: 'बैटरी चार्ज का पता नहीं है।',
     range: 'गाड़ी लगभग {{km}} किलोमीटर और चलेगी।',
   },

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SmsStatus } from '../../../contracts/enums';
+import type { Alert } from '../../../contracts/schemas/alerts';
+import { useAlertActions } from '../../hooks/useAlerts';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatAge, formatDate, formatPhone, joinCaption } from '../../utils/format';
+import { CallButton } from '../account/CallButton';
+import { Chip, type StatusAppearance } from '../ui/Chip';
+import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { TaskButton } from '../ui/TaskButton';
+import { ALERT_KIND_DEFINITIONS } from './alertKinds';
+
+const SMS_APPEARANCES: Record<SmsStatus, StatusAppearance> = {
+  queued: { tone: 'warning', icon: 'hourglass-outline' },
+  sent: { tone: 'neutral', icon: 'chatbubble-outline' },
+  unconfirmed: { tone: 'warning', icon: 'help-circle-outline' },
+  expired: { tone: 'danger', icon: 'close-circle-outline' },
+  template_missing: { tone: 'danger', icon: 'close-circle-outline' },
+};
+
+interface AlertProps {
+  alert: Alert;
+}
+
+function SmsStatusChip({ alert: { smsStatus } }: AlertProps): ReactNode {
+  const { t } = useTranslation();
+  return smsStatus && <Chip {...SMS_APPEARANCES[smsStatus]} label={t(`alerts.sms.${smsStatus}`)} />;
+}
+
+interface OpenAlertRowProps extends AlertProps {
+  onPress?(): void;
+}
+
+export function OpenAlertRow({ alert, onPress }: OpenAlertRowProps): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useServerTime();
+  const { acknowledgeAlert } = useAlertActions();
+  const { icon, describeAlert, CurrentValueChip } = ALERT_KIND_DEFINITIONS[alert.kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone="danger"
+      title={alert.registrationNo}
+      caption={joinCaption(
+        alert.driverName || formatPhone(alert.driverPhone),
+        formatAge(t, alert.raisedAt, nowMs),
+      )}
+      chips={
+        <>
+          <Chip tone="danger" icon="warning-outline" label={describeAlert(t, alert)} />
+          <CurrentValueChip alert={alert} nowMs={nowMs} />
+          <SmsStatusChip alert={alert} />
+        </>
+      }
+      onPress={onPress}
+    >
+      <Row wraps>
+        <CallButton phone={alert.driverPhone} />
+        <TaskButton
+          grows
+          variant="danger"
+          label={t('alerts.acknowledge')}
+          onPress={() => acknowledgeAlert(alert.id)}
+        />
+      </Row>
+    </ListRow>
+  );
+}
+
+export function PastAlertRow({ alert }: AlertProps): ReactNode {
+  const { t } = useTranslation();
+  const { icon, describeAlert } = ALERT_KIND_DEFINITIONS[alert.kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone="neutral"
+      title={describeAlert(t, alert)}
+      caption={joinCaption(
+        alert.driverName || formatPhone(alert.driverPhone),
+        formatDate(t, alert.raisedAt, 'dateTime'),
+      )}
+      chips={
+        <>
+          <Chip
+            tone="success"
+            icon="checkmark-outline"
+            label={joinCaption(t('alerts.acknowledged'), alert.acknowledgedByName)}
+          />
+          <SmsStatusChip alert={alert} />
+        </>
+      }
+    />
+  );
+}

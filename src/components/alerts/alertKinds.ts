@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next';
+import type { ComponentType } from 'react';
+import type { AlertKind } from '../../../contracts/enums';
+import type { Alert } from '../../../contracts/schemas/alerts';
+import { formatTemperature } from '../../utils/format';
+import type { IconName } from '../ui/Icon';
+import { CurrentTemperatureChip, type CurrentValueChipProps } from './CurrentTemperatureChip';
+
+interface AlertKindDefinition {
+  icon: IconName;
+  /** Names the alert with its value at `raisedAt`. */
+  describeAlert(t: TFunction, alert: Alert): string;
+  CurrentValueChip: ComponentType<CurrentValueChipProps>;
+}
+
+const HEAT_ALERT: Omit<AlertKindDefinition, 'icon'> = {
+  describeAlert: (t, { kind, tempC }) =>
+    t(`alerts.kinds.${kind}`, { value: formatTemperature(tempC) }),
+  CurrentValueChip: CurrentTemperatureChip,
+};
+
+export const ALERT_KIND_DEFINITIONS: Record<AlertKind, AlertKindDefinition> = {
+  heat_critical: { ...HEAT_ALERT, icon: 'flame-outline' },
+  heat_spike: { ...HEAT_ALERT, icon: 'trending-up-outline' },
+};

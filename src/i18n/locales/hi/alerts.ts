@@ -1,0 +1,24 @@
+import type * as english from '../en/alerts';
+
+export const alerts: typeof english.alerts = {
+  alerts: {
+    kinds: {
+      heat_critical: 'गर्मी का अलर्ट: {{value}}',
+      heat_spike: 'तेज़ी से गर्म: {{value}}',
+    },
+    currentValue: 'अब {{value}}',
+    lastValue: 'आखिरी बार {{value}}',
+    noReading: 'सेंसर अब कुछ नहीं बता रहा',
+    sms: {
+      queued: 'SMS जाना बाकी',
+      sent: 'SMS चला गया',
+      unconfirmed: 'SMS गया या नहीं, पक्का नहीं',
+      expired: 'SMS नहीं गया, समय निकल गया',
+      template_missing: 'SMS नहीं जा सकता: टेम्पलेट रजिस्टर नहीं है',
+    },
+    acknowledge: 'देख लिया',
+    acknowledged: 'देखा गया',
+    past: 'पिछले अलर्ट',
+    noPast: 'कोई पिछला अलर्ट नहीं।',
+  },
+};

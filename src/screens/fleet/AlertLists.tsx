@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OpenAlertRow, PastAlertRow } from '../../components/alerts/AlertRow';
+import { InlineList, MoreButton } from '../../components/ui/InlineList';
+import { Section } from '../../components/ui/Section';
+import { useAlerts } from '../../hooks/useAlerts';
+
+interface OpenAlertListProps {
+  /** Without it the list covers the whole fleet. */
+  vehicleId?: string;
+  onSelect?(vehicleId: string): void;
+}
+
+/** Keeps the server's order, which is worst first. */
+export function OpenAlertList({ vehicleId, onSelect }: OpenAlertListProps): ReactNode {
+  const query = useAlerts({ vehicleId, status: 'open', limit: 2 });
+  return (
+    <>
+      {query.data?.map((alert) => (
+        <OpenAlertRow
+          key={alert.id}
+          alert={alert}
+          onPress={onSelect && (() => onSelect(alert.vehicleId))}
+        />
+      ))}
+      <MoreButton query={query} />
+    </>
+  );
+}
+
+interface PastAlertSectionProps {
+  vehicleId: string;
+}
+
+export function PastAlertSection({ vehicleId }: PastAlertSectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('alerts.past')}>
+      <InlineList
+        query={useAlerts({ vehicleId, status: 'acknowledged', limit: 5 })}
+        emptyText={t('alerts.noPast')}
+        renderItem={(alert) => <PastAlertRow alert={alert} />}
+      />
+    </Section>
+  );
+}
