@@ -29,6 +29,20 @@ async function expectCentredOn(page, markerName) {
   }).toPass({ timeout: 20_000 });
 }
 
+function installVoice() {
+  window.SpeechSynthesisUtterance = class {};
+  speechSynthesis.getVoices = () => [{ lang: 'en-IN', voiceURI: 'local', localService: true }];
+  speechSynthesis.speak = (utterance) => (window.spokenText = utterance.text);
+}
+
+async function expectSpokenText(page, pattern) {
+  await findButton(page, 'Read aloud').click();
+  await expect.poll(() => page.evaluate(() => window.spokenText ?? '')).toMatch(pattern);
+}
+
+const readStoredCache = (page) =>
+  page.evaluate((key) => localStorage.getItem(key) ?? '', `tipahiya.cache.${driver.id}`);
+
 test('the temperature card is neutral, amber at 48 and red at 55', async ({ server, openApp }) => {
   const page = await openApp(driver);
   await expect(page.getByText('has not sent any battery data yet')).toBeVisible();
@@ -145,19 +159,85 @@ test('Home reads old values aloud, and only in a language that has a voice', asy
   openApp,
 }) => {
   await server.sendReports(vehicle, { socPct: 64, tempC: 47, reportedAt: getPastTimestamp(130) });
-  const initScript = () => {
-    window.SpeechSynthesisUtterance = class {};
-    speechSynthesis.getVoices = () => [{ lang: 'en-IN', voiceURI: 'local', localService: true }];
-    speechSynthesis.speak = (utterance) => (window.spokenText = utterance.text);
-  };
-  const page = await openApp(driver, '', { initScript });
-  await findButton(page, 'Read aloud').click();
-  await expect
-    .poll(() => page.evaluate(() => window.spokenText ?? ''))
-    .toMatch(/old, from 2 hours ago.*Battery is hot.*64 percent/);
+  const page = await openApp(driver, '', { initScript: installVoice });
+  await expectSpokenText(page, /old, from 2 hours ago.*Battery is hot.*64 percent/);
   await findButton(page, 'हिंदी').click();
   await expect(findText(page, 'बैटरी चार्ज')).toBeVisible();
   await expect(findButton(page, 'सुनें')).toBeHidden();
+});
+
+test('a sensor past its range after a hot reading keeps the red card and the warning', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { tempC: 110, reportedAt: getPastTimestamp(0.5) });
+  await server.sendReports(vehicle, { tempC: 125 });
+  const page = await openApp(driver, '', { initScript: installVoice });
+  const card = findRow(page, 'Temperature');
+  await expect(card).toContainText('—Very hot');
+  await expect(card).toHaveCSS('border-top-color', 'rgb(220, 38, 38)');
+  await expect(page.getByRole('alert')).toContainText('Stop, unplug the charger and move away');
+  await expectSpokenText(page, /^Battery very hot/);
+});
+
+test('a voltage replaces a missing charge without a gauge, and is secondary to a charge', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { packVoltage: 51.2, reportedAt: getPastTimestamp(1) });
+  const page = await openApp(driver, '', { initScript: installVoice });
+  const card = findRow(page, 'Battery voltage');
+  await expect(card).toContainText('51.2 V');
+  await expect(card).not.toContainText('%');
+  await expect(card.locator('[role="progressbar"]')).toHaveCount(0);
+  await expect(page.getByText('has not sent any battery data yet')).toBeHidden();
+  await expectSpokenText(page, /charge is not known.*51\.2 volts/);
+
+  await server.sendReports(vehicle, { socPct: 64, packVoltage: 51.1 });
+  await page.reload();
+  await expect(findRow(page, 'Battery charge')).toContainText(/64%.*51\.1 V/);
+  await expect(findRow(page, 'Battery charge').locator('[role="progressbar"]')).toHaveCount(1);
+});
+
+test('telemetry in the shape that 1.0.0 cached renders without a voltage', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { odometerKm: 21400 });
+  const { body: telemetry } = await driver.get(`/vehicles/${vehicle.id}/telemetry`);
+  delete telemetry.packVoltage;
+  delete telemetry.measuredAt.packVoltage;
+  delete telemetry.todayDistanceKm;
+  const page = await openApp(driver, 'settings');
+  await page.route('**/telemetry', (route) => route.fulfill({ json: telemetry }));
+  await openTab(page, 'Home');
+  await expect(findRow(page, 'Odometer')).toContainText('21,400');
+  await expect(findRow(page, 'Battery charge')).toHaveText('Battery chargeNo data yet—');
+});
+
+test('the phone drops its cached telemetry and history when the vehicle changes driver', async ({
+  server,
+  openApp,
+}) => {
+  await server.sendReports(vehicle, { socPct: 64 });
+  const page = await openApp(driver);
+  await findRow(page, 'Battery charge').click();
+  await expect.poll(() => readStoredCache(page)).toMatch(/measuredAt.*stepSeconds/);
+  await findButton(page, 'Back').click();
+  async function assignVehicle(assignedUserId) {
+    await server.staff.patch(`/vehicles/${vehicle.id}`, { assignedUserId });
+    await findButton(page, 'Refresh').click();
+  }
+
+  await assignVehicle((await server.createUser()).id);
+  await expect(page.getByText('No vehicle linked yet')).toBeVisible();
+  await expect.poll(() => readStoredCache(page)).not.toContain(vehicle.id);
+
+  // With its requests pending, Home could show only what is left in memory.
+  await page.route('**/vehicles/**', () => {});
+  await assignVehicle(driver.id);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(findText(page, '64%')).toBeHidden();
 });
 
 test('a card opens its history, with gaps, also from the cache', async ({ server, openApp }) => {

@@ -6,7 +6,8 @@ import { createSession } from '../../server/features/registry/sessions/repositor
 import { findUserByPhone } from '../../server/features/registry/users/repository';
 import { en } from '../../src/i18n/locales/en';
 import { hi } from '../../src/i18n/locales/hi';
-import { chooseFile, findButton, findRow, requestCode } from './actions';
+import { chooseFile, fillFields, findButton, findRow, requestCode } from './actions';
+import { sendSkewedReports } from './trackerReports';
 
 const photo = await drawSpecimenCard('PAN').jpeg().toBuffer();
 const selectTab = (name) => (page) => page.getByRole('main').getByRole('tab', { name }).click();
@@ -57,6 +58,7 @@ function listStops(text, server, { vehicleId, id: driverId }) {
       ],
       ['deletion-dialog', 'settings', pressButton(text.deletion.request)],
     ],
+    voltageDriver: [['home-voltage', 'home']],
     staff: [
       ...['staff', 'fleet', 'drivers', 'month-end', 'audit', 'trackers'].map((route) => [
         route,
@@ -92,6 +94,14 @@ function listStops(text, server, { vehicleId, id: driverId }) {
         pressRow('Demo Driver 2'),
       ],
       ['vehicle-hot', 'fleet', pressRow('DL1ER0002')],
+      [
+        'vehicle-tracker-change',
+        `vehicle/${vehicleId}`,
+        pressButton(text.vehicle.edit),
+        (page) => fillFields(page, { [text.fields.trackerDeviceId]: '0602' }),
+        pressButton(text.common.save),
+      ],
+      ['vehicle-odometer', `vehicle/${vehicleId}`, pressButton(text.vehicle.setOdometer)],
       ['driver', `driver/${driverId}`],
       ['driver-account', `driver/${driverId}`, selectTab(text.driver.sections.account)],
       [
@@ -105,6 +115,7 @@ function listStops(text, server, { vehicleId, id: driverId }) {
         pickFile(text.import.choose, 'demo.csv', 'Vehicle,IMEI\nDL1ER0009,8.6E+14'),
       ],
       ['trackers-silent', 'trackers', selectTab(text.trackers.tabs.silent)],
+      ['trackers-corrected', 'trackers', selectTab(text.trackers.tabs.corrected)],
       ['trackers-refused', 'trackers', selectTab(text.trackers.tabs.rejections)],
     ],
   };
@@ -118,10 +129,22 @@ export async function seedTour(server) {
     new ApiClient(server.url, await createSession(server.database, user, Date.now())),
     user,
   );
+  const voltageDriver = await server.createUser({ name: '' });
+  const voltageVehicle = await server.createVehicle({
+    registrationNo: 'DL1ER0048',
+    trackerDeviceId: 'demo-48',
+    assignedUserId: voltageDriver.id,
+  });
+  await sendSkewedReports(server, voltageVehicle, -330, {
+    packVoltage: 51.2,
+    lat: 28.6,
+    lng: 77.1,
+  });
   return {
     visitor: { baseUrl: server.url },
     newDriver: await server.createUser({ name: '' }),
     driver,
+    voltageDriver,
     staff: server.staff,
   };
 }
