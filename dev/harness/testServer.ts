@@ -10,7 +10,7 @@ import { SmsInbox } from '../smsInbox';
 import { createFleetFixtures, type FleetFixtures } from './fleetFixtures';
 import { createTestStorage, type TestStorage } from './testStorage';
 
-export interface TestServer extends Dependencies, TestStorage, FleetFixtures {
+export interface InProcessServer extends Dependencies, TestStorage {
   api: Api;
   url: string;
   smsGateway: SmsInbox;
@@ -20,15 +20,18 @@ export interface TestServer extends Dependencies, TestStorage, FleetFixtures {
   stopServer(): Promise<void>;
 }
 
-/** Starts the real server in this process, on its own database, without background jobs. */
-export async function startTestServer(
+export type TestServer = InProcessServer & FleetFixtures;
+
+/** Migrates `storage` and starts the real server on it in this process, without background jobs. */
+export async function startInProcessServer(
+  storage: TestStorage,
   configOverrides: Partial<ServerConfig> = {},
-): Promise<TestServer> {
-  const storage = await createTestStorage();
+  clockOffsetMs = 0,
+): Promise<InProcessServer> {
   const { database, filesDirectory, secretKey } = storage;
   await migrateDatabase(database, secretKey);
   const logLines: string[] = [];
-  const clock = { offsetMs: 0, now: (): number => Date.now() + clock.offsetMs };
+  const clock = { offsetMs: clockOffsetMs, now: (): number => Date.now() + clock.offsetMs };
   const dependencies = {
     database,
     smsGateway: new SmsInbox(),
@@ -42,7 +45,6 @@ export async function startTestServer(
   return {
     ...storage,
     ...dependencies,
-    ...(await createFleetFixtures(database, url, { clock })),
     api,
     url,
     logLines,
@@ -52,4 +54,13 @@ export async function startTestServer(
       await storage.deleteStorage();
     },
   };
+}
+
+/** Starts a server on an empty database of its own, and adds a staff account and an ingest key. */
+export async function startTestServer(
+  configOverrides?: Partial<ServerConfig>,
+): Promise<TestServer> {
+  const server = await startInProcessServer(await createTestStorage(), configOverrides);
+  const { database, url, clock } = server;
+  return { ...server, ...(await createFleetFixtures(database, url, { clock })) };
 }
