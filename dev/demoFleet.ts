@@ -4,7 +4,7 @@ export const TEST_LOGINS = {
   staff: { phone: '9000000000', name: 'Demo Clerk' },
 };
 
-export const SIMULATOR_COMMANDS = {
+export const VEHICLE_COMMANDS = {
   drive: 'Drive normally',
   charge: 'Start a charge',
   lowCharge: 'Charge 15%',
@@ -15,6 +15,16 @@ export const SIMULATOR_COMMANDS = {
   noFix: 'No fix',
   unlink: 'Unlink vehicle',
 } as const;
+
+export const CLOCK_COMMANDS = {
+  clockBehind: '5½ h behind',
+  clockCorrect: 'Correct',
+  clockAhead: '5½ h ahead',
+} as const;
+
+export const SENSOR_COMMANDS = { allSensors: 'All sensors', gpsOnly: 'GPS only' } as const;
+
+export const SIMULATOR_COMMANDS = { ...VEHICLE_COMMANDS, ...CLOCK_COMMANDS, ...SENSOR_COMMANDS };
 export type SimulatorCommand = keyof typeof SIMULATOR_COMMANDS;
 
 export interface DevState {

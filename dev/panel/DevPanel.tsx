@@ -11,7 +11,19 @@ import { Section } from '../../src/components/ui/Section';
 import { TaskButton } from '../../src/components/ui/TaskButton';
 import { Touchable } from '../../src/components/ui/Touchable';
 import { useDevice, useSession } from '../../src/contexts/DeviceContext';
-import { SIMULATOR_COMMANDS, TEST_LOGINS, type DevState } from '../demoFleet';
+import {
+  CLOCK_COMMANDS,
+  SENSOR_COMMANDS,
+  TEST_LOGINS,
+  VEHICLE_COMMANDS,
+  type DevState,
+} from '../demoFleet';
+
+const COMMAND_SECTIONS = {
+  "The test driver's vehicle": VEHICLE_COMMANDS,
+  'Tracker clock': CLOCK_COMMANDS,
+  'Tracker sensors': SENSOR_COMMANDS,
+};
 
 export function DevPanel(): ReactNode {
   const { apiUrl } = useDevice();
@@ -54,19 +66,21 @@ export function DevPanel(): ReactNode {
               icon="chatbox-outline"
               message={lastSms ? `${lastSms.phone}: ${lastSms.text}` : 'No SMS yet'}
             />
-            <Section title="The test driver's vehicle">
-              <Row wraps>
-                {Object.entries(SIMULATOR_COMMANDS).map(([command, label]) => (
-                  <TaskButton
-                    key={command}
-                    grows
-                    variant="secondary"
-                    label={label}
-                    onPress={() => sendCommand(`simulator/${command}`)}
-                  />
-                ))}
-              </Row>
-            </Section>
+            {Object.entries(COMMAND_SECTIONS).map(([title, commands]) => (
+              <Section key={title} title={title}>
+                <Row wraps>
+                  {Object.entries(commands).map(([command, label]) => (
+                    <TaskButton
+                      key={command}
+                      grows
+                      variant="secondary"
+                      label={label}
+                      onPress={() => sendCommand(`simulator/${command}`)}
+                    />
+                  ))}
+                </Row>
+              </Section>
+            ))}
             <Section title="Network">
               <TaskButton
                 variant="secondary"

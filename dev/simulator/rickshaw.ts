@@ -7,6 +7,10 @@ const SPEED_KM_PER_HOUR = 25;
 const CHARGE_PCT_PER_HOUR = 25;
 const DAILY_DISTANCE_KM = 80;
 const MODE_TEMPERATURES_C = { driving: 36, charging: 39, parked: 27 };
+/** The resting voltages of a 16-cell LFP pack, and what the current of each mode adds to them. */
+const EMPTY_PACK_VOLTAGE = 48;
+const FULL_PACK_VOLTAGE = 54.4;
+const MODE_VOLTAGE_OFFSETS = { driving: -0.8, charging: 1.2, parked: 0 };
 
 export interface Rickshaw {
   deviceId: string;
@@ -20,6 +24,10 @@ export interface Rickshaw {
   /** Overrides the temperature that the battery approaches. */
   targetTempC?: number;
   hasLostGps?: boolean;
+  /** The tracker's clock minus the true time. */
+  clockOffsetMs?: number;
+  /** The tracker reports only position, speed and pack voltage. */
+  isGpsOnly?: boolean;
 }
 
 export function advanceRickshaw(rickshaw: Rickshaw, elapsedMs: number): void {
@@ -40,22 +48,39 @@ export function advanceRickshaw(rickshaw: Rickshaw, elapsedMs: number): void {
   rickshaw.tempC += (targetTempC - rickshaw.tempC) * (1 - Math.exp(-elapsedMs / timeConstantMs));
 }
 
+function getPackVoltage({ socPct, mode }: Rickshaw): number {
+  const chargeVoltage = ((FULL_PACK_VOLTAGE - EMPTY_PACK_VOLTAGE) * socPct) / 100;
+  return EMPTY_PACK_VOLTAGE + chargeVoltage + MODE_VOLTAGE_OFFSETS[mode];
+}
+
 export function buildReport(rickshaw: Rickshaw, timeMs: number): object {
-  const { deviceId, socPct, sohPct, tempC, runHours, odometerKm } = rickshaw;
-  return {
+  const { deviceId, mode, socPct, sohPct, tempC, runHours, odometerKm } = rickshaw;
+  const trackerFields = {
     deviceId,
-    reportedAt: toTimestamp(timeMs),
+    reportedAt: toTimestamp(timeMs + (rickshaw.clockOffsetMs ?? 0)),
+    packVoltage: getPackVoltage(rickshaw).toFixed(1),
+    ...(!rickshaw.hasLostGps && {
+      ...getRoutePosition(rickshaw.routeIndex, odometerKm),
+      speedKph: mode === 'driving' ? SPEED_KM_PER_HOUR : 0,
+    }),
+  };
+  if (rickshaw.isGpsOnly) return trackerFields;
+  return {
+    ...trackerFields,
     socPct: socPct.toFixed(2),
     sohPct: sohPct.toFixed(1),
     tempC: tempC.toFixed(0),
     runHours: runHours.toFixed(2),
     odometerKm: odometerKm.toFixed(2),
-    isCharging: rickshaw.mode === 'charging',
-    ...(!rickshaw.hasLostGps && getRoutePosition(rickshaw.routeIndex, odometerKm)),
+    isCharging: mode === 'charging',
+    isIgnitionOn: mode === 'driving',
   };
 }
 
-/** Simulates `dayCount` days of two shifts and a charge, ending an hour into a new shift at `endMs`. */
+/**
+ * Simulates `dayCount` days of two shifts and a charge, ending an hour into a new shift at `endMs`.
+ * Reports are oldest first, so the server has none to replay.
+ */
 export function simulateHistory(rickshaw: Rickshaw, dayCount: number, endMs: number): object[] {
   const stepMs = 5 * MINUTE_MS;
   const startMs = endMs - HOUR_MS - dayCount * DAY_MS;

@@ -7,6 +7,8 @@ import { advanceRickshaw, buildReport, type Rickshaw } from './rickshaw';
 
 const REPORT_INTERVAL_MS = 5 * SECOND_MS;
 const RECHARGE_BELOW_PCT = 8;
+/** The error of a tracker that confuses India's time with UTC. */
+const CLOCK_SKEW_MS = 330 * MINUTE_MS;
 export const LIVE_DEVICE_IDS = ['demo-1', 'demo-2', 'demo-3', 'demo-4', 'demo-5'];
 
 const COMMAND_CHANGES: Record<SimulatorCommand, Partial<Rickshaw>> = {
@@ -19,6 +21,11 @@ const COMMAND_CHANGES: Record<SimulatorCommand, Partial<Rickshaw>> = {
   staleFix: { hasLostGps: true },
   noFix: { hasLostGps: true },
   unlink: {},
+  clockBehind: { clockOffsetMs: -CLOCK_SKEW_MS },
+  clockCorrect: { clockOffsetMs: 0 },
+  clockAhead: { clockOffsetMs: CLOCK_SKEW_MS },
+  allSensors: { isGpsOnly: false },
+  gpsOnly: { isGpsOnly: true },
 };
 
 export interface Simulator {
