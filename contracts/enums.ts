@@ -135,6 +135,8 @@ export const AUDIT_ACTIONS = [
   'vehicle_updated',
   'vehicle_linked',
   'vehicle_unlinked',
+  'vehicle_odometer_set',
+  'vehicle_telemetry_discarded',
   'vehicle_deleted',
   'vehicles_imported',
   'ingest_key_created',

@@ -2,7 +2,6 @@ import { getCalendarMonth, HOUR_MS } from '../contracts/calendar';
 import { DOCUMENT_TYPES } from '../contracts/enums';
 import { MAX_REPORTS_PER_REQUEST } from '../contracts/limits';
 import type { Dependencies } from '../server/config/dependencies';
-import { refreshInsights } from '../server/features/telemetry/insights/service';
 import { requireSuccess } from './apiClient';
 import { TEST_LOGINS } from './demoFleet';
 import type { FleetFixtures, TestUser } from './harness/fleetFixtures';
@@ -108,5 +107,4 @@ export async function seedDemoFleet(
     await seedDocuments(fixtures, driver);
   }
   await requireSuccess(fixtures.staff.post(`/users/${drivers.at(-1)?.id}/deletion-request`));
-  await refreshInsights(dependencies);
 }

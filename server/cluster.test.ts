@@ -110,7 +110,7 @@ it("refuses to start with another secret key or another database's files", async
 it('answers 503 with Retry-After during a database outage, and recovers', async () => {
   // Keeps the workers busy, so that the outage interrupts jobs too.
   await cluster.database.pool.query(
-    "select graphile_worker.add_job('refreshInsights') from generate_series(1, 1000)",
+    "select graphile_worker.add_job('replayLateReports') from generate_series(1, 1000)",
   );
   await runAdminQuery(`alter database ${cluster.databaseName} allow_connections false`);
   await runAdminQuery(

@@ -18,6 +18,7 @@ export const FieldMap = Type.Object(
     socPct: Sources,
     sohPct: Sources,
     tempC: Sources,
+    packVoltage: Sources,
     runHours: Sources,
     odometerKm: Sources,
     isCharging: Sources,

@@ -18,7 +18,7 @@ function allocateArray(elementType: number, elementCount: number, dataBytes: num
 
 export function encodeFloat8Array<Item>(
   items: readonly Item[],
-  getValue: (item: Item) => number | null | undefined,
+  getValue: (item: Item) => number | boolean | null | undefined,
 ): Buffer {
   const buffer = allocateArray(pg.types.builtins.FLOAT8, items.length, items.length * 8);
   const view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
@@ -26,7 +26,7 @@ export function encodeFloat8Array<Item>(
   for (const item of items) {
     const value = getValue(item) ?? null;
     view.setInt32(offset, value === null ? -1 : 8);
-    if (value !== null) view.setFloat64(offset + LENGTH_BYTES, value);
+    if (value !== null) view.setFloat64(offset + LENGTH_BYTES, Number(value));
     offset += LENGTH_BYTES + (value === null ? 0 : 8);
   }
   return buffer.subarray(0, offset);

@@ -28,7 +28,3 @@ export function mapDatabaseError(error: NodeJS.ErrnoException): ErrorCode | unde
     CONNECTION_FAILURE_MESSAGE.test(error.message);
   return isOutage ? 'SERVICE_UNAVAILABLE' : undefined;
 }
-
-export function isForeignKeyViolation(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === '23503';
-}

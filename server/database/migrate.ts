@@ -6,6 +6,7 @@ import { accountsSql } from './migrations/001Accounts';
 import { telemetrySql } from './migrations/002Telemetry';
 import { rewardsSql } from './migrations/003Rewards';
 import { documentsSql } from './migrations/004Documents';
+import { vehicleStateSql } from './migrations/005VehicleState';
 import { acquireTransactionLock } from './queryHelpers';
 
 function createMigration(statements: string): Migration {
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002_telemetry': createMigration(telemetrySql),
   '003_rewards': createMigration(rewardsSql),
   '004_documents': createMigration(documentsSql),
+  '005_vehicle_state': createMigration(vehicleStateSql),
 };
 
 async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {

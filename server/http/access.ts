@@ -1,4 +1,4 @@
-import type { FastifyContextConfig, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import type { Actor } from '../utils/authorization';
 import { AppError } from '../utils/errors';
 import { hashToken } from '../utils/secrets';
@@ -24,8 +24,8 @@ export function registerAccessControl(
   api: Api,
   { loadSession, loadIngestKey, metricsToken }: AccessControlOptions,
 ): void {
-  async function authenticateUser(request: FastifyRequest, loadActor = loadSession): Promise<void> {
-    const actor = await loadActor(requireTokenHash(getBearerToken(request)));
+  async function authenticateUser(request: FastifyRequest): Promise<void> {
+    const actor = await loadSession(requireTokenHash(getBearerToken(request)));
     if (!actor) throw new AppError('UNAUTHENTICATED');
     request.actor = actor;
   }
@@ -48,17 +48,13 @@ export function registerAccessControl(
     await authenticateStaff(request);
   }
 
-  function getGuards({
-    loadActor,
-  }: FastifyContextConfig): Record<Access, ((request: FastifyRequest) => Promise<void>)[]> {
-    return {
-      public: [],
-      user: [(request) => authenticateUser(request, loadActor)],
-      staff: [authenticateStaff],
-      ingest: [authenticateTracker],
-      metrics: [authenticateScraper],
-    };
-  }
+  const guards: Record<Access, ((request: FastifyRequest) => Promise<void>)[]> = {
+    public: [],
+    user: [authenticateUser],
+    staff: [authenticateStaff],
+    ingest: [authenticateTracker],
+    metrics: [authenticateScraper],
+  };
 
   api.decorateRequest('actor');
   api.decorateRequest('allowedDeviceId', null);
@@ -66,6 +62,6 @@ export function registerAccessControl(
     const access = route.config?.access;
     if (!access)
       throw new Error(`Route ${route.method} ${route.url} does not declare config.access`);
-    route.onRequest = [...getGuards(route.config ?? {})[access], ...[route.onRequest ?? []].flat()];
+    route.onRequest = [...guards[access], ...[route.onRequest ?? []].flat()];
   });
 }

@@ -4,7 +4,6 @@ import { startSuiteServer } from '../../dev/harness/suiteServer';
 import { createSpecimenPdf } from '../../dev/specimens';
 import { deleteOrphanedFiles } from '../common/files/service';
 import { deleteExpiredSummaries } from '../features/telemetry/history/repository';
-import { refreshInsights } from '../features/telemetry/insights/service';
 import { deleteExpiredRecords } from './deleteExpiredRecords';
 
 const server = await startSuiteServer();
@@ -20,8 +19,12 @@ it('deletes only expired records and old unreferenced files', async () => {
   );
   await server.fileStore.writeFile([pdf]);
   await server.anonymous.post('/auth/code', { phone: driver.phone });
-  await server.sendReports(await server.createVehicle(), { socPct: 50 }, { deviceId: 'stranger' });
-  await refreshInsights(server);
+  await server.sendReports(
+    await server.createVehicle(),
+    { socPct: 60, reportedAt: Date.now() - DAY_MS },
+    { socPct: 50 },
+    { deviceId: 'stranger' },
+  );
 
   async function runMaintenance() {
     await deleteExpiredRecords(server);

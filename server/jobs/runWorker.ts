@@ -7,7 +7,7 @@ import { deleteOrphanedFiles } from '../common/files/service';
 import { sendHeatAlerts } from '../features/telemetry/heatAlerts/delivery';
 import { maintainHistoryPartitions } from '../features/telemetry/history/partitions';
 import { deleteExpiredSummaries } from '../features/telemetry/history/repository';
-import { refreshInsights } from '../features/telemetry/insights/service';
+import { replayLateReports } from '../features/telemetry/replay/service';
 import { deleteExpiredRecords } from './deleteExpiredRecords';
 
 const RESTART_DELAY_MS = 2 * SECOND_MS;
@@ -25,7 +25,7 @@ const CRONTAB = `
 async function scheduleFrequentTasks(addJob: AddJobFunction): Promise<void> {
   const firstSlot = Math.floor(Date.now() / FREQUENT_TASK_INTERVAL_MS) + 1;
   for (let slot = firstSlot; slot <= firstSlot + MINUTE_MS / FREQUENT_TASK_INTERVAL_MS; slot += 1) {
-    for (const task of ['sendHeatAlerts', 'refreshInsights']) {
+    for (const task of ['sendHeatAlerts', 'replayLateReports']) {
       await addJob(
         task,
         {},
@@ -53,7 +53,7 @@ function createRunner(dependencies: Dependencies): Promise<Runner> {
     taskList: {
       scheduleFrequentTasks: (_payload, { addJob }) => scheduleFrequentTasks(addJob),
       sendHeatAlerts: () => sendHeatAlerts(dependencies),
-      refreshInsights: () => refreshInsights(dependencies),
+      replayLateReports: () => replayLateReports(dependencies),
       deleteExpiredRecords: () => deleteExpiredRecords(dependencies),
       deleteExpiredSummaries: () => deleteExpiredSummaries(database, clock.now()),
       deleteOrphanedFiles: () => deleteOrphanedFiles(dependencies),

@@ -37,5 +37,7 @@ export interface RegistryTables {
     registrationNo: string;
     trackerDeviceId: string;
     assignedUserId: string | null;
+    trackerAssignedAtMs: GeneratedAlways<number>;
+    linkedAtMs: GeneratedAlways<number>;
   };
 }

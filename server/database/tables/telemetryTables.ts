@@ -25,14 +25,23 @@ export interface TelemetryTables {
     lng: number | null;
     fixAtMs: number | null;
     isCharging: boolean | null;
-    chargingAtMs: number | null;
     reportedAtMs: number | null;
     receivedAtMs: number | null;
     kmPerPct: number | null;
     chargePctPerMinute: number | null;
-    revision: number;
-    dirtyFromMs: number | null;
-    analysisPriority: number;
+    isTempOverRange: boolean;
+    packVoltage: number | null;
+    packVoltageAtMs: number | null;
+    dayStartMs: number | null;
+    dayDistanceKm: number | null;
+    dayDistanceBeforeLinkKm: number;
+    dayRunHours: number | null;
+    daySohPct: number | null;
+    clockOffsetMinutes: number;
+    /** Bit n stands for `TRACKER_CORRECTIONS[n]`. */
+    correctionFlags: number;
+    state: Buffer | null;
+    replayFromMs: number | null;
     heatRank: GeneratedAlways<number | null>;
     lowChargeRank: GeneratedAlways<number | null>;
     reportSlot: GeneratedAlways<number>;
@@ -50,7 +59,13 @@ export interface TelemetryTables {
     closingRunHours: number | null;
     dischargeKm: number;
     dischargePct: number;
+    checkpoint: Buffer | null;
   };
+  /** A view of the closed days and each vehicle's open one. */
+  dailyTotals: Pick<
+    TelemetryTables['dailySummaries'],
+    'vehicleId' | 'dayStartMs' | 'distanceKm' | 'runHours' | 'sohPct'
+  >;
   reportRejections: SequencedRow & {
     deviceId: string;
     code: ReportRejectionCode;

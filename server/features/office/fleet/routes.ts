@@ -8,9 +8,8 @@ import {
 } from '../../../../contracts/schemas/vehicles';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
-import { getVehicleCounts, listVehicles } from '../../telemetry/vehicleList/repository';
-import { getVehicle } from '../../registry/vehicles/repository';
-import { createVehicle, deleteVehicle, editVehicle } from '../../registry/vehicles/service';
+import { getVehicle, getVehicleCounts, listVehicles } from '../../telemetry/vehicleList/repository';
+import { createVehicle, deleteVehicle, editVehicle } from './service';
 
 export function registerVehicleRoutes(api: Api, dependencies: Dependencies): void {
   const { database, clock } = dependencies;

@@ -7,30 +7,22 @@ import type { Database, Executor } from '../../../database/database';
 import type { Clock } from '../../../config/dependencies';
 import { generateToken, hashToken } from '../../../utils/secrets';
 
-/** `columns` are further SQL expressions over `users`, loaded by the same prepared statement. */
-export function createSessionLoader<Row extends Actor = Actor>(
+// The subselects hide the array's length from the planner, which then keeps one generic plan.
+const LOAD_ACTORS_SQL = `
+  select input.ordinality, users.id, users.role
+  from unnest((select $1::bytea[])) with ordinality as input(token_hash)
+  join sessions using (token_hash)
+  join users on users.id = sessions.user_id
+  where sessions.expires_at > (select $2::timestamptz)`;
+
+export function createSessionLoader(
   { pool }: Database,
   clock: Clock,
-  statementName = 'load_actors',
-  columns: string[] = [],
-): (tokenHash: string) => Promise<Row | undefined> {
-  // The subselect hides the array's length from the planner, which then keeps one generic plan.
-  const text = `
-    select ${['input.ordinality', 'users.id', 'users.role', ...columns].join()}
-    from unnest((select $1::bytea[])) with ordinality as input(token_hash)
-    join sessions using (token_hash)
-    join users on users.id = sessions.user_id
-    where sessions.expires_at > (select $2::timestamptz)`;
-  return createBatchLoader<Row>(
-    async (tokenHashes) =>
-      (
-        await pool.query({
-          name: statementName,
-          text,
-          values: [tokenHashes, toTimestamp(clock.now())],
-        })
-      ).rows,
-  );
+): (tokenHash: string) => Promise<Actor | undefined> {
+  return createBatchLoader<Actor>(async (tokenHashes) => {
+    const values = [tokenHashes, toTimestamp(clock.now())];
+    return (await pool.query({ name: 'load_actors', text: LOAD_ACTORS_SQL, values })).rows;
+  });
 }
 
 /** Returns the bearer token of the new session. */

@@ -1,31 +1,20 @@
-import { sql } from 'kysely';
-import type { Vehicle, VehicleCreation } from '../../../../contracts/schemas/vehicles';
+import type { Selectable } from 'kysely';
+import type { VehicleCreation } from '../../../../contracts/schemas/vehicles';
 import type { Executor } from '../../../database/database';
 import { acquireTransactionLock } from '../../../database/queryHelpers';
+import type { Tables } from '../../../database/tables';
 import { requireFound } from '../../../utils/errors';
 
-/** Every vehicle has a snapshot; the outer join lets the planner drop it when only ids are selected. */
-export function selectVehicles(executor: Executor) {
-  return executor
-    .selectFrom('vehicles')
-    .leftJoin('telemetrySnapshots as snapshot', 'snapshot.vehicleId', 'vehicles.id')
-    .leftJoin('users', 'users.id', 'vehicles.assignedUserId')
-    .selectAll('vehicles')
-    .select([
-      'users.name as driverName',
-      'users.phone as driverPhone',
-      'socPct',
-      'tempC',
-      'lat',
-      'lng',
-    ])
-    .select(sql<string | null>`to_timestamp(fix_at_ms / 1000::float8)`.as('fixAt'))
-    .select(sql<string | null>`to_timestamp(reported_at_ms / 1000::float8)`.as('reportedAt'));
-}
-
-export async function getVehicle(executor: Executor, vehicleId: string): Promise<Vehicle> {
+export async function getVehicleRecord(
+  executor: Executor,
+  vehicleId: string,
+): Promise<Selectable<Tables['vehicles']>> {
   return requireFound(
-    await selectVehicles(executor).where('vehicles.id', '=', vehicleId).executeTakeFirst(),
+    await executor
+      .selectFrom('vehicles')
+      .selectAll()
+      .where('id', '=', vehicleId)
+      .executeTakeFirst(),
   );
 }
 
@@ -48,9 +37,7 @@ export async function updateVehicle(
   await executor.updateTable('vehicles').set(vehicle).where('id', '=', vehicleId).execute();
 }
 
-export async function deleteVehicleRows(transaction: Executor, vehicleId: string): Promise<void> {
-  // History has no foreign key, which would cost ingestion a row lock per bucket.
-  await transaction.deleteFrom('historyBuckets').where('vehicleId', '=', vehicleId).execute();
+export async function deleteVehicleRecord(transaction: Executor, vehicleId: string): Promise<void> {
   await transaction.deleteFrom('vehicles').where('id', '=', vehicleId).execute();
 }
 

@@ -6,10 +6,8 @@ import type { HeatAlert } from '../../../../contracts/schemas/telemetry';
 import type { Executor } from '../../../database/database';
 import { fetchSequencePage } from '../../../database/pagination';
 import type { Tables } from '../../../database/tables';
-import type { Episode } from './evaluateHeat';
 
 export type NewAlert = Insertable<Tables['heatAlerts']>;
-export type StoredEpisode = Episode & { id: string };
 
 export interface AlertMessage {
   id: string;
@@ -20,32 +18,6 @@ export interface AlertMessage {
   phone: string | null;
   language: Language | null;
   raisedAt: string;
-}
-
-/** Returns the vehicles of `deviceIds`, each with its driver's newest alert if hot after `sinceMs`. */
-export async function listRecentEpisodes(
-  executor: Executor,
-  deviceIds: string[],
-  sinceMs: number,
-): Promise<{ vehicleId: string; episode: StoredEpisode | null }[]> {
-  const { rows } = await sql<{ vehicleId: string; episode: StoredEpisode | null }>`
-    select id as vehicle_id, (
-      select json_build_object('id', id, 'level', level, 'lastHotAtMs', last_hot_at_ms) from heat_alerts
-      where vehicle_id = vehicles.id and last_hot_at_ms >= ${sinceMs} and driver_id is not distinct from assigned_user_id
-      order by sequence_no desc limit 1
-    ) as episode
-    from vehicles where tracker_device_id = any(${deviceIds})`.execute(executor);
-  return rows;
-}
-
-export async function extendEpisodes(
-  transaction: Executor,
-  episodes: StoredEpisode[],
-): Promise<void> {
-  await sql`
-    update heat_alerts set last_hot_at_ms = "lastHotAtMs"
-    from json_to_recordset(${JSON.stringify(episodes)}) as input(id uuid, "lastHotAtMs" bigint)
-    where heat_alerts.id = input.id`.execute(transaction);
 }
 
 /** Inserts `alerts`, their unsent messages and the job that sends them. */

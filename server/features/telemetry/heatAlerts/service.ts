@@ -1,58 +1,26 @@
 import { toTimestamp } from '../../../../contracts/calendar';
-import { STALE_AFTER_MS } from '../../../../contracts/telemetryRules';
-import type { Executor } from '../../../database/database';
-import type { Dependencies } from '../../../config/dependencies';
-import { requireFound } from '../../../utils/errors';
+import type { AlertKind } from '../../../../contracts/enums';
 import { recordAuditEvents } from '../../../common/audit/repository';
-import { loadSamples } from '../history/repository';
-import { evaluateHeat, MAX_EPISODE_SILENCE_MS, SPIKE_WINDOW_MS } from './evaluateHeat';
-import {
-  extendEpisodes,
-  insertAlerts,
-  listRecentEpisodes,
-  lockAlert,
-  markAcknowledged,
-  type NewAlert,
-  type StoredEpisode,
-} from './repository';
+import type { Dependencies } from '../../../config/dependencies';
+import type { Executor } from '../../../database/database';
+import { requireFound } from '../../../utils/errors';
+import { insertAlerts, lockAlert, markAcknowledged } from './repository';
 
-/** `transaction` must hold the snapshot locks of `deviceIds`, so that one process decides at a time. */
-export async function raiseHeatAlerts(
+export function raiseAlerts(
   transaction: Executor,
-  deviceIds: string[],
-  nowMs: number,
+  _dependencies: Dependencies,
+  events: { vehicleId: string; kind: AlertKind; atMs: number; tempC: number }[],
 ): Promise<void> {
-  const freshFromMs = nowMs - STALE_AFTER_MS;
-  const vehicles = await listRecentEpisodes(
+  return insertAlerts(
     transaction,
-    deviceIds,
-    freshFromMs - MAX_EPISODE_SILENCE_MS,
+    events.map(({ vehicleId, kind, atMs, tempC }) => ({
+      vehicleId,
+      level: kind === 'heat_critical' ? 'critical' : 'spike',
+      tempC,
+      raisedAt: toTimestamp(atMs),
+      lastHotAtMs: atMs,
+    })),
   );
-  const ranges = vehicles.map(({ vehicleId, episode }) => ({
-    vehicleId,
-    fromMs: Math.min(freshFromMs - SPIKE_WINDOW_MS, episode?.lastHotAtMs ?? nowMs),
-  }));
-  const samplesByVehicle = await loadSamples(transaction, ranges, nowMs);
-
-  const newAlerts: NewAlert[] = [];
-  const extendedEpisodes: StoredEpisode[] = [];
-  for (const { vehicleId, episode: storedEpisode } of vehicles) {
-    const { episode, trigger } = evaluateHeat(
-      samplesByVehicle.get(vehicleId) ?? [],
-      storedEpisode ?? undefined,
-      nowMs,
-    );
-    if (episode && trigger)
-      newAlerts.push({
-        ...episode,
-        vehicleId,
-        tempC: trigger.tempC,
-        raisedAt: toTimestamp(trigger.atMs),
-      });
-    else if (episode && storedEpisode) extendedEpisodes.push({ ...episode, id: storedEpisode.id });
-  }
-  if (extendedEpisodes.length > 0) await extendEpisodes(transaction, extendedEpisodes);
-  if (newAlerts.length > 0) await insertAlerts(transaction, newAlerts);
 }
 
 export function acknowledgeAlert(

@@ -48,7 +48,7 @@ export function maintainHistoryPartitions(database: Database, nowMs: number): Pr
     await sql`
       delete from history_buckets_default as bucket
       where start_ms < ${oldestMs} and not exists (
-        select from telemetry_snapshots where vehicle_id = bucket.vehicle_id and dirty_from_ms < ${oldestMs}
+        select from telemetry_snapshots where vehicle_id = bucket.vehicle_id and replay_from_ms < ${oldestMs}
       )`.execute(transaction);
     if (expiredNames.length + missingStartTimes.length > 0)
       await sql`lock table only history_buckets`.execute(transaction);

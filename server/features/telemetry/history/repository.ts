@@ -1,51 +1,112 @@
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { getDayStartMs } from '../../../../contracts/calendar';
 import { MAX_REPORT_AGE_MS } from '../../../../contracts/limits';
 import type { Executor } from '../../../database/database';
 import type { Tables } from '../../../database/tables';
-import { groupBy } from '../../../utils/groupBy';
-import { decodeBuckets, getBucketStartMs, type Bucket, type Sample } from './sampleCodec';
+import type { Sample } from '../state/sample';
+import { decodeBuckets, getBucketStartMs } from './sampleCodec';
 
-export type DailySummary = Omit<Tables['dailySummaries'], 'vehicleId'>;
+export type DailySummary = Tables['dailySummaries'];
+export type DailyTotals = Selectable<Tables['dailyTotals']>;
 
-export interface HistoryRange {
-  vehicleId: string;
-  fromMs: number;
-}
-
-/** Returns each vehicle's samples from the bucket that holds its `fromMs` up to `toMs`. */
+/** Returns the samples from `fromMs` up to, but not including, `toMs`, oldest first. */
 export async function loadSamples(
   executor: Executor,
-  ranges: HistoryRange[],
+  vehicleId: string,
+  fromMs: number,
   toMs: number,
-): Promise<Map<string, Sample[]>> {
-  const startTimes = ranges.map((range) => getBucketStartMs(range.fromMs));
-  // The constant bounds prune partitions at plan time; `offset 0` keeps one index scan per vehicle.
-  const { rows } = await sql<Bucket & { vehicleId: string }>`
-    select bucket.*
-    from unnest(${ranges.map((range) => range.vehicleId)}::uuid[], ${startTimes}::bigint[]) as input(id, from_ms),
-    lateral (
-      select * from history_buckets
-      where vehicle_id = input.id and start_ms >= input.from_ms and start_ms between ${Math.min(toMs, ...startTimes)} and ${toMs}
-      offset 0
-    ) as bucket`.execute(executor);
-  const bucketsByVehicle = groupBy(rows, (row) => row.vehicleId);
-  return new Map(
-    Array.from(bucketsByVehicle, ([vehicleId, buckets]) => [vehicleId, decodeBuckets(buckets)]),
-  );
+): Promise<Sample[]> {
+  const buckets = await executor
+    .selectFrom('historyBuckets')
+    .select(['startMs', 'samples'])
+    .where('vehicleId', '=', vehicleId)
+    .where('startMs', '>=', getBucketStartMs(fromMs))
+    .where('startMs', '<', toMs)
+    .execute();
+  return decodeBuckets(buckets).filter(({ atMs }) => atMs >= fromMs && atMs < toMs);
 }
 
-/** Returns each vehicle's daily summaries from its `fromMs` on, oldest first. */
-export async function loadDailySummaries(
+/** Returns the closed days and the open one from `fromMs` on, oldest first. */
+export function loadDailyTotals(
   executor: Executor,
-  ranges: HistoryRange[],
-): Promise<Map<string, DailySummary[]>> {
-  const { rows } = await sql<Tables['dailySummaries']>`
-    select summary.*
-    from unnest(${ranges.map((range) => range.vehicleId)}::uuid[], ${ranges.map((range) => range.fromMs)}::bigint[]) as input(id, from_ms),
-    lateral (
-      select * from daily_summaries where vehicle_id = input.id and day_start_ms >= input.from_ms order by day_start_ms
+  vehicleId: string,
+  fromMs: number,
+): Promise<DailyTotals[]> {
+  return executor
+    .selectFrom('dailyTotals')
+    .selectAll()
+    .where('vehicleId', '=', vehicleId)
+    .where('dayStartMs', '>=', fromMs)
+    .orderBy('dayStartMs')
+    .execute();
+}
+
+export function loadDailySummaries(
+  executor: Executor,
+  vehicleId: string,
+  fromMs: number,
+): Promise<DailySummary[]> {
+  return executor
+    .selectFrom('dailySummaries')
+    .selectAll()
+    .where('vehicleId', '=', vehicleId)
+    .where('dayStartMs', '>=', fromMs)
+    .execute();
+}
+
+/** Returns each vehicle's newest summary of a day that started before `beforeMs`. */
+export async function loadLastSummaries(
+  executor: Executor,
+  vehicleIds: string[],
+  beforeMs: number,
+): Promise<Map<string, DailySummary>> {
+  const { rows } = await sql<DailySummary>`
+    select summary.* from unnest(${vehicleIds}::uuid[]) as input(id), lateral (
+      select * from daily_summaries where vehicle_id = input.id and day_start_ms < ${beforeMs}
+      order by day_start_ms desc limit 1
     ) as summary`.execute(executor);
-  return groupBy(rows, (row) => row.vehicleId);
+  return new Map(rows.map((row) => [row.vehicleId, row]));
+}
+
+export async function saveDailySummaries(
+  transaction: Executor,
+  summaries: DailySummary[],
+): Promise<void> {
+  if (summaries.length === 0) return;
+  const rows = summaries.map((summary) => ({
+    ...summary,
+    checkpoint: summary.checkpoint && `\\x${summary.checkpoint.toString('hex')}`,
+  }));
+  await sql`
+    insert into daily_summaries
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input(
+      "vehicleId" uuid, "dayStartMs" bigint, "sampleCount" integer, "distanceKm" float8, "runHours" float8, "sohPct" float8,
+      "closingOdometerKm" float8, "closingRunHours" float8, "dischargeKm" float8, "dischargePct" float8, checkpoint bytea
+    )
+    on conflict (vehicle_id, day_start_ms) do update set
+      sample_count = excluded.sample_count, distance_km = excluded.distance_km,
+      run_hours = excluded.run_hours, soh_pct = excluded.soh_pct,
+      closing_odometer_km = excluded.closing_odometer_km, closing_run_hours = excluded.closing_run_hours,
+      discharge_km = excluded.discharge_km, discharge_pct = excluded.discharge_pct,
+      checkpoint = excluded.checkpoint`.execute(transaction);
+}
+
+/** Deletes the buckets and summaries that hold `fromMs` or any later time. */
+export async function deleteHistory(
+  transaction: Executor,
+  vehicleId: string,
+  fromMs = 0,
+): Promise<void> {
+  await transaction
+    .deleteFrom('historyBuckets')
+    .where('vehicleId', '=', vehicleId)
+    .where('startMs', '>=', getBucketStartMs(fromMs))
+    .execute();
+  await transaction
+    .deleteFrom('dailySummaries')
+    .where('vehicleId', '=', vehicleId)
+    .where('dayStartMs', '>=', getDayStartMs(fromMs))
+    .execute();
 }
 
 export async function deleteExpiredSummaries(executor: Executor, nowMs: number): Promise<void> {

@@ -5,30 +5,22 @@
  */
 import { HISTORY_BUCKET_MS } from '../../../../contracts/limits';
 import { METRICS, type Metric } from '../../../../contracts/telemetryRules';
-
-export interface Sample extends Partial<Record<Metric, number>> {
-  atMs: number;
-  isCharging?: boolean;
-}
+import { SAMPLE_TIME_UNIT_MS, type Sample } from '../state/sample';
 
 export interface Bucket {
   startMs: number;
   samples: Buffer;
 }
 
-type SampleInput = Omit<Sample, Metric> & Partial<Record<Metric, number | null>>;
-
 const RECORD_BYTES = 17;
-const TIME_UNIT_MS = 10;
 const ABSENT_HUNDREDTHS = -32768;
 
 export function getBucketStartMs(timeMs: number): number {
   return timeMs - (timeMs % HISTORY_BUCKET_MS);
 }
 
-/** Rounds down, so that a stored temperature never reaches a threshold that the report did not. */
-function toHundredths(value: number | null | undefined): number {
-  return typeof value === 'number' ? Math.floor(value * 100 + 1e-6) : ABSENT_HUNDREDTHS;
+function toHundredths(value: number | undefined): number {
+  return value === undefined ? ABSENT_HUNDREDTHS : Math.round(value * 100);
 }
 
 function fromHundredths(value: number): number | undefined {
@@ -39,20 +31,9 @@ function fromFloat(value: number): number | undefined {
   return Number.isFinite(value) ? value : undefined;
 }
 
-function hasValues(sample: SampleInput): boolean {
-  return (
-    (sample.socPct ??
-      sample.sohPct ??
-      sample.tempC ??
-      sample.runHours ??
-      sample.odometerKm ??
-      sample.isCharging) !== undefined
-  );
-}
-
-function encodeRecord(sample: SampleInput): Buffer {
+function encodeRecord(sample: Sample): Buffer {
   const record = Buffer.allocUnsafe(RECORD_BYTES);
-  record.writeUInt16BE(Math.floor((sample.atMs % HISTORY_BUCKET_MS) / TIME_UNIT_MS), 0);
+  record.writeUInt16BE(Math.floor((sample.atMs % HISTORY_BUCKET_MS) / SAMPLE_TIME_UNIT_MS), 0);
   record.writeInt16BE(toHundredths(sample.socPct), 2);
   record.writeInt16BE(toHundredths(sample.sohPct), 4);
   record.writeInt16BE(toHundredths(sample.tempC), 6);
@@ -65,7 +46,7 @@ function encodeRecord(sample: SampleInput): Buffer {
 function decodeRecord({ startMs, samples }: Bucket, offset: number): Sample {
   const chargingFlag = samples.readInt8(offset + 16);
   return {
-    atMs: startMs + samples.readUInt16BE(offset) * TIME_UNIT_MS,
+    atMs: startMs + samples.readUInt16BE(offset) * SAMPLE_TIME_UNIT_MS,
     socPct: fromHundredths(samples.readInt16BE(offset + 2)),
     sohPct: fromHundredths(samples.readInt16BE(offset + 4)),
     tempC: fromHundredths(samples.readInt16BE(offset + 6)),
@@ -75,7 +56,7 @@ function decodeRecord({ startMs, samples }: Bucket, offset: number): Sample {
   };
 }
 
-function isSameSample(first: SampleInput, second: SampleInput | undefined): boolean {
+function isSameSample(first: Sample, second: Sample | undefined): boolean {
   return (
     first.atMs === second?.atMs &&
     first.isCharging === second.isCharging &&
@@ -83,15 +64,14 @@ function isSameSample(first: SampleInput, second: SampleInput | undefined): bool
   );
 }
 
-/** Encodes one vehicle's `samples`, which are sorted oldest first. */
-export function encodeBuckets(samples: SampleInput[]): Bucket[] {
+/** Encodes one vehicle's `samples`, in any order, as one bucket per interval. */
+export function encodeBuckets(samples: Sample[]): Bucket[] {
   const buckets: Bucket[] = [];
   samples.forEach((sample, index) => {
-    if (!hasValues(sample) || isSameSample(sample, samples[index + 1])) return;
+    if (isSameSample(sample, samples[index + 1])) return;
     const startMs = getBucketStartMs(sample.atMs);
-    const lastBucket = buckets.at(-1);
-    if (lastBucket?.startMs === startMs)
-      lastBucket.samples = Buffer.concat([lastBucket.samples, encodeRecord(sample)]);
+    const bucket = buckets.findLast((candidate) => candidate.startMs === startMs);
+    if (bucket) bucket.samples = Buffer.concat([bucket.samples, encodeRecord(sample)]);
     else buckets.push({ startMs, samples: encodeRecord(sample) });
   });
   return buckets;

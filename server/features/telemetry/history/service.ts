@@ -4,8 +4,11 @@ import { HISTORY_BUCKET_MS } from '../../../../contracts/limits';
 import type { History, HistoryPoint } from '../../../../contracts/schemas/telemetry';
 import type { Executor } from '../../../database/database';
 import { groupBy } from '../../../utils/groupBy';
-import { loadDailySummaries, loadSamples, type DailySummary } from './repository';
-import { getBucketStartMs, selectSamplesWith, type Sample } from './sampleCodec';
+import { analyseSample, INITIAL_ANALYSIS } from '../state/analyseSample';
+import { getMeanHealth } from '../state/dailyTotals';
+import type { Sample } from '../state/sample';
+import { loadDailyTotals, loadSamples, type DailyTotals } from './repository';
+import { getBucketStartMs, selectSamplesWith } from './sampleCodec';
 
 const PERIOD_DAYS = { month: 30, year: 365 };
 
@@ -26,40 +29,72 @@ function buildBucketSeries(
 }
 
 function buildDailySeries(
-  summaries: DailySummary[],
+  days: DailyTotals[],
   field: 'distanceKm' | 'runHours' | 'sohPct',
 ): HistoryPoint[] {
-  return summaries.flatMap(({ dayStartMs, [field]: value }) =>
+  return days.flatMap(({ dayStartMs, [field]: value }) =>
     value === null ? [] : { at: toTimestamp(dayStartMs), value: Math.round(value * 10) / 10 },
   );
 }
 
+/** Returns the days from `fromMs` on. When that is within a day, the day counts only the rest. */
+async function loadDaysFrom(
+  executor: Executor,
+  vehicleId: string,
+  fromMs: number,
+): Promise<DailyTotals[]> {
+  const wholeDays = await loadDailyTotals(executor, vehicleId, fromMs);
+  const dayStartMs = getDayStartMs(fromMs);
+  if (dayStartMs === fromMs) return wholeDays;
+  const samples = await loadSamples(executor, vehicleId, fromMs, dayStartMs + DAY_MS);
+  const { day, dayDistance, dayRunHours } = samples.reduce(
+    (analysis, sample) => analyseSample(analysis, sample, fromMs),
+    INITIAL_ANALYSIS,
+  );
+  return [
+    {
+      vehicleId,
+      dayStartMs,
+      distanceKm: dayDistance.increase,
+      runHours: dayRunHours.increase,
+      sohPct: getMeanHealth(day),
+    },
+    ...wholeDays,
+  ];
+}
+
+/** Leaves out everything before `visibleFromMs`. */
 export async function getHistory(
   executor: Executor,
   vehicleId: string,
   period: HistoryPeriod,
+  visibleFromMs: number,
   nowMs: number,
 ): Promise<History> {
   const to = toTimestamp(nowMs);
   if (period === 'day') {
     const fromMs = getBucketStartMs(nowMs - DAY_MS);
-    const samples =
-      (await loadSamples(executor, [{ vehicleId, fromMs }], nowMs)).get(vehicleId) ?? [];
+    const samples = await loadSamples(
+      executor,
+      vehicleId,
+      Math.max(fromMs, visibleFromMs),
+      nowMs + 1,
+    );
     const series = {
       socPct: buildBucketSeries(samples, 'socPct', (_previous, next) => next),
       tempC: buildBucketSeries(samples, 'tempC', Math.max),
     };
     return { period, from: toTimestamp(fromMs), to, stepSeconds: HISTORY_BUCKET_MS / 1000, series };
   }
+
   const fromMs = getDayStartMs(nowMs) - (PERIOD_DAYS[period] - 1) * DAY_MS;
-  const summaries =
-    (await loadDailySummaries(executor, [{ vehicleId, fromMs }])).get(vehicleId) ?? [];
+  const days = await loadDaysFrom(executor, vehicleId, Math.max(fromMs, visibleFromMs));
   const series =
     period === 'month'
       ? {
-          distanceKm: buildDailySeries(summaries, 'distanceKm'),
-          runHours: buildDailySeries(summaries, 'runHours'),
+          distanceKm: buildDailySeries(days, 'distanceKm'),
+          runHours: buildDailySeries(days, 'runHours'),
         }
-      : { sohPct: buildDailySeries(summaries, 'sohPct') };
+      : { sohPct: buildDailySeries(days, 'sohPct') };
   return { period, from: toTimestamp(fromMs), to, stepSeconds: DAY_MS / 1000, series };
 }

@@ -14,7 +14,10 @@ const NativeReport = Type.Object({
   deviceId: Type.String(),
   reportedAt: Type.Optional(Timestamp),
   ...Object.fromEntries(
-    [...METRICS, 'lat', 'lng'].map((name) => [name, Type.Optional(Type.Number())]),
+    [...METRICS, 'packVoltage', 'lat', 'lng', 'speedKph'].map((name) => [
+      name,
+      Type.Optional(Type.Number()),
+    ]),
   ),
   fixAt: Type.Optional(Timestamp),
   isCharging: Type.Optional(Type.Boolean()),

@@ -1,24 +1,29 @@
-import { MINUTE_MS, toTimestamp } from '../../../../contracts/calendar';
+import { getDayStartMs, toTimestamp } from '../../../../contracts/calendar';
 import type { Telemetry } from '../../../../contracts/schemas/telemetry';
 import type { Snapshot } from './repository';
 
-const MAX_FLAG_LAG_MS = 2 * MINUTE_MS;
-
-/** The tracker's own flag wins while it is as recent as the charge; otherwise the state is inferred. */
-function getChargingState({
-  isCharging,
-  chargingAtMs,
-  socAtMs,
-  chargePctPerMinute,
-}: Snapshot): boolean | null {
-  if (socAtMs === null || (chargingAtMs !== null && socAtMs - chargingAtMs <= MAX_FLAG_LAG_MS))
-    return isCharging;
-  return chargePctPerMinute !== null;
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
 }
 
-export function presentSnapshot(vehicleId: string, snapshot: Snapshot): Telemetry {
-  const { socPct, kmPerPct, chargePctPerMinute } = snapshot;
-  const isCharging = getChargingState(snapshot);
+/** A driver gets only the kilometres since their link. */
+function getTodayDistance(snapshot: Snapshot, isForDriver: boolean, nowMs: number): number | null {
+  const { dayStartMs, dayDistanceKm, dayDistanceBeforeLinkKm, odometerAtMs, linkedAtMs } = snapshot;
+  if (odometerAtMs === null) return null;
+  if (dayStartMs !== getDayStartMs(nowMs) || (isForDriver && odometerAtMs < linkedAtMs)) return 0;
+  return roundToTenth(
+    Math.max(0, (dayDistanceKm ?? 0) - (isForDriver ? dayDistanceBeforeLinkKm : 0)),
+  );
+}
+
+export function presentSnapshot(
+  vehicleId: string,
+  snapshot: Snapshot,
+  isForDriver: boolean,
+  nowMs: number,
+): Telemetry {
+  const { socPct, kmPerPct, chargePctPerMinute, isCharging } = snapshot;
+
   // Most times in a snapshot are equal, and formatting them dominates the cost of a poll.
   let lastTimeMs: number | null = null;
   let lastTimestamp: string | null = null;
@@ -34,8 +39,11 @@ export function presentSnapshot(vehicleId: string, snapshot: Snapshot): Telemetr
     socPct,
     sohPct: snapshot.sohPct,
     tempC: snapshot.tempC,
+    isTempOverRange: snapshot.isTempOverRange || undefined,
+    packVoltage: snapshot.packVoltage,
     runHours: snapshot.runHours,
     odometerKm: snapshot.odometerKm,
+    todayDistanceKm: getTodayDistance(snapshot, isForDriver, nowMs),
     lat: snapshot.lat,
     lng: snapshot.lng,
     receivedAt: formatTime(snapshot.receivedAtMs),
@@ -46,10 +54,10 @@ export function presentSnapshot(vehicleId: string, snapshot: Snapshot): Telemetr
       tempC: formatTime(snapshot.tempAtMs),
       runHours: formatTime(snapshot.runHoursAtMs),
       odometerKm: formatTime(snapshot.odometerAtMs),
+      packVoltage: formatTime(snapshot.packVoltageAtMs),
     },
     isCharging,
-    estimatedRangeKm:
-      socPct !== null && kmPerPct !== null ? Math.round(socPct * kmPerPct * 10) / 10 : null,
+    estimatedRangeKm: socPct !== null && kmPerPct !== null ? roundToTenth(socPct * kmPerPct) : null,
     estimatedMinutesToFull:
       isCharging && socPct !== null && chargePctPerMinute
         ? Math.ceil((100 - socPct) / chargePctPerMinute)

@@ -7,13 +7,7 @@ import { requireFound } from '../../../utils/errors';
 import type { Api } from '../../../http/api';
 import { getHistory } from '../history/service';
 import { presentSnapshot } from './presentSnapshot';
-import {
-  createPollingActorLoader,
-  createSnapshotLoader,
-  unpackSnapshot,
-  type PollingActor,
-  type Snapshot,
-} from './repository';
+import { createSnapshotLoader, type Snapshot } from './repository';
 
 function requireReadable(actor: Actor, snapshot: Snapshot | undefined): Snapshot {
   assertOwnerOrStaff(actor, snapshot?.assignedUserId ?? null);
@@ -35,7 +29,6 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
       config: {
         access: 'user',
         isHighVolume: true,
-        loadActor: createPollingActorLoader(database, clock),
       },
       onSend: removeRedundantHeaders,
       schema: {
@@ -45,10 +38,8 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
       },
     },
     async ({ actor, params }) => {
-      const { ownVehicleId, packedSnapshot } = actor as PollingActor;
-      const snapshot =
-        params.id === ownVehicleId ? unpackSnapshot(packedSnapshot) : await loadSnapshot(params.id);
-      return presentSnapshot(params.id, requireReadable(actor, snapshot));
+      const snapshot = requireReadable(actor, await loadSnapshot(params.id));
+      return presentSnapshot(params.id, snapshot, actor.role === 'driver', clock.now());
     },
   );
 
@@ -64,8 +55,9 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
       },
     },
     async ({ actor, params, query }) => {
-      requireReadable(actor, await loadSnapshot(params.id));
-      return getHistory(database, params.id, query.period ?? 'day', clock.now());
+      const { linkedAtMs } = requireReadable(actor, await loadSnapshot(params.id));
+      const visibleFromMs = actor.role === 'driver' ? linkedAtMs : 0;
+      return getHistory(database, params.id, query.period ?? 'day', visibleFromMs, clock.now());
     },
   );
 }

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import Type from 'typebox';
+import { TRACKER_CORRECTIONS, type TrackerCorrection } from '../../../../contracts/enums';
 import { DEFAULT_PAGE_SIZE } from '../../../../contracts/limits';
 import { Id, type Page, type PageQuery } from '../../../../contracts/schemas/common';
 import type { Vehicle, VehicleCounts, VehicleQuery } from '../../../../contracts/schemas/vehicles';
@@ -7,8 +8,41 @@ import type { Executor } from '../../../database/database';
 import { buildPage, CursorInteger, CursorText, decodeCursor } from '../../../database/pagination';
 import { countCapped } from '../../../database/queryHelpers';
 import { buildSearchConditions, fetchSearchPage } from '../../../database/search';
-import { selectVehicles } from '../../registry/vehicles/repository';
+import { requireFound } from '../../../utils/errors';
 import { buildSegments, buildWorstFirstSegments, type Segment } from './segments';
+
+/** Every vehicle has a snapshot; the outer join lets the planner drop it when only ids are selected. */
+function selectVehicles(executor: Executor) {
+  return executor
+    .selectFrom('vehicles')
+    .leftJoin('telemetrySnapshots as snapshot', 'snapshot.vehicleId', 'vehicles.id')
+    .leftJoin('users', 'users.id', 'vehicles.assignedUserId')
+    .selectAll('vehicles')
+    .select([
+      'users.name as driverName',
+      'users.phone as driverPhone',
+      'socPct',
+      'tempC',
+      'lat',
+      'lng',
+    ])
+    .select(sql<string | null>`to_timestamp(fix_at_ms / 1000::float8)`.as('fixAt'))
+    .select(sql<string | null>`to_timestamp(reported_at_ms / 1000::float8)`.as('reportedAt'))
+    .select(sql<number>`clock_offset_minutes`.as('clockOffsetMinutes'))
+    .select(sql<boolean>`lacks_battery_fields is true`.as('lacksBatteryData'))
+    .select(
+      sql<TrackerCorrection[]>`array(
+      select name from unnest(${TRACKER_CORRECTIONS}::text[]) with ordinality as correction(name, ordinality)
+      where correction_flags >> (ordinality::integer - 1) & 1 = 1
+    )`.as('trackerCorrections'),
+    );
+}
+
+export async function getVehicle(executor: Executor, vehicleId: string): Promise<Vehicle> {
+  return requireFound(
+    await selectVehicles(executor).where('vehicles.id', '=', vehicleId).executeTakeFirst(),
+  );
+}
 
 /** Segment index, numeric sort key, vehicle id and registration number of the last row. */
 const SegmentCursor = Type.Tuple([CursorInteger, CursorInteger, Id, CursorText]);
@@ -25,7 +59,7 @@ export async function listSegments(
     if (index < (startIndex ?? 0) || rows.length > limit) continue;
     const isRanked = sortColumn !== 'registrationNo';
     let query = selectVehicles(executor)
-      .select(['heatRank', 'lowChargeRank', 'reportSlot'])
+      .select(['heatRank', 'lowChargeRank', 'reportSlot', 'correctionFlags'])
       .where(condition);
     if (index === startIndex) {
       query = query.where(

@@ -7,7 +7,7 @@ import { STALE_AFTER_MS } from '../../../../contracts/telemetryRules';
 export interface Segment {
   condition: RawBuilder<boolean>;
   /** Ties are broken by the vehicle id. */
-  sortColumn: 'heatRank' | 'lowChargeRank' | 'reportSlot' | 'registrationNo';
+  sortColumn: 'heatRank' | 'lowChargeRank' | 'reportSlot' | 'correctionFlags' | 'registrationNo';
 }
 
 type SegmentName = VehicleStatus | TrackerFault;
@@ -23,6 +23,7 @@ export function buildSegments(nowMs: number): Record<SegmentName, Segment> {
     unassigned: { condition: sql`assigned_user_id is null`, sortColumn: 'registrationNo' },
     never_reported: { condition: sql`report_slot = 0`, sortColumn: 'reportSlot' },
     silent: { condition: sql`report_slot > 0 and ${isStale}`, sortColumn: 'reportSlot' },
+    corrected: { condition: sql`correction_flags > 0`, sortColumn: 'correctionFlags' },
     no_battery_fields: {
       condition: sql`lacks_battery_fields and report_slot >= ${cutoffSlot} and reported_at_ms >= ${cutoffMs}`,
       sortColumn: 'reportSlot',

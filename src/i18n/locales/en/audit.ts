@@ -20,6 +20,8 @@ export const audit = {
       vehicle_updated: 'Vehicle edited',
       vehicle_linked: 'Vehicle linked',
       vehicle_unlinked: 'Vehicle unlinked',
+      vehicle_odometer_set: 'Odometer reading entered',
+      vehicle_telemetry_discarded: 'Wrong tracker’s data erased',
       vehicle_deleted: 'Vehicle removed',
       vehicles_imported: 'List imported',
       ingest_key_created: 'Tracker key created',

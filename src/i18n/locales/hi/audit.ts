@@ -22,6 +22,8 @@ export const audit: typeof english.audit = {
       vehicle_updated: 'गाड़ी की जानकारी बदली',
       vehicle_linked: 'ड्राइवर को गाड़ी दी',
       vehicle_unlinked: 'ड्राइवर से गाड़ी हटाई',
+      vehicle_odometer_set: 'मीटर की रीडिंग डाली',
+      vehicle_telemetry_discarded: 'गलत ट्रैकर की जानकारी मिटाई',
       vehicle_deleted: 'गाड़ी हटाई',
       vehicles_imported: 'लिस्ट डाली',
       ingest_key_created: 'ट्रैकर की चाबी बनाई',

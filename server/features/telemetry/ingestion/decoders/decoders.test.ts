@@ -2,9 +2,12 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { isInRange, METRICS } from '../../../../../contracts/telemetryRules';
 import { decodeBuckets, encodeBuckets } from '../../history/sampleCodec';
+import { projectSnapshot } from '../../snapshots/projectState';
+import { applyReport } from '../../state/applyReport';
+import { encodeState } from '../../state/stateCodec';
+import { INITIAL_STATE } from '../../state/vehicleState';
 import { decodeNativeReport, decodeOsmAndRequest, decodeTraccarMessage } from './decoders';
 import { mapAttributes } from './fieldMap';
-import { normaliseReport } from '../normaliseReport';
 import { isRejected } from './report';
 
 it.each([
@@ -24,10 +27,10 @@ it.each([
 it('applies a configured row with a multiplier and a signed width', () => {
   const fieldMap = { tempC: [{ attribute: 'io151', multiplier: 0.1, signedBitWidth: 16 }] };
   expect(mapAttributes({ io151: 450, batteryTemp: 20, soc: 9 }, fieldMap)).toMatchObject({
-    tempC: 45,
+    tempC: [45],
     socPct: 9,
   });
-  expect(mapAttributes({ io151: 65486 }, fieldMap).tempC).toBe(-5);
+  expect(mapAttributes({ io151: 65486 }, fieldMap).tempC).toEqual([-5]);
 });
 
 it("never maps the attributes of the tracker's own cell", () => {
@@ -38,6 +41,13 @@ it("never maps the attributes of the tracker's own cell", () => {
 
 it('turns any JSON into a rejection or a storable report', () => {
   const nowMs = Date.parse('2027-01-07T06:30:00Z');
+  const receipt = {
+    receivedAtMs: nowMs,
+    isNewestOfRequest: true,
+    trackerAssignedAtMs: 0,
+    linkedAtMs: 0,
+  };
+  let state = INITIAL_STATE;
   const value = fc.oneof(
     fc.jsonValue({ maxDepth: 2 }),
     fc.double(),
@@ -58,6 +68,9 @@ it('turns any JSON into a rejection or a storable report', () => {
     'id',
     'latitude',
     'fixTime',
+    'speed',
+    'power',
+    'odometer',
   ];
   fc.assert(
     fc.property(
@@ -75,12 +88,15 @@ it('turns any JSON into a rejection or a storable report', () => {
             decodeReport(arbitraryValue, {}),
           ),
         ];
-        const reports = decodedReports
-          .filter((report) => !isRejected(report))
-          .map((report) => normaliseReport(report, nowMs));
-        for (const report of reports.filter((candidate) => !isRejected(candidate))) {
-          expect(Number.isInteger(report.atMs) && report.atMs <= nowMs).toBe(true);
-          for (const sample of [report, ...decodeBuckets(encodeBuckets([report]))]) {
+        for (const report of decodedReports.filter((candidate) => !isRejected(candidate))) {
+          const outcome = applyReport(state, report, receipt);
+          state = outcome.state;
+          const numbers = Object.values(projectSnapshot(state)).map(Number);
+          expect(numbers.every(Number.isFinite) && encodeState(state).length < 1000).toBe(true);
+          for (const sample of decodeBuckets(
+            encodeBuckets(outcome.sample ? [outcome.sample] : []),
+          )) {
+            expect(sample.atMs).toBeLessThanOrEqual(nowMs);
             expect(METRICS.every((metric) => isInRange(metric, sample[metric] ?? 0))).toBe(true);
           }
         }
@@ -88,4 +104,13 @@ it('turns any JSON into a rejection or a storable report', () => {
     ),
     { seed: 4, numRuns: 3000 },
   );
+});
+
+it('converts each speed to km/h', () => {
+  const reports = [
+    decodeOsmAndRequest({ id: '1', speed: '10' }, {}),
+    decodeOsmAndRequest({ id: '1', location: { coords: { speed: 10 } } }, {}),
+    decodeTraccarMessage({ device: { uniqueId: '1' }, position: { speed: 10 } }, {}),
+  ];
+  expect(reports.map(({ speedKph }) => speedKph.toFixed(2))).toEqual(['18.52', '36.00', '18.52']);
 });

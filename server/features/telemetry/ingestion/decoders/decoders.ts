@@ -1,7 +1,8 @@
 /** One pure decoder per wire format. Each accepts any JSON value. */
 import type { FieldMap } from '../../../../config/fieldMap';
+import type { TelemetryReport } from '../../state/report';
 import { mapAttributes } from './fieldMap';
-import { UNREADABLE_REPORT, type DecodedReport, type TelemetryReport } from './report';
+import { UNREADABLE_REPORT, type DecodedReport } from './report';
 import {
   readBoolean,
   readDeviceId,
@@ -11,12 +12,22 @@ import {
   type Attributes,
 } from './valueReaders';
 
+const KPH_PER_KNOT = 1.852;
+const KNOTS_PER_METRE_PER_SECOND = 3.6 / KPH_PER_KNOT;
+
 function readPosition(
   lat: unknown,
   lng: unknown,
+  speedKnots: unknown,
   isValid: unknown,
-): Pick<TelemetryReport, 'lat' | 'lng'> {
-  return readBoolean(isValid) === false ? {} : { lat: readNumber(lat), lng: readNumber(lng) };
+): Pick<TelemetryReport, 'lat' | 'lng' | 'speedKph'> {
+  if (readBoolean(isValid) === false) return {};
+  const knots = readNumber(speedKnots);
+  return { lat: readNumber(lat), lng: readNumber(lng), speedKph: knots && knots * KPH_PER_KNOT };
+}
+
+function toList(value: number | undefined): number[] | undefined {
+  return value === undefined ? undefined : [value];
 }
 
 export function decodeNativeReport(input: unknown): DecodedReport {
@@ -25,28 +36,30 @@ export function decodeNativeReport(input: unknown): DecodedReport {
   if (deviceId === null) return UNREADABLE_REPORT;
   const socPct = readNumber(fields.socPct);
   const sohPct = readNumber(fields.sohPct);
+  const packVoltage = readNumber(fields.packVoltage);
   const tempC = readNumber(fields.tempC);
   const runHours = readNumber(fields.runHours);
   const odometerKm = readNumber(fields.odometerKm);
   const lat = readNumber(fields.lat);
   const lng = readNumber(fields.lng);
-  if ([socPct, sohPct, tempC, runHours, odometerKm, lat, lng].includes(NaN))
+  // An unreadable value affects only its own field, unless the report has no other.
+  const values = [socPct, sohPct, packVoltage, tempC, runHours, odometerKm, lat, lng];
+  if (values.includes(NaN) && !values.some(Number.isFinite))
     return { deviceId, code: 'REPORT_INVALID' };
-  const reportedAtMs = readTimeMs(fields.reportedAt);
-  const fixAtMs = readTimeMs(fields.fixAt);
-  const isCharging = readBoolean(fields.isCharging);
   return {
     deviceId,
-    reportedAtMs,
+    reportedAtMs: readTimeMs(fields.reportedAt),
     socPct,
     sohPct,
-    tempC,
-    runHours,
-    odometerKm,
+    packVoltage,
+    isCharging: readBoolean(fields.isCharging),
+    tempC: toList(tempC),
+    odometerKm: toList(odometerKm),
+    runHours: toList(runHours),
     lat,
     lng,
-    fixAtMs,
-    isCharging,
+    speedKph: readNumber(fields.speedKph),
+    fixAtMs: readTimeMs(fields.fixAt),
   };
 }
 
@@ -60,7 +73,7 @@ export function decodeTraccarMessage(input: unknown, fieldMap: FieldMap): Decode
     deviceId,
     reportedAtMs: readTimeMs(position.deviceTime),
     fixAtMs: readTimeMs(position.fixTime),
-    ...readPosition(position.latitude, position.longitude, position.valid),
+    ...readPosition(position.latitude, position.longitude, position.speed, position.valid),
     ...mapAttributes(readObject(position.attributes), fieldMap),
   };
 }
@@ -72,8 +85,9 @@ function flattenLocation(location: unknown): Attributes {
     return { lat, lon };
   }
   const { coords, extras, timestamp, odometer } = readObject(location);
-  const { latitude, longitude } = readObject(coords);
-  return { odometer, ...readObject(extras), timestamp, lat: latitude, lon: longitude };
+  const { latitude, longitude, speed: metresPerSecond } = readObject(coords);
+  const speed = (readNumber(metresPerSecond) ?? 0) * KNOTS_PER_METRE_PER_SECOND;
+  return { odometer, ...readObject(extras), timestamp, lat: latitude, lon: longitude, speed };
 }
 
 export function decodeOsmAndRequest(input: unknown, fieldMap: FieldMap): DecodedReport {
@@ -83,7 +97,7 @@ export function decodeOsmAndRequest(input: unknown, fieldMap: FieldMap): Decoded
   return {
     deviceId,
     reportedAtMs: readTimeMs(parameters.timestamp),
-    ...readPosition(parameters.lat, parameters.lon, parameters.valid),
+    ...readPosition(parameters.lat, parameters.lon, parameters.speed, parameters.valid),
     ...mapAttributes(parameters, fieldMap),
   };
 }

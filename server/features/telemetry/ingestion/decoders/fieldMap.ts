@@ -1,7 +1,6 @@
 import { HOUR_MS } from '../../../../../contracts/calendar';
-import { METRICS, type Metric } from '../../../../../contracts/telemetryRules';
 import type { FieldMap, FieldSource } from '../../../../config/fieldMap';
-import type { TelemetryReport } from './report';
+import type { SourceValues, TelemetryReport } from '../../state/report';
 import { readBoolean, readNumber, type Attributes } from './valueReaders';
 
 /** `batt`, `batteryLevel`, `battery` and `charge` are omitted: they describe the tracker's own cell. */
@@ -13,7 +12,13 @@ const DEFAULT_FIELD_MAP: Required<FieldMap> = {
     { attribute: 'relativeCapacity' },
   ],
   sohPct: [{ attribute: 'sohPct' }, { attribute: 'soh' }, { attribute: 'batteryHealth' }],
-  tempC: [{ attribute: 'tempC' }, { attribute: 'batteryTemp' }, { attribute: 'batteryTemp1' }],
+  tempC: [
+    { attribute: 'tempC' },
+    { attribute: 'batteryTemp' },
+    { attribute: 'maxTemp' },
+    ...[1, 2, 3, 4, 5, 6, 7].map((probe) => ({ attribute: `batteryTemp${probe}` })),
+  ],
+  packVoltage: [{ attribute: 'packVoltage' }, { attribute: 'power' }],
   odometerKm: [
     { attribute: 'odometerKm' },
     { attribute: 'obdOdometer', multiplier: 0.001 },
@@ -23,28 +28,36 @@ const DEFAULT_FIELD_MAP: Required<FieldMap> = {
   isCharging: [{ attribute: 'isCharging' }],
 };
 
-function readMetric(attributes: Attributes, sources: FieldSource[]): number | undefined {
-  for (const { attribute, multiplier = 1, offset = 0, signedBitWidth } of sources) {
-    let value = readNumber(attributes[attribute]);
-    if (value === undefined) continue;
-    if (signedBitWidth && value >= 2 ** (signedBitWidth - 1)) value -= 2 ** signedBitWidth;
-    // Rounding removes the binary error of the multiplication, which could cross a threshold.
-    return Math.round((value * multiplier + offset) * 1e6) / 1e6;
-  }
-  return undefined;
+function readSource(
+  attributes: Attributes,
+  { attribute, multiplier = 1, offset = 0, signedBitWidth }: FieldSource,
+): number | undefined {
+  let value = readNumber(attributes[attribute]);
+  if (value === undefined) return undefined;
+  if (signedBitWidth && value >= 2 ** (signedBitWidth - 1)) value -= 2 ** signedBitWidth;
+  // Rounding removes the binary error of the multiplication, which could cross a threshold.
+  return Math.round((value * multiplier + offset) * 1e6) / 1e6;
 }
 
 export function mapAttributes(
   attributes: Attributes,
   fieldMap: FieldMap,
-): Pick<TelemetryReport, Metric | 'isCharging'> {
-  const chargingFlags = (fieldMap.isCharging ?? DEFAULT_FIELD_MAP.isCharging).map(({ attribute }) =>
-    readBoolean(attributes[attribute]),
-  );
-  const values: Pick<TelemetryReport, Metric | 'isCharging'> = {
-    isCharging: chargingFlags.find((flag) => flag !== undefined),
+): Pick<TelemetryReport, keyof FieldMap> {
+  const sources = { ...DEFAULT_FIELD_MAP, ...fieldMap };
+  const isPresent = <Value>(value: Value | undefined): value is Value => value !== undefined;
+  function readSources(field: keyof FieldMap): SourceValues | undefined {
+    const values = sources[field].map((source) => readSource(attributes, source));
+    return values.some(isPresent) ? values : undefined;
+  }
+  return {
+    socPct: readSources('socPct')?.find(isPresent),
+    sohPct: readSources('sohPct')?.find(isPresent),
+    packVoltage: readSources('packVoltage')?.find(isPresent),
+    isCharging: sources.isCharging
+      .map(({ attribute }) => readBoolean(attributes[attribute]))
+      .find(isPresent),
+    tempC: readSources('tempC')?.filter(isPresent),
+    odometerKm: readSources('odometerKm'),
+    runHours: readSources('runHours'),
   };
-  for (const metric of METRICS)
-    values[metric] = readMetric(attributes, fieldMap[metric] ?? DEFAULT_FIELD_MAP[metric]);
-  return values;
 }

@@ -4,7 +4,7 @@ import type { Dependencies } from '../../../../config/dependencies';
 import { requireFound, requireValid } from '../../../../utils/errors';
 import { generateToken, hashToken } from '../../../../utils/secrets';
 import { recordAuditEvents } from '../../../../common/audit/repository';
-import { getVehicle } from '../../../registry/vehicles/repository';
+import { getVehicleRecord } from '../../../registry/vehicles/repository';
 import { deleteIngestKey, insertIngestKey } from './repository';
 
 export function createIngestKey(
@@ -16,7 +16,7 @@ export function createIngestKey(
   const { vehicleId } = creation;
   const key = generateToken();
   return database.transaction().execute(async (transaction) => {
-    if (vehicleId) await getVehicle(transaction, vehicleId);
+    if (vehicleId) await getVehicleRecord(transaction, vehicleId);
     const { id } = await insertIngestKey(transaction, { name, vehicleId, keyHash: hashToken(key) });
     await recordAuditEvents(transaction, actorId, 'ingest_key_created', {
       vehicleId,

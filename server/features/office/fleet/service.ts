@@ -4,18 +4,25 @@ import type {
   VehicleCreation,
   VehicleUpdate,
 } from '../../../../contracts/schemas/vehicles';
-import type { Executor } from '../../../database/database';
+import { recordAuditEvents } from '../../../common/audit/repository';
 import type { Dependencies } from '../../../config/dependencies';
+import type { Executor } from '../../../database/database';
 import { requireValid } from '../../../utils/errors';
-import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
-import { lockUser } from '../users/repository';
+import { lockUser } from '../../registry/users/repository';
+import { auditVehicleEdits } from '../../registry/vehicles/auditVehicleEdits';
 import {
-  deleteVehicleRows,
-  getVehicle,
+  deleteVehicleRecord,
+  getVehicleRecord,
   insertVehicle,
   lockFleet,
   updateVehicle,
-} from './repository';
+} from '../../registry/vehicles/repository';
+import {
+  deleteTelemetry,
+  discardTelemetry,
+  setOdometer,
+} from '../../telemetry/adjustments/service';
+import { getVehicle } from '../../telemetry/vehicleList/repository';
 
 /** Normalises `input` and locks the driver that it names. */
 async function prepareVehicle(
@@ -29,30 +36,6 @@ async function prepareVehicle(
   };
   if (vehicle.assignedUserId) await lockUser(transaction, vehicle.assignedUserId);
   return vehicle;
-}
-
-type VehicleFields = Required<VehicleCreation>;
-
-export async function auditVehicleEdits(
-  transaction: Executor,
-  actorId: string,
-  edits: [before: VehicleFields & { id: string }, after: VehicleFields][],
-): Promise<void> {
-  const [updates, unlinks, links]: [AuditSubject[], AuditSubject[], AuditSubject[]] = [[], [], []];
-  for (const [before, after] of edits) {
-    const vehicleId = before.id;
-    if (
-      before.registrationNo !== after.registrationNo ||
-      before.trackerDeviceId !== after.trackerDeviceId
-    )
-      updates.push({ vehicleId });
-    if (before.assignedUserId === after.assignedUserId) continue;
-    if (before.assignedUserId) unlinks.push({ vehicleId, userId: before.assignedUserId });
-    if (after.assignedUserId) links.push({ vehicleId, userId: after.assignedUserId });
-  }
-  await recordAuditEvents(transaction, actorId, 'vehicle_updated', updates);
-  await recordAuditEvents(transaction, actorId, 'vehicle_unlinked', unlinks);
-  await recordAuditEvents(transaction, actorId, 'vehicle_linked', links);
 }
 
 export function createVehicle(
@@ -73,17 +56,28 @@ export function createVehicle(
 }
 
 export function editVehicle(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   actorId: string,
   vehicleId: string,
   update: VehicleUpdate,
 ): Promise<Vehicle> {
   return database.transaction().execute(async (transaction) => {
     await lockFleet(transaction);
-    const previous = await getVehicle(transaction, vehicleId);
+    const previous = await getVehicleRecord(transaction, vehicleId);
     const vehicle = await prepareVehicle(transaction, { ...previous, ...update });
     await updateVehicle(transaction, vehicleId, vehicle);
     await auditVehicleEdits(transaction, actorId, [[previous, vehicle]]);
+    if (update.discardTelemetry) {
+      // Correcting an id keeps what the vehicle's earlier trackers sent.
+      const fromMs =
+        vehicle.trackerDeviceId === previous.trackerDeviceId ? 0 : previous.trackerAssignedAtMs;
+      await discardTelemetry(transaction, vehicleId, fromMs, clock.now());
+      await recordAuditEvents(transaction, actorId, 'vehicle_telemetry_discarded', { vehicleId });
+    }
+    if (update.odometerKm !== undefined) {
+      await setOdometer(transaction, vehicleId, update.odometerKm, clock.now());
+      await recordAuditEvents(transaction, actorId, 'vehicle_odometer_set', { vehicleId });
+    }
     return getVehicle(transaction, vehicleId);
   });
 }
@@ -95,8 +89,9 @@ export function deleteVehicle(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockFleet(transaction);
-    const { assignedUserId: userId } = await getVehicle(transaction, vehicleId);
+    const { assignedUserId: userId } = await getVehicleRecord(transaction, vehicleId);
     await recordAuditEvents(transaction, actorId, 'vehicle_deleted', { vehicleId, userId });
-    await deleteVehicleRows(transaction, vehicleId);
+    await deleteTelemetry(transaction, vehicleId);
+    await deleteVehicleRecord(transaction, vehicleId);
   });
 }

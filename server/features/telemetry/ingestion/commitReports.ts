@@ -1,0 +1,70 @@
+import type { ReportRejectionCode } from '../../../../contracts/enums';
+import type { Dependencies } from '../../../config/dependencies';
+import { groupBy } from '../../../utils/groupBy';
+import { raiseAlerts } from '../heatAlerts/service';
+import { lockVehiclesByDevice, type LockedVehicle } from '../snapshots/lockVehicles';
+import { saveVehicles, type VehicleWrite } from '../snapshots/saveVehicles';
+import { applyReport, type VehicleEvent } from '../state/applyReport';
+import type { TelemetryReport } from '../state/report';
+
+export interface QueuedReport {
+  report: TelemetryReport;
+  receivedAtMs: number;
+  /** DEVICE_UNKNOWN until `commitReports` finds the vehicle; null once the report is accepted. */
+  rejectionCode: ReportRejectionCode | null;
+}
+
+/** Requests keep their order of arrival, and the reports of each go oldest first. */
+function compareReports(first: QueuedReport, second: QueuedReport): number {
+  const getTime = ({ report, receivedAtMs }: QueuedReport): number =>
+    (report.reportedAtMs ?? receivedAtMs) || 0;
+  return first.receivedAtMs - second.receivedAtMs || getTime(first) - getTime(second);
+}
+
+function applyReports(
+  vehicle: LockedVehicle,
+  reports: QueuedReport[],
+): VehicleWrite & { events: VehicleEvent[] } {
+  const { vehicleId, trackerAssignedAtMs, linkedAtMs } = vehicle;
+  const write: ReturnType<typeof applyReports> = {
+    vehicleId,
+    state: vehicle.state,
+    replayFromMs: vehicle.replayFromMs,
+    samples: [],
+    closedDays: [],
+    events: [],
+  };
+  reports.sort(compareReports).forEach((queued, index) => {
+    const { report, receivedAtMs } = queued;
+    const isNewestOfRequest = reports[index + 1]?.receivedAtMs !== receivedAtMs;
+    const { state, isAccepted, events, sample, isLate, closedDay } = applyReport(
+      write.state,
+      report,
+      { trackerAssignedAtMs, linkedAtMs, receivedAtMs, isNewestOfRequest },
+    );
+    queued.rejectionCode = isAccepted ? null : 'TIMESTAMP_INVALID';
+    write.state = state;
+    write.events.push(...events);
+    if (sample) write.samples.push(sample);
+    if (sample && isLate)
+      write.replayFromMs = Math.min(sample.atMs, write.replayFromMs ?? Infinity);
+    if (closedDay) write.closedDays.push(closedDay);
+  });
+  return write;
+}
+
+/** Locks, reduces and writes `reports` in one transaction, with their alerts and messages. */
+export function commitReports(dependencies: Dependencies, reports: QueuedReport[]): Promise<void> {
+  const reportsByDevice = groupBy(reports, ({ report }) => report.deviceId);
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const vehicles = await lockVehiclesByDevice(transaction, [...reportsByDevice.keys()]);
+    const writes = vehicles.map((vehicle) =>
+      applyReports(vehicle, reportsByDevice.get(vehicle.deviceId) ?? []),
+    );
+    await saveVehicles(transaction, writes);
+    const events = writes.flatMap(({ vehicleId, events }) =>
+      events.map((event) => ({ ...event, vehicleId })),
+    );
+    if (events.length > 0) await raiseAlerts(transaction, dependencies, events);
+  });
+}

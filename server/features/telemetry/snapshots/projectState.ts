@@ -1,0 +1,91 @@
+/** Derives the columns that polls, lists and charts read from a vehicle's state. */
+import type { Updateable } from 'kysely';
+import { MINUTE_MS } from '../../../../contracts/calendar';
+import { TRACKER_CORRECTIONS, type TrackerCorrection } from '../../../../contracts/enums';
+import type { Tables } from '../../../database/tables';
+import type { DailySummary } from '../history/repository';
+import type { Analysis } from '../state/analyseSample';
+import { getChargeRate, isChargeRising } from '../state/charging';
+import { getCounterTime, getDisplayedTotal } from '../state/counters';
+import { getMeanHealth } from '../state/dailyTotals';
+import { getKmPerPct } from '../state/range';
+import { encodeCheckpoint } from '../state/stateCodec';
+import type { Tracking, VehicleState } from '../state/vehicleState';
+
+export type SnapshotValues = Required<
+  Omit<Updateable<Tables['telemetrySnapshots']>, 'vehicleId' | 'state' | 'replayFromMs'>
+>;
+
+const MAX_FLAG_LAG_MS = 2 * MINUTE_MS;
+
+/** The tracker's own flag wins while it is as recent as the charge; otherwise the state is inferred. */
+function getChargingState({ tracking: { battery }, analysis }: VehicleState): boolean | null {
+  return battery.socAtMs - battery.chargingAtMs <= MAX_FLAG_LAG_MS
+    ? battery.isCharging
+    : isChargeRising(analysis.charging, battery.socAtMs);
+}
+
+function getCorrectionFlags({ clock, odometer, runHours }: Tracking): number {
+  const corrections: Record<TrackerCorrection, boolean> = {
+    clock: clock.offsetMs !== 0,
+    gps_distance: odometer.isFromGps,
+    odometer_increments: odometer.isIncremental && !odometer.isFromGps,
+    gps_run_hours: runHours.isFromGps,
+  };
+  return TRACKER_CORRECTIONS.reduce(
+    (flags, name, index) => flags | (Number(corrections[name]) << index),
+    0,
+  );
+}
+
+export function projectSnapshot(state: VehicleState): SnapshotValues {
+  const { receipt, clock, position, odometer, runHours, battery, temperature } = state.tracking;
+  const { day, dayDistance, dayRunHours, charging, range } = state.analysis;
+  return {
+    socPct: battery.socPct,
+    socAtMs: battery.socAtMs || null,
+    sohPct: battery.sohPct,
+    sohAtMs: battery.sohAtMs || null,
+    tempC: temperature.tempC,
+    tempAtMs: temperature.atMs || null,
+    isTempOverRange: temperature.isOverRange && temperature.tempC === null,
+    packVoltage: battery.packVoltage,
+    packVoltageAtMs: battery.packVoltageAtMs || null,
+    runHours: getDisplayedTotal(runHours),
+    runHoursAtMs: getCounterTime(runHours) || null,
+    odometerKm: getDisplayedTotal(odometer),
+    odometerAtMs: getCounterTime(odometer) || null,
+    lat: position.lat || null,
+    lng: position.lng || null,
+    fixAtMs: position.atMs || null,
+    isCharging: getChargingState(state),
+    chargePctPerMinute: getChargeRate(charging),
+    kmPerPct: getKmPerPct(range),
+    reportedAtMs: receipt.reportedAtMs || null,
+    receivedAtMs: receipt.receivedAtMs || null,
+    dayStartMs: day.startMs || null,
+    dayDistanceKm: dayDistance.increase,
+    dayDistanceBeforeLinkKm: day.distanceBeforeLinkKm,
+    dayRunHours: dayRunHours.increase,
+    daySohPct: getMeanHealth(day),
+    clockOffsetMinutes: clock.offsetMs / MINUTE_MS,
+    correctionFlags: getCorrectionFlags(state.tracking),
+  };
+}
+
+export function projectDailySummary(vehicleId: string, analysis: Analysis): DailySummary {
+  const { day, dayDistance, dayRunHours } = analysis;
+  return {
+    vehicleId,
+    dayStartMs: day.startMs,
+    sampleCount: day.sampleCount,
+    distanceKm: dayDistance.increase,
+    runHours: dayRunHours.increase,
+    sohPct: getMeanHealth(day),
+    closingOdometerKm: dayDistance.closingValue,
+    closingRunHours: dayRunHours.closingValue,
+    dischargeKm: day.dischargeKm,
+    dischargePct: day.dischargePct,
+    checkpoint: encodeCheckpoint(analysis),
+  };
+}

@@ -1,0 +1,141 @@
+/** The one pass of a report. It is pure: it reads no clock, no database and no history. */
+import { analyseSample, type Analysis } from './analyseSample';
+import { readBatteryValues, reduceBattery } from './battery';
+import { correctFixTime, correctReportTime, INITIAL_CLOCK, reduceClock } from './clock';
+import { ODOMETER_RULES, RUN_HOURS_RULES } from './counterRules';
+import { carryOverCounter, getTotalAt, reduceCounter } from './counters';
+import { endEpisode, reduceHeat, type HeatEvent } from './heat';
+import { INITIAL_MOTION, reduceMotion } from './motion';
+import { readFix, reducePosition } from './position';
+import type { Receipt, TelemetryReport, VehicleContext } from './report';
+import { createSample, type Sample } from './sample';
+import { reduceTemperature } from './temperature';
+import type { Tracking, VehicleState } from './vehicleState';
+
+export type VehicleEvent = HeatEvent;
+
+export interface ReportOutcome {
+  state: VehicleState;
+  /** False when the report's time is unreadable or too old. It may still have taught the clock. */
+  isAccepted: boolean;
+  events: VehicleEvent[];
+  sample?: Sample;
+  /** `sample` is older than the analysis, which must be replayed from its day. */
+  isLate?: boolean;
+  /** The analysis at the end of the day that this report closed. */
+  closedDay?: Analysis;
+}
+
+/** Follows a change of tracker or driver that was made since the last report. */
+function applyContext(
+  previous: Tracking,
+  { trackerAssignedAtMs, linkedAtMs }: VehicleContext,
+): Tracking {
+  let tracking = previous;
+  if (trackerAssignedAtMs !== previous.receipt.trackerAssignedAtMs) {
+    tracking = {
+      ...tracking,
+      receipt: { ...tracking.receipt, trackerAssignedAtMs },
+      clock: INITIAL_CLOCK,
+      motion: INITIAL_MOTION,
+      odometer: carryOverCounter(tracking.odometer),
+      runHours: carryOverCounter(tracking.runHours),
+    };
+  }
+  if (linkedAtMs === previous.receipt.linkedAtMs) return tracking;
+  return {
+    ...tracking,
+    receipt: { ...tracking.receipt, linkedAtMs },
+    heat: endEpisode(tracking.heat),
+  };
+}
+
+function reduceTracking(
+  state: Tracking,
+  report: TelemetryReport,
+  atMs: number,
+  receivedAtMs: number,
+): { tracking: Tracking; values: Sample; events: VehicleEvent[] } {
+  const fix = readFix(report, correctFixTime(state.clock, report.fixAtMs, atMs, receivedAtMs));
+  const position = reducePosition(state.position, fix);
+  const hasNewFix = position.atMs === fix?.atMs;
+  const motion = reduceMotion(
+    state.motion,
+    state.position,
+    hasNewFix ? position : undefined,
+    report.speedKph,
+  );
+  const odometer = reduceCounter(
+    ODOMETER_RULES,
+    state.odometer,
+    report.odometerKm,
+    motion.distanceKm,
+    atMs,
+  );
+  const runHours = reduceCounter(
+    RUN_HOURS_RULES,
+    state.runHours,
+    report.runHours,
+    motion.hours,
+    atMs,
+  );
+  const batteryValues = readBatteryValues(report);
+  const temperature = reduceTemperature(state.temperature, batteryValues.probeTemps, atMs);
+  const values: Sample = {
+    atMs,
+    socPct: batteryValues.socPct ?? undefined,
+    sohPct: batteryValues.sohPct ?? undefined,
+    tempC: temperature.tempC,
+    runHours: getTotalAt(RUN_HOURS_RULES, runHours, report.runHours, atMs, hasNewFix),
+    odometerKm: getTotalAt(ODOMETER_RULES, odometer, report.odometerKm, atMs, hasNewFix),
+    isCharging: batteryValues.isCharging,
+  };
+  const heat = reduceHeat(state.heat, values, state.battery, receivedAtMs);
+  return {
+    tracking: {
+      receipt: {
+        ...state.receipt,
+        reportedAtMs: Math.max(atMs, state.receipt.reportedAtMs),
+        receivedAtMs,
+      },
+      clock: state.clock,
+      position,
+      motion: motion.state,
+      odometer,
+      runHours,
+      battery: reduceBattery(state.battery, batteryValues, atMs),
+      temperature: temperature.state,
+      heat: heat.state,
+    },
+    values,
+    events: heat.event ? [heat.event] : [],
+  };
+}
+
+export function applyReport(
+  { tracking: previous, analysis }: VehicleState,
+  report: TelemetryReport,
+  receipt: Receipt,
+): ReportOutcome {
+  const { receivedAtMs, isNewestOfRequest, linkedAtMs } = receipt;
+  let current = applyContext(previous, receipt);
+  if (isNewestOfRequest && report.reportedAtMs !== undefined)
+    current = { ...current, clock: reduceClock(current.clock, report.reportedAtMs, receivedAtMs) };
+  const atMs = correctReportTime(current.clock, report.reportedAtMs, receivedAtMs);
+  if (atMs === undefined)
+    return { state: { tracking: current, analysis }, isAccepted: false, events: [] };
+
+  const { tracking, values, events } = reduceTracking(current, report, atMs, receivedAtMs);
+  const sample = createSample(values);
+  const isLate = sample !== undefined && sample.atMs < analysis.day.lastSampleAtMs;
+  const nextAnalysis = sample && !isLate ? analyseSample(analysis, sample, linkedAtMs) : analysis;
+  const hasClosedDay = analysis.day.startMs > 0 && nextAnalysis.day.startMs > analysis.day.startMs;
+  return {
+    state: { tracking, analysis: nextAnalysis },
+    isAccepted: true,
+    events,
+    sample,
+    isLate,
+    closedDay: hasClosedDay ? analysis : undefined,
+  };
+}

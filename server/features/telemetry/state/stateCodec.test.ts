@@ -1,0 +1,47 @@
+import { pack } from 'msgpackr';
+import { expect, it } from 'vitest';
+import { decodeState } from './stateCodec';
+import { INITIAL_STATE } from './vehicleState';
+
+it('keeps the stored order of reducers and fields, to which a change may only append', () => {
+  const layout = Object.values(INITIAL_STATE).map((section) =>
+    Object.entries(section).map(([name, fields]) => `${name}: ${Object.keys(fields).join(' ')}`),
+  );
+  expect(layout).toMatchInlineSnapshot(`
+    [
+      [
+        "receipt: trackerAssignedAtMs linkedAtMs reportedAtMs receivedAtMs",
+        "clock: offsetMs observationCount firstReceivedAtMs firstSkewMs lastReportedAtMs",
+        "position: lat lng atMs jumpCount jumpLat jumpLng jumpAtMs",
+        "motion: lat lng atMs hasMoved",
+        "odometer: total atMs invalidAtMs bestRank offset isLesserSourceDetached isIncremental lastReadings lastReadingsAtMs totalBeforeJump adjustment isFromGps gpsIncrease counterIncrease",
+        "runHours: total atMs invalidAtMs bestRank offset isLesserSourceDetached isIncremental lastReadings lastReadingsAtMs totalBeforeJump adjustment isFromGps gpsIncrease counterIncrease",
+        "battery: socPct socAtMs sohPct sohAtMs packVoltage packVoltageAtMs isCharging chargingAtMs",
+        "temperature: tempC atMs isOverRange invalidProbeCount unconfirmedAtMs",
+        "heat: recentTemps level lastHotAtMs coolSinceMs pendingSpikeAtMs",
+      ],
+      [
+        "day: startMs lastSampleAtMs sampleCount sohSum sohCount dischargeKm dischargePct distanceBeforeLinkKm",
+        "dayDistance: increase closingValue closingAtMs lastLargeStep",
+        "dayRunHours: increase closingValue closingAtMs lastLargeStep",
+        "lastCharge: atMs socPct odometerKm",
+        "charging: peakPct stepAtMs stepPct wasPaused gainedPct msPerPct startOdometerKm",
+        "range: anchorAtMs anchorPct anchorKm segmentKm segmentPct longKmPerPct longWeight shortKmPerPct shortWeight",
+      ],
+    ]
+  `);
+});
+
+it('gives fields that the stored state lacks their initial values', () => {
+  expect(decodeState(pack([1, [[86_400_000]]]))).toEqual({
+    ...INITIAL_STATE,
+    analysis: {
+      ...INITIAL_STATE.analysis,
+      day: { ...INITIAL_STATE.analysis.day, startMs: 86_400_000 },
+    },
+  });
+});
+
+it('refuses an unknown format version', () => {
+  expect(() => decodeState(pack([2]))).toThrow('format version 2');
+});

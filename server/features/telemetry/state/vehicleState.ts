@@ -1,0 +1,32 @@
+import { INITIAL_ANALYSIS, type Analysis } from './analyseSample';
+import { INITIAL_BATTERY } from './battery';
+import { INITIAL_CLOCK } from './clock';
+import { INITIAL_COUNTER } from './counters';
+import { INITIAL_HEAT } from './heat';
+import { INITIAL_MOTION } from './motion';
+import { INITIAL_POSITION } from './position';
+import { INITIAL_TEMPERATURE } from './temperature';
+
+/** The state of the reducers that read reports. Unlike the analysis, no replay can rebuild it. */
+export const INITIAL_TRACKING = {
+  receipt: { trackerAssignedAtMs: 0, linkedAtMs: 0, reportedAtMs: 0, receivedAtMs: 0 },
+  clock: INITIAL_CLOCK,
+  position: INITIAL_POSITION,
+  motion: INITIAL_MOTION,
+  odometer: INITIAL_COUNTER,
+  runHours: INITIAL_COUNTER,
+  battery: INITIAL_BATTERY,
+  temperature: INITIAL_TEMPERATURE,
+  heat: INITIAL_HEAT,
+};
+export type Tracking = typeof INITIAL_TRACKING;
+
+export interface VehicleState {
+  tracking: Tracking;
+  analysis: Analysis;
+}
+
+export const INITIAL_STATE: VehicleState = {
+  tracking: INITIAL_TRACKING,
+  analysis: INITIAL_ANALYSIS,
+};
