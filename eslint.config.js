@@ -72,6 +72,7 @@ export default defineConfig([
           allowedNames: [
             'selectUsers',
             'selectVehicles',
+            'selectAlerts',
             'selectReferrals',
             'selectRedemptions',
             'selectDocuments',

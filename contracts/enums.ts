@@ -33,9 +33,6 @@ export const REPORT_REJECTION_CODES = [
 ] as const;
 export type ReportRejectionCode = (typeof REPORT_REJECTION_CODES)[number];
 
-export const HEAT_ALERT_LEVELS = ['spike', 'critical'] as const;
-export type HeatAlertLevel = (typeof HEAT_ALERT_LEVELS)[number];
-
 /** Sorted by severity, worst first. */
 export const ALERT_KINDS = ['heat_critical', 'heat_spike'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
@@ -141,7 +138,7 @@ export const AUDIT_ACTIONS = [
   'vehicles_imported',
   'ingest_key_created',
   'ingest_key_revoked',
-  'heat_alert_acknowledged',
+  'alert_acknowledged',
   'referral_joined',
   'referral_rejected',
   'redemption_created',

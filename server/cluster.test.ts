@@ -17,6 +17,8 @@ const countStatuses = (responses) =>
     (counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }),
     {},
   );
+const listQueuedMessages = () =>
+  cluster.database.selectFrom('smsMessages').select('id').where('status', '=', 'queued').execute();
 
 it('accepts one of 50 concurrent redemptions of 300 against 500', async () => {
   const driver = await createUser();
@@ -82,10 +84,34 @@ it('sends one SMS when both processes receive a temperature that hovers around 5
       reportedAt: getPastTimestamp(index / 20),
     }),
   );
-  await expect
-    .poll(() => cluster.database.selectFrom('heatAlertMessages').selectAll().execute())
-    .toEqual([]);
+  await expect.poll(listQueuedMessages).toEqual([]);
   expect(gateway.getTexts(driver.phone)).toEqual([expect.stringContaining('Battery very hot')]);
+});
+
+it('sends one SMS to each of 100 drivers through a serial gateway, and signs in meanwhile', async () => {
+  const drivers = await runConcurrently(100, () => createUser());
+  const reports = [];
+  for (const { id } of drivers) {
+    const vehicle = await cluster.createVehicle({ assignedUserId: id });
+    reports.push({ deviceId: vehicle.trackerDeviceId, tempC: 60 });
+  }
+  const countTexts = () => drivers.map(({ phone }) => gateway.getTexts(phone).length);
+  gateway.serviceTimeMs = 1000;
+  await runConcurrently(2, (index) =>
+    connectTo(index, tracker).post('/ingest/reports', reports.slice(index * 50, index * 50 + 50)),
+  );
+  await expect.poll(countTexts).toContain(1);
+
+  const phone = cluster.generatePhone();
+  expect((await anonymous.post('/auth/code', { phone })).status).toBe(200);
+  const [code] = /\d{6}/.exec(gateway.getTexts(phone)[0]);
+  expect((await anonymous.post('/auth/verify', { phone, code })).status).toBe(200);
+  expect(countTexts()).toContain(0);
+
+  gateway.serviceTimeMs = 5;
+  await expect.poll(listQueuedMessages).toEqual([]);
+  expect(countTexts()).toEqual(Array(100).fill(1));
+  expect(gateway.maxQueueLength).toBeLessThanOrEqual(8);
 });
 
 it('refuses cleartext behind the proxy, except for /health', async () => {

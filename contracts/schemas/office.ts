@@ -16,7 +16,7 @@ export const QueueCounts = Type.Object({
   redemptions: Type.Integer(),
   agreements: Type.Integer(),
   deletions: Type.Integer(),
-  heatAlerts: Type.Integer(),
+  alerts: Type.Integer(),
 });
 export type QueueCounts = Static<typeof QueueCounts>;
 

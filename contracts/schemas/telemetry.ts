@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { HEAT_ALERT_LEVELS, HISTORY_PERIODS } from '../enums';
+import { HISTORY_PERIODS } from '../enums';
 import { Id, Nullable, StringEnum, Timestamp } from './common';
 
 const NullableNumber = Nullable(Type.Number());
@@ -56,15 +56,3 @@ export const History = Type.Object({
   }),
 });
 export type History = Static<typeof History>;
-
-export const HeatAlert = Type.Object({
-  id: Id,
-  vehicleId: Id,
-  registrationNo: Type.String(),
-  driverName: Nullable(Type.String()),
-  driverPhone: Nullable(Type.String()),
-  level: StringEnum(HEAT_ALERT_LEVELS),
-  tempC: Type.Number(),
-  raisedAt: Timestamp,
-});
-export type HeatAlert = Static<typeof HeatAlert>;

@@ -2,18 +2,24 @@ import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 export interface LoopbackGateway {
   url: string;
   /** Settings that point a production server at this gateway. */
   settings: Record<string, string>;
-  /** `reject` answers 200 with an error text; `hang` never answers. */
-  mode: 'accept' | 'reject' | 'hang';
+  /** `reject` answers 200 with an error text; `throttle` answers 429; `hang` and `disconnect` never answer. */
+  mode: 'accept' | 'reject' | 'throttle' | 'hang' | 'disconnect';
+  /** Requests are served one at a time and take this long each, also after their client has left. */
+  serviceTimeMs: number;
+  /** The most requests that were waiting or in service at once. */
+  maxQueueLength: number;
   acceptedRequests: {
     method?: string;
     query: URLSearchParams;
     headers: IncomingHttpHeaders;
     body: string;
+    acceptedAtMs: number;
   }[];
   getTexts(phone: string): string[];
   stopGateway(): void;
@@ -21,15 +27,24 @@ export interface LoopbackGateway {
 
 /** An HTTP SMS gateway on loopback that records what it accepts. */
 export async function startLoopbackGateway(): Promise<LoopbackGateway> {
+  let queueTail = Promise.resolve();
+  let queueLength = 0;
   const server = createServer(async (request, response) => {
     const body = await text(request);
     if (gateway.mode === 'hang') return;
+    if (gateway.mode === 'disconnect') return void response.destroy();
+    if (gateway.mode === 'throttle') return void response.writeHead(429).end();
+    gateway.maxQueueLength = Math.max(gateway.maxQueueLength, ++queueLength);
+    queueTail = queueTail.then(() => sleep(gateway.serviceTimeMs));
+    await queueTail;
+    queueLength -= 1;
     if (gateway.mode === 'accept') {
       gateway.acceptedRequests.push({
         method: request.method,
         query: new URL(request.url ?? '', url).searchParams,
         headers: request.headers,
         body,
+        acceptedAtMs: Date.now(),
       });
     }
     response.end(gateway.mode === 'accept' ? 'accepted' : 'error: no credit');
@@ -43,6 +58,8 @@ export async function startLoopbackGateway(): Promise<LoopbackGateway> {
       SMS_GATEWAY_SUCCESS_PATTERN: '^accepted',
     },
     mode: 'accept',
+    serviceTimeMs: 0,
+    maxQueueLength: 0,
     acceptedRequests: [],
     getTexts: (phone) =>
       gateway.acceptedRequests

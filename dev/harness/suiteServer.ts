@@ -10,6 +10,7 @@ export async function startSuiteServer(
   afterEach(() => {
     server.clock.offsetMs = 0;
     server.smsGateway.isFailing = false;
+    server.smsGateway.isTimingOut = false;
   });
   afterAll(() => server.stopServer());
   return server;

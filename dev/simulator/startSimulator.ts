@@ -90,7 +90,7 @@ export async function startSimulator(database: Database, tracker: ApiClient): Pr
           .where('vehicleId', '=', vehicleId)
           .where('startMs', '>', Date.now() - 25 * MINUTE_MS)
           .execute();
-        await database.deleteFrom('heatAlerts').where('vehicleId', '=', vehicleId).execute();
+        await database.deleteFrom('alerts').where('vehicleId', '=', vehicleId).execute();
       }
       Object.assign(rickshaw, COMMAND_CHANGES[command]);
       await sendReports();

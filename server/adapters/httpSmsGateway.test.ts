@@ -57,13 +57,24 @@ it('escapes a JSON body and a form body', async () => {
 });
 
 it.each([
-  ['reject', /SUCCESS_PATTERN/, undefined],
-  ['hang', /timeout/, 100],
-])('fails in gateway mode %s', async (mode, expectedError, timeoutMs) => {
+  ['reject', 'refused', /SUCCESS_PATTERN/, undefined],
+  ['throttle', 'throttled', /429/, undefined],
+  ['hang', 'unconfirmed', /timeout/, 100],
+  ['disconnect', 'unconfirmed', /connection failed/, undefined],
+])('reports gateway mode %s as %s', async (mode, failure, expectedMessage, timeoutMs) => {
   gateway.mode = mode;
-  await expect(sendMessage({ successPattern: /^accepted/, timeoutMs })).rejects.toThrow(
-    expectedError,
-  );
+  await expect(sendMessage({ successPattern: /^accepted/, timeoutMs })).rejects.toMatchObject({
+    failure,
+    message: expect.stringMatching(expectedMessage),
+  });
+});
+
+it('reports a closed port as refused', async () => {
+  const stoppedGateway = await startLoopbackGateway();
+  stoppedGateway.stopGateway();
+  await expect(sendMessage({ urlTemplate: stoppedGateway.url })).rejects.toMatchObject({
+    failure: 'refused',
+  });
 });
 
 it('refuses an unknown placeholder', async () => {

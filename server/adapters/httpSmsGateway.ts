@@ -1,4 +1,10 @@
-import type { SmsGateway, SmsMessage } from './smsGateway';
+import {
+  SMS_GATEWAY_TIMEOUT_MS,
+  SmsGatewayError,
+  type SmsFailure,
+  type SmsGateway,
+  type SmsMessage,
+} from './smsGateway';
 
 export interface HttpSmsGatewayOptions {
   urlTemplate: string;
@@ -12,6 +18,10 @@ export interface HttpSmsGatewayOptions {
 const PLACEHOLDER = /\{(\w+)\}/g;
 /** The ASCII characters of the basic GSM 03.38 alphabet. */
 const GSM_TEXT = /^[\n\r -Z_a-z]*$/;
+/** A 504 is the timeout of a proxy in front of the gateway. */
+const FAILURES_BY_STATUS: Record<number, SmsFailure> = { 429: 'throttled', 504: 'unconfirmed' };
+/** The connection broke after the request was written. */
+const LOST_RESPONSE_CODES = ['ECONNRESET', 'UND_ERR_SOCKET'];
 
 function getPlaceholderValues(
   message: SmsMessage,
@@ -58,9 +68,26 @@ function buildRequest(message: SmsMessage, options: HttpSmsGatewayOptions): Requ
   return new Request(url, { method: 'POST', headers, body });
 }
 
+async function fetchResponse(
+  request: Request,
+  timeoutMs: number,
+): Promise<{ response: Response; body: string }> {
+  const signal = AbortSignal.timeout(timeoutMs);
+  try {
+    const response = await fetch(request, { redirect: 'manual', signal });
+    return { response, body: await response.text() };
+  } catch (error) {
+    if (signal.aborted)
+      throw new SmsGatewayError('unconfirmed', `SMS gateway timeout after ${timeoutMs} ms`);
+    const code = ((error as Error).cause as NodeJS.ErrnoException | undefined)?.code ?? '';
+    const failure = LOST_RESPONSE_CODES.includes(code) ? 'unconfirmed' : 'refused';
+    throw new SmsGatewayError(failure, 'SMS gateway connection failed', { cause: error });
+  }
+}
+
 /** Errors omit the request and the response body: both can hold the code and the phone number. */
 export function createHttpSmsGateway(options: HttpSmsGatewayOptions): SmsGateway {
-  const { successPattern, timeoutMs = 10_000 } = options;
+  const { successPattern, timeoutMs = SMS_GATEWAY_TIMEOUT_MS } = options;
   const knownValues = getPlaceholderValues({ phone: '', text: '' }, options);
   for (const [placeholder, name = ''] of `${options.urlTemplate} ${options.bodyTemplate}`.matchAll(
     PLACEHOLDER,
@@ -72,14 +99,18 @@ export function createHttpSmsGateway(options: HttpSmsGatewayOptions): SmsGateway
   }
   return {
     async sendMessage(message) {
-      const response = await fetch(buildRequest(message, options), {
-        redirect: 'manual',
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      const body = await response.text();
-      if (!response.ok) throw new Error(`SMS gateway answered with status ${response.status}`);
+      const { response, body } = await fetchResponse(buildRequest(message, options), timeoutMs);
+      if (!response.ok) {
+        throw new SmsGatewayError(
+          FAILURES_BY_STATUS[response.status] ?? 'refused',
+          `SMS gateway answered with status ${response.status}`,
+        );
+      }
       if (successPattern && !successPattern.test(body)) {
-        throw new Error('SMS gateway response does not match SMS_GATEWAY_SUCCESS_PATTERN');
+        throw new SmsGatewayError(
+          'refused',
+          'SMS gateway response does not match SMS_GATEWAY_SUCCESS_PATTERN',
+        );
       }
     },
   };

@@ -4,19 +4,18 @@ import type { FileStore } from '../adapters/fileStore';
 import type { SmsGateway } from '../adapters/smsGateway';
 import type { Database } from '../database/database';
 import type { FieldMap } from './fieldMap';
-import type { SmsTemplates } from './smsTemplates';
+import type { SmsTemplateConfig } from './smsTemplates';
 
 export interface Clock {
   now(): number;
 }
 
-export interface ServerConfig {
+export interface ServerConfig extends SmsTemplateConfig {
   secretKey: Buffer;
   fleet: FleetConfig;
-  smsTemplates: SmsTemplates;
   smsLimits: { perAddressPerHour: number; newNumbersPerDay: number };
   fieldMap: FieldMap;
-  alertPhone?: string;
+  alertPhones: string[];
   metricsToken?: string;
   tls?: { cert: Buffer; key: Buffer };
   trustedProxies?: string[];

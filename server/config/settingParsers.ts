@@ -60,10 +60,16 @@ export function parseSecureUrl(text: string): string {
   return text;
 }
 
-export function parseMobileNumber(text: string): string {
-  const phone = parsePhone(text);
-  assertSetting(phone, 'a 10-digit Indian mobile number');
-  return phone;
+export function parseMobileNumbers(text: string): string[] {
+  const phones = text
+    .split(',')
+    .filter((entry) => entry.trim())
+    .map((entry) => parsePhone(entry));
+  assertSetting(
+    phones.length > 0 && phones.every((phone) => phone !== null),
+    '10-digit Indian mobile numbers, separated by commas',
+  );
+  return [...new Set(phones)];
 }
 
 /** An office may have a landline or a toll-free number. */

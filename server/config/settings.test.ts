@@ -1,5 +1,7 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { expect, it } from 'vitest';
+import path from 'node:path';
+import { expect, it, onTestFinished } from 'vitest';
 import { readSettings } from './settings';
 
 const VALID_ENVIRONMENT = {
@@ -35,6 +37,32 @@ it.each([
   ['TLS_CERT_FILE', 'absent.pem'],
   ['TRACKER_FIELD_MAP_FILE', 'package.json'],
   ['ALERT_PHONE', '123'],
+  ['ALERT_PHONE', '9000000001, 123'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => readSettings({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(`${name} is invalid`);
+});
+
+it('reads ALERT_PHONE as a list without duplicates', () => {
+  const ALERT_PHONE = '+91 90000-00001, 09000000002,9000000001,';
+  expect(readSettings({ ...VALID_ENVIRONMENT, ALERT_PHONE }).config.alertPhones).toEqual([
+    '9000000001',
+    '9000000002',
+  ]);
+});
+
+it.each([
+  { SMS_GATEWAY_URL: 'http://127.0.0.1:13013/send?text={text}&id={templateId}' },
+  { SMS_GATEWAY_BODY: '{"id":"{templateId}"}' },
+])('requires a registered signInCode text with %j', (gatewaySettings) => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'tipahiya-test-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const SMS_TEMPLATES_FILE = path.join(directory, 'templates.json');
+  const readWithTemplate = (template) => {
+    writeFileSync(SMS_TEMPLATES_FILE, JSON.stringify({ signInCode: { hi: template } }));
+    return readSettings({ ...VALID_ENVIRONMENT, ...gatewaySettings, SMS_TEMPLATES_FILE });
+  };
+  expect(() => readWithTemplate({ text: '{code}' })).toThrow('signInCode text with a templateId');
+  expect(readWithTemplate({ text: '{code}', templateId: '1' }).config.requiresTemplateId).toBe(
+    true,
+  );
 });

@@ -5,6 +5,7 @@ import type { ServerConfig } from './dependencies';
 import { FieldMap } from './fieldMap';
 import * as parsers from './settingParsers';
 import { SettingsReader, type Environment } from './settingsReader';
+import { listSendableTemplateNames, type SmsTemplateConfig } from './smsTemplates';
 
 interface DatabaseSettings {
   databaseUrl: string;
@@ -26,6 +27,21 @@ export function readDatabaseSettings(reader: SettingsReader): DatabaseSettings {
   };
 }
 
+function readSmsTemplateConfig(reader: SettingsReader): SmsTemplateConfig {
+  const config = {
+    smsTemplates: reader.readOptional('SMS_TEMPLATES_FILE', parsers.readSmsTemplates) ?? {},
+    requiresTemplateId: ['SMS_GATEWAY_URL', 'SMS_GATEWAY_BODY'].some((name) =>
+      reader.readOptional(name, (text) => text.includes('{templateId}')),
+    ),
+  };
+  if (!listSendableTemplateNames(config).includes('signInCode')) {
+    reader.reportProblem(
+      'SMS_TEMPLATES_FILE needs a signInCode text with a templateId, because SMS_GATEWAY_URL or SMS_GATEWAY_BODY has {templateId}',
+    );
+  }
+  return config;
+}
+
 /** Reads the settings that are all optional; with an empty environment it returns their defaults. */
 export function readFeatureConfig(reader: SettingsReader): Omit<ServerConfig, 'secretKey'> {
   return {
@@ -35,9 +51,9 @@ export function readFeatureConfig(reader: SettingsReader): Omit<ServerConfig, 's
       mapTileUrl: reader.readOptional('MAP_TILE_URL', parsers.parseSecureUrl) ?? null,
       mapAttribution: reader.readOptional('MAP_ATTRIBUTION', String) ?? null,
     },
-    alertPhone: reader.readOptional('ALERT_PHONE', parsers.parseMobileNumber),
+    alertPhones: reader.readOptional('ALERT_PHONE', parsers.parseMobileNumbers) ?? [],
     metricsToken: reader.readOptional('METRICS_TOKEN', String),
-    smsTemplates: reader.readOptional('SMS_TEMPLATES_FILE', parsers.readSmsTemplates) ?? {},
+    ...readSmsTemplateConfig(reader),
     smsLimits: {
       perAddressPerHour:
         reader.readOptional('SMS_HOURLY_LIMIT_PER_ADDRESS', parsers.parsePositiveInteger) ?? 200,

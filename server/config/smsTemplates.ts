@@ -1,4 +1,5 @@
 import Type, { type Static } from 'typebox';
+import { LANGUAGES, type Language } from '../../contracts/enums';
 
 const STRICT = { additionalProperties: false };
 const Template = Type.Object(
@@ -11,8 +12,39 @@ const Translations = Type.Optional(
 
 /** The content of `SMS_TEMPLATES_FILE`. Each entry replaces one default text. */
 export const SmsTemplates = Type.Object(
-  { signInCode: Translations, heatCritical: Translations, heatSpike: Translations },
+  {
+    signInCode: Translations,
+    heatCritical: Translations,
+    heatSpike: Translations,
+    alertCount: Translations,
+  },
   STRICT,
 );
 export type SmsTemplates = Static<typeof SmsTemplates>;
 export type SmsTemplateName = keyof SmsTemplates;
+
+const SMS_TEMPLATE_NAMES = Object.keys(SmsTemplates.properties) as SmsTemplateName[];
+
+export interface SmsTemplateConfig {
+  smsTemplates: SmsTemplates;
+  /** The gateway takes `{templateId}`. Operators then silently drop a text that has none. */
+  requiresTemplateId: boolean;
+}
+
+/** With `requiresTemplateId`, a text without an id gives way to another language's that has one. */
+export function findConfiguredTemplate(
+  { smsTemplates, requiresTemplateId }: SmsTemplateConfig,
+  name: SmsTemplateName,
+  language: Language,
+): Static<typeof Template> | undefined {
+  if (!requiresTemplateId) return smsTemplates[name]?.[language];
+  return [language, ...LANGUAGES]
+    .map((candidate) => smsTemplates[name]?.[candidate])
+    .find((template) => template?.templateId?.trim());
+}
+
+export function listSendableTemplateNames(config: SmsTemplateConfig): SmsTemplateName[] {
+  return SMS_TEMPLATE_NAMES.filter(
+    (name) => !config.requiresTemplateId || findConfiguredTemplate(config, name, 'en'),
+  );
+}

@@ -7,6 +7,7 @@ import { telemetrySql } from './migrations/002Telemetry';
 import { rewardsSql } from './migrations/003Rewards';
 import { documentsSql } from './migrations/004Documents';
 import { vehicleStateSql } from './migrations/005VehicleState';
+import { alertsSql } from './migrations/006Alerts';
 import { acquireTransactionLock } from './queryHelpers';
 
 function createMigration(statements: string): Migration {
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003_rewards': createMigration(rewardsSql),
   '004_documents': createMigration(documentsSql),
   '005_vehicle_state': createMigration(vehicleStateSql),
+  '006_alerts': createMigration(alertsSql),
 };
 
 async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {

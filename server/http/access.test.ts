@@ -77,8 +77,8 @@ const EXPECTATIONS = new Map(
         'DELETE /ingest-keys/{id}',
         'GET /diagnostics/trackers',
         'GET /diagnostics/rejections',
-        'GET /heat-alerts',
-        'POST /heat-alerts/{id}/acknowledge',
+        'GET /alerts',
+        'POST /alerts/{id}/acknowledge',
         'POST /referrals/{id}/join',
         'POST /referrals/{id}/reject',
         'GET /redemptions',
@@ -125,11 +125,11 @@ const RECORD_FACTORIES = {
     await server.staff.get('/exports/redemptions');
     return (await server.staff.get('/redemption-exports')).body.items[0];
   },
-  async 'heat-alerts'(owner) {
+  async alerts(owner) {
     await server.sendReports(await server.createVehicle({ assignedUserId: owner.id }), {
       tempC: 60,
     });
-    return (await server.staff.get('/heat-alerts')).body.items[0];
+    return (await server.staff.get('/alerts')).body.items[0];
   },
 };
 

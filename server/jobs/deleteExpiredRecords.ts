@@ -1,8 +1,9 @@
 import { deleteExpiredKeys } from '../common/idempotency/repository';
+import { deleteExpiredSms } from '../common/notifications/smsOutbox';
 import type { Dependencies } from '../config/dependencies';
 import { deleteExpiredCodes } from '../features/registry/auth/codeRepository';
 import { deleteExpiredSessions } from '../features/registry/sessions/repository';
-import { deleteExpiredAlerts } from '../features/telemetry/heatAlerts/repository';
+import { deleteExpiredAlerts } from '../features/telemetry/alerts/repository';
 import { deleteExpiredRejections } from '../features/telemetry/ingestion/diagnostics/repository';
 
 const RETENTION_TASKS = [
@@ -11,6 +12,7 @@ const RETENTION_TASKS = [
   deleteExpiredKeys,
   deleteExpiredRejections,
   deleteExpiredAlerts,
+  deleteExpiredSms,
 ];
 
 export async function deleteExpiredRecords({ database, clock }: Dependencies): Promise<void> {

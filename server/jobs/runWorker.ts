@@ -4,7 +4,7 @@ import { Logger, run, type AddJobFunction, type Runner } from 'graphile-worker';
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
 import type { Dependencies } from '../config/dependencies';
 import { deleteOrphanedFiles } from '../common/files/service';
-import { sendHeatAlerts } from '../features/telemetry/heatAlerts/delivery';
+import { sendQueuedSms } from '../common/notifications/sendQueuedSms';
 import { maintainHistoryPartitions } from '../features/telemetry/history/partitions';
 import { deleteExpiredSummaries } from '../features/telemetry/history/repository';
 import { replayLateReports } from '../features/telemetry/replay/service';
@@ -25,7 +25,7 @@ const CRONTAB = `
 async function scheduleFrequentTasks(addJob: AddJobFunction): Promise<void> {
   const firstSlot = Math.floor(Date.now() / FREQUENT_TASK_INTERVAL_MS) + 1;
   for (let slot = firstSlot; slot <= firstSlot + MINUTE_MS / FREQUENT_TASK_INTERVAL_MS; slot += 1) {
-    for (const task of ['sendHeatAlerts', 'replayLateReports']) {
+    for (const task of ['sendQueuedSms', 'replayLateReports']) {
       await addJob(
         task,
         {},
@@ -39,7 +39,7 @@ async function scheduleFrequentTasks(addJob: AddJobFunction): Promise<void> {
   }
 }
 
-function createRunner(dependencies: Dependencies): Promise<Runner> {
+function createRunner(dependencies: Dependencies, signal: AbortSignal): Promise<Runner> {
   const { database, clock, logger } = dependencies;
   return run({
     pgPool: database.pool,
@@ -52,7 +52,7 @@ function createRunner(dependencies: Dependencies): Promise<Runner> {
     }),
     taskList: {
       scheduleFrequentTasks: (_payload, { addJob }) => scheduleFrequentTasks(addJob),
-      sendHeatAlerts: () => sendHeatAlerts(dependencies),
+      sendQueuedSms: () => sendQueuedSms(dependencies, signal),
       replayLateReports: () => replayLateReports(dependencies),
       deleteExpiredRecords: () => deleteExpiredRecords(dependencies),
       deleteExpiredSummaries: () => deleteExpiredSummaries(database, clock.now()),
@@ -74,7 +74,7 @@ export async function runWorker(dependencies: Dependencies, signal: AbortSignal)
   const stopRequest = once(signal, 'abort');
   while (!signal.aborted) {
     try {
-      const runner = await createRunner(dependencies);
+      const runner = await createRunner(dependencies, signal);
       await scheduleFrequentTasks(runner.addJob).catch(logFailure);
       await Promise.race([runner.promise, stopRequest]);
       if (signal.aborted) await runner.stop();

@@ -3,13 +3,15 @@ import { renderSmsMessage } from './templates';
 
 const recipient = { phone: '9000000001', language: 'hi' };
 
-it.each(['signInCode', 'heatCritical', 'heatSpike'])(
+it.each(['signInCode', 'heatCritical', 'heatSpike', 'alertCount'])(
   'fits the Hindi %s text into one segment',
   (name) => {
-    const { text } = renderSmsMessage({}, name, recipient, {
+    const { text } = renderSmsMessage({ smsTemplates: {} }, name, recipient, {
       code: '042917',
       registrationNo: 'UP14ABC12345',
       tempC: '110',
+      time: '23:59',
+      count: '100000',
     });
     expect(text.length).toBeLessThanOrEqual(70);
     expect(text).not.toContain('{');
@@ -17,9 +19,38 @@ it.each(['signInCode', 'heatCritical', 'heatSpike'])(
 );
 
 it('uses the configured text and templateId', () => {
-  const templates = { signInCode: { hi: { text: 'कोड {code}', templateId: '1107' } } };
-  expect(renderSmsMessage(templates, 'signInCode', recipient, { code: '042917' })).toMatchObject({
+  const smsTemplates = { signInCode: { hi: { text: 'कोड {code}', templateId: '1107' } } };
+  expect(
+    renderSmsMessage({ smsTemplates }, 'signInCode', recipient, { code: '042917' }),
+  ).toMatchObject({
     text: 'कोड 042917',
     templateId: '1107',
   });
 });
+
+it('changes nothing in a registered text but its placeholders', () => {
+  const smsTemplates = {
+    heatSpike: { hi: { text: ' {time}  {registrationNo} {constructor} {#var#}\n' } },
+  };
+  const values = { time: '02:15', registrationNo: '{time}$&' };
+  expect(renderSmsMessage({ smsTemplates }, 'heatSpike', recipient, values).text).toBe(
+    ' 02:15  {time}$& {constructor} {#var#}\n',
+  );
+});
+
+it.each([
+  [true, { text: 'Code 1', templateId: '1107' }],
+  [false, { text: 'कोड 1', templateId: undefined }],
+])(
+  "uses the other language's registered text only if requiresTemplateId (%s)",
+  (requiresTemplateId, expected) => {
+    const smsTemplates = {
+      signInCode: { en: { text: 'Code {code}', templateId: '1107' }, hi: { text: 'कोड {code}' } },
+    };
+    expect(
+      renderSmsMessage({ smsTemplates, requiresTemplateId }, 'signInCode', recipient, {
+        code: '1',
+      }),
+    ).toMatchObject(expected);
+  },
+);

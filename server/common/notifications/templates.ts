@@ -1,6 +1,10 @@
 import type { Language } from '../../../contracts/enums';
 import type { SmsMessage } from '../../adapters/smsGateway';
-import type { SmsTemplateName, SmsTemplates } from '../../config/smsTemplates';
+import {
+  findConfiguredTemplate,
+  type SmsTemplateConfig,
+  type SmsTemplateName,
+} from '../../config/smsTemplates';
 
 /** Each Hindi text fits one segment of 70 UTF-16 code units with a 12-character `registrationNo`. */
 const DEFAULT_TEXTS: Record<SmsTemplateName, Record<Language, string>> = {
@@ -16,18 +20,23 @@ const DEFAULT_TEXTS: Record<SmsTemplateName, Record<Language, string>> = {
     en: '{registrationNo}: Battery heating up fast ({tempC} C). Stop and unplug the charger.',
     hi: '{registrationNo} बैटरी तेज़ी से गर्म हो रही है। गाड़ी रोकें, चार्जर हटाएँ।',
   },
+  alertCount: {
+    en: '{kind}: {count} more since {time}. Open Tipahiya to see all alerts.',
+    hi: '{time} से {count} और अलर्ट आए हैं। तिपहिया ऐप में देखें।',
+  },
 };
 
+/** Fills the placeholders that `values` names and leaves every other character as configured. */
 export function renderSmsMessage(
-  templates: SmsTemplates,
+  config: SmsTemplateConfig,
   name: SmsTemplateName,
   { phone, language }: { phone: string; language: Language },
   values: Record<string, string>,
 ): SmsMessage {
-  const template = templates[name]?.[language];
+  const template = findConfiguredTemplate(config, name, language);
   const text = (template?.text ?? DEFAULT_TEXTS[name][language]).replace(
-    /\{(code|registrationNo|tempC)\}/g,
-    (placeholder, key: string) => values[key] ?? placeholder,
+    /\{(\w+)\}/g,
+    (placeholder, key: string) => (Object.hasOwn(values, key) ? String(values[key]) : placeholder),
   );
   return { phone, text, code: values.code, templateId: template?.templateId };
 }

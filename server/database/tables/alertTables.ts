@@ -1,20 +1,16 @@
-import type { Generated } from 'kysely';
-import type { HeatAlertLevel } from '../../../contracts/enums';
+import type { GeneratedAlways } from 'kysely';
+import type { AlertKind } from '../../../contracts/enums';
 import type { SequencedRow } from './sequencedRow';
 
 export interface AlertTables {
-  heatAlerts: SequencedRow & {
+  alerts: SequencedRow & {
+    kind: AlertKind;
     vehicleId: string;
-    level: HeatAlertLevel;
-    tempC: number;
+    driverId: string | null;
+    tempC: number | null;
     raisedAt: string;
-    lastHotAtMs: number;
     acknowledgedBy: string | null;
-  };
-  heatAlertMessages: {
-    id: Generated<string>;
-    alertId: string;
-    recipient: 'driver' | 'office';
-    nextAttemptAtMs: Generated<number>;
+    acknowledgedAt: string | null;
+    severity: GeneratedAlways<number>;
   };
 }

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { AuditAction } from '../../../contracts/enums';
+import type { AuditAction, SmsStatus } from '../../../contracts/enums';
 import type { AuditDetails } from '../../../contracts/schemas/office';
 import type { SequencedRow } from './sequencedRow';
 
@@ -23,4 +23,22 @@ export interface CommonTables {
     details: Generated<AuditDetails>;
     createdAt: Generated<string>;
   };
+  smsMessages: SequencedRow & {
+    userId: string | null;
+    phone: string | null;
+    templateName: string;
+    templateValues: Record<string, string>;
+    priority: number;
+    sourceId: string | null;
+    topic: string | null;
+    mergedIntoId: string | null;
+    status: Generated<SmsStatus | 'merged'>;
+    sendCount: Generated<number>;
+    createdAt: string;
+    nextAttemptAt: string;
+    lastAttemptAt: string | null;
+    leasedUntil: string | null;
+    expiresAt: string;
+  };
+  smsGatewayReservations: { id: Generated<string>; expiresAt: string };
 }

@@ -1,4 +1,4 @@
-import { registerHeatAlertRoutes } from './heatAlerts/routes';
+import { registerAlertRoutes } from './alerts/routes';
 import { registerDiagnosticRoutes } from './ingestion/diagnostics/routes';
 import { registerIngestKeyRoutes } from './ingestion/keys/routes';
 import { registerIngestionRoutes } from './ingestion/routes';
@@ -6,7 +6,7 @@ import { registerTelemetryRoutes } from './poll/routes';
 
 export const TELEMETRY_ROUTES = [
   registerDiagnosticRoutes,
-  registerHeatAlertRoutes,
+  registerAlertRoutes,
   registerIngestionRoutes,
   registerIngestKeyRoutes,
   registerTelemetryRoutes,

@@ -4,7 +4,7 @@ import { ApiClient } from '../../../../dev/apiClient';
 import { startSuiteServer } from '../../../../dev/harness/suiteServer';
 import { createSpecimenPdf } from '../../../../dev/specimens';
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({ alertPhones: ['9111111111'] });
 const { staff, anonymous, createUser } = server;
 
 it('queues a request with its due date, and lets the user cancel it after signing in', async () => {

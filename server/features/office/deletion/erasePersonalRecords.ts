@@ -1,4 +1,5 @@
 import { eraseStoredResponses } from '../../../common/idempotency/repository';
+import { deleteUserSms } from '../../../common/notifications/smsOutbox';
 import type { Executor } from '../../../database/database';
 import { deleteUserAgreements } from '../../documents/agreements/repository';
 import { deleteUserDocuments } from '../../documents/kyc/repository';
@@ -14,6 +15,7 @@ export async function erasePersonalRecords(
   erasedAt: string,
 ): Promise<(string | null)[]> {
   await unlinkDriver(transaction, user.id);
+  await deleteUserSms(transaction, user.id, [user.phone, ...(user.previousPhones ?? [])]);
   await eraseLedgerNotes(transaction, user.id);
   await eraseStoredResponses(
     transaction,

@@ -30,9 +30,7 @@ export function getQueueCounts(executor: Executor): Promise<QueueCounts> {
       countCapped(executor.selectFrom('users').where('deletionRequestedAt', 'is not', null)).as(
         'deletions',
       ),
-      countCapped(executor.selectFrom('heatAlerts').where('acknowledgedBy', 'is', null)).as(
-        'heatAlerts',
-      ),
+      countCapped(executor.selectFrom('alerts').where('acknowledgedAt', 'is', null)).as('alerts'),
     ])
     .executeTakeFirstOrThrow();
 }

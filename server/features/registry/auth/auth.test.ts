@@ -75,9 +75,22 @@ describe('codes', () => {
   it('answers 502 when the gateway fails, and allows an immediate retry', async () => {
     const phone = generatePhone();
     smsGateway.isFailing = true;
-    expect(await requestCode(phone)).toMatchObject({ status: 502, body: { code: 'SMS_FAILED' } });
+    expect(await requestCode(phone)).toMatchObject({
+      status: 502,
+      body: { code: 'SMS_FAILED', mayHaveBeenSent: false },
+    });
     smsGateway.isFailing = false;
     expect((await requestCode(phone)).status).toBe(200);
+  });
+
+  it('reports a gateway timeout, and keeps that code valid', async () => {
+    const phone = generatePhone();
+    smsGateway.isTimingOut = true;
+    expect(await requestCode(phone)).toMatchObject({
+      status: 502,
+      body: { code: 'SMS_FAILED', mayHaveBeenSent: true, resendAt: expect.any(String) },
+    });
+    expect((await verifyCode(phone)).status).toBe(200);
   });
 });
 

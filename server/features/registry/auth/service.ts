@@ -18,6 +18,8 @@ import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
 import { AppError, requireValid } from '../../../utils/errors';
 import { computeKeyedHash } from '../../../utils/secrets';
+import { getSmsFailure } from '../../../adapters/smsGateway';
+import { sendDirectSms } from '../../../common/notifications/directSms';
 import { renderSmsMessage } from '../../../common/notifications/templates';
 import { findUserByPhone, getUser, upsertSignedInUser } from '../users/repository';
 import {
@@ -69,10 +71,11 @@ function assertNumberMayRequest(recentCodes: SignInCode[], nowMs: number): void 
 }
 
 export async function sendSignInCode(
-  { database, smsGateway, clock, config }: Dependencies,
+  dependencies: Dependencies,
   request: CodeRequest,
   clientAddress: string,
 ): Promise<CodeReceipt> {
+  const { database, clock, config } = dependencies;
   const phone = requireValid('phone', parsePhone(request.phone));
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const phoneHash = computeKeyedHash(config.secretKey, 'phone', phone);
@@ -101,15 +104,24 @@ export async function sendSignInCode(
   });
 
   const language = request.language ?? user?.language ?? 'en';
+  const resendAt = toTimestamp(nowMs + SIGN_IN_RESEND_DELAY_MS);
   try {
-    await smsGateway.sendMessage(
-      renderSmsMessage(config.smsTemplates, 'signInCode', { phone, language }, { code }),
+    await sendDirectSms(
+      dependencies,
+      renderSmsMessage(config, 'signInCode', { phone, language }, { code }),
     );
   } catch (error) {
+    // A code that may still arrive stays valid.
+    if (getSmsFailure(error) === 'unconfirmed')
+      throw new AppError(
+        'SMS_FAILED',
+        { mayHaveBeenSent: true, resendAt },
+        { cause: error, message: 'The SMS gateway did not confirm the message' },
+      );
     await setCodeStatus(database, codeId, 'unsent');
-    throw new AppError('SMS_FAILED', {}, { cause: error });
+    throw new AppError('SMS_FAILED', { mayHaveBeenSent: false }, { cause: error });
   }
-  return { resendAt: toTimestamp(nowMs + SIGN_IN_RESEND_DELAY_MS) };
+  return { resendAt };
 }
 
 async function recordFailure(

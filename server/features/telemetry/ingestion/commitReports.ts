@@ -1,7 +1,7 @@
 import type { ReportRejectionCode } from '../../../../contracts/enums';
 import type { Dependencies } from '../../../config/dependencies';
 import { groupBy } from '../../../utils/groupBy';
-import { raiseAlerts } from '../heatAlerts/service';
+import { raiseAlerts } from '../alerts/service';
 import { lockVehiclesByDevice, type LockedVehicle } from '../snapshots/lockVehicles';
 import { saveVehicles, type VehicleWrite } from '../snapshots/saveVehicles';
 import { applyReport, type VehicleEvent } from '../state/applyReport';

@@ -16,8 +16,7 @@ const getTelemetry = async ({ id } = vehicle) =>
   (await staff.get(`/vehicles/${id}/telemetry`)).body;
 const getSamples = () => loadSamples(server.database, vehicle.id, 0, Date.now() + 1);
 
-const listAlerts = async () =>
-  (await staff.get('/heat-alerts')).body.items.filter((alert) => alert.vehicleId === vehicle.id);
+const listAlerts = async () => (await staff.get(`/alerts?vehicleId=${vehicle.id}`)).body.items;
 
 describe('report rules', () => {
   it('returns nulls for a vehicle that never reported', async () => {

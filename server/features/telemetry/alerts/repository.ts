@@ -1,0 +1,137 @@
+import { sql } from 'kysely';
+import Type from 'typebox';
+import { DAY_MS, toTimestamp } from '../../../../contracts/calendar';
+import { ALERT_KINDS, type AlertKind, type AlertStatus } from '../../../../contracts/enums';
+import { DEFAULT_PAGE_SIZE } from '../../../../contracts/limits';
+import type { Alert, AlertQuery } from '../../../../contracts/schemas/alerts';
+import type { Page } from '../../../../contracts/schemas/common';
+import { selectSmsStatus } from '../../../common/notifications/smsOutbox';
+import type { Executor } from '../../../database/database';
+import {
+  buildPage,
+  CursorInteger,
+  decodeCursor,
+  fetchSequencePage,
+} from '../../../database/pagination';
+
+const RETENTION_MS = 400 * DAY_MS;
+const OpenAlertCursor = Type.Tuple([Type.Enum(ALERT_KINDS), Type.Number(), CursorInteger]);
+
+export interface AlertEvent {
+  vehicleId: string;
+  kind: AlertKind;
+  atMs: number;
+  tempC?: number;
+}
+
+export interface RaisedAlert {
+  id: string;
+  kind: AlertKind;
+  driverId: string | null;
+  registrationNo: string;
+  tempC: number | null;
+  raisedAt: string;
+}
+
+/** Inserts an alert for each of `events`, with its vehicle's current driver. */
+export async function insertAlerts(
+  transaction: Executor,
+  events: AlertEvent[],
+): Promise<RaisedAlert[]> {
+  const { rows } = await sql<RaisedAlert>`
+    insert into alerts (vehicle_id, kind, temp_c, raised_at, driver_id)
+    select "vehicleId", kind, "tempC", to_timestamp("atMs" / 1000), assigned_user_id
+    from json_to_recordset(${JSON.stringify(events)})
+      as event("vehicleId" uuid, kind text, "atMs" float8, "tempC" float8)
+    join vehicles on vehicles.id = "vehicleId"
+    order by "atMs"
+    returning id, kind, driver_id, temp_c, raised_at,
+      (select registration_no from vehicles where vehicles.id = alerts.vehicle_id)`.execute(
+    transaction,
+  );
+  return rows;
+}
+
+function selectAlerts(executor: Executor, status: AlertStatus, vehicleId: string | undefined) {
+  const query = executor
+    .selectFrom('alerts')
+    .innerJoin('vehicles', 'vehicles.id', 'alerts.vehicleId')
+    .leftJoin('telemetrySnapshots as snapshot', 'snapshot.vehicleId', 'alerts.vehicleId')
+    .leftJoin('users as driver', 'driver.id', 'alerts.driverId')
+    .leftJoin('users as acknowledger', 'acknowledger.id', 'alerts.acknowledgedBy')
+    .selectAll('alerts')
+    .select([
+      'vehicles.registrationNo',
+      'driver.phone as driverPhone',
+      'snapshot.tempC as currentTempC',
+      sql<string | null>`to_timestamp(snapshot.temp_at_ms / 1000::float8)`.as('currentTempAt'),
+      sql<string | null>`nullif(driver.name, '')`.as('driverName'),
+      sql<string | null>`nullif(acknowledger.name, '')`.as('acknowledgedByName'),
+      sql.lit(status).as('status'),
+      selectSmsStatus('alerts.id').as('smsStatus'),
+    ])
+    .where('acknowledgedAt', status === 'open' ? 'is' : 'is not', null);
+  return vehicleId ? query.where('alerts.vehicleId', '=', vehicleId) : query;
+}
+
+/** Reads one index range per kind, so that the order of `ALERT_KINDS` is not stored. */
+async function listOpenAlerts(
+  executor: Executor,
+  { vehicleId, cursor, limit = DEFAULT_PAGE_SIZE }: AlertQuery,
+): Promise<Page<Alert>> {
+  const boundary = decodeCursor(OpenAlertCursor, cursor);
+  const rows: (Alert & { severity: number; sequenceNo: number })[] = [];
+  for (const kind of ALERT_KINDS.slice(boundary ? ALERT_KINDS.indexOf(boundary[0]) : 0)) {
+    if (rows.length > limit) break;
+    let query = selectAlerts(executor, 'open', vehicleId)
+      .where('alerts.kind', '=', kind)
+      .orderBy('alerts.severity', 'desc')
+      .orderBy('alerts.sequenceNo', 'desc')
+      .limit(limit + 1 - rows.length);
+    if (kind === boundary?.[0])
+      query = query.where(
+        sql<boolean>`(alerts.severity, alerts.sequence_no) < (${boundary[1]}, ${boundary[2]})`,
+      );
+    rows.push(...(await query.execute()));
+  }
+  return buildPage(rows, limit, (row) => [row.kind, row.severity, row.sequenceNo]);
+}
+
+/** Lists open alerts by kind, then hottest, then newest first; acknowledged ones newest first. */
+export function listAlerts(executor: Executor, query: AlertQuery): Promise<Page<Alert>> {
+  return query.status === 'acknowledged'
+    ? fetchSequencePage(selectAlerts(executor, 'acknowledged', query.vehicleId), 'alerts', query)
+    : listOpenAlerts(executor, query);
+}
+
+export function lockAlert(
+  transaction: Executor,
+  alertId: string,
+): Promise<{ vehicleId: string; acknowledgedAt: string | null } | undefined> {
+  return transaction
+    .selectFrom('alerts')
+    .select(['vehicleId', 'acknowledgedAt'])
+    .where('id', '=', alertId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export async function markAcknowledged(
+  transaction: Executor,
+  alertId: string,
+  acknowledgedBy: string,
+  nowMs: number,
+): Promise<void> {
+  await transaction
+    .updateTable('alerts')
+    .set({ acknowledgedBy, acknowledgedAt: toTimestamp(nowMs) })
+    .where('id', '=', alertId)
+    .execute();
+}
+
+export async function deleteExpiredAlerts(executor: Executor, nowMs: number): Promise<void> {
+  await executor
+    .deleteFrom('alerts')
+    .where('raisedAt', '<', toTimestamp(nowMs - RETENTION_MS))
+    .execute();
+}
