@@ -32,7 +32,7 @@ export function useNavigationItems(): { tabs: NavigationItem[]; tools: Navigatio
   const badgeCounts: Record<string, number> = counts
     ? {
         '/staff': counts.documents + counts.referrals + counts.deletions,
-        '/fleet': counts.heatAlerts,
+        '/fleet': counts.alerts,
       }
     : {};
   for (const { resource, errorCode } of useOutboxItems()) {

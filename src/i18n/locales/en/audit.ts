@@ -26,7 +26,6 @@ export const audit = {
       vehicles_imported: 'List imported',
       ingest_key_created: 'Tracker key created',
       ingest_key_revoked: 'Tracker key revoked',
-      heat_alert_acknowledged: 'Heat alert acknowledged',
       alert_acknowledged: 'Alert acknowledged',
       referral_joined: 'Referral marked joined',
       referral_rejected: 'Referral rejected',

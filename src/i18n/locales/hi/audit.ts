@@ -28,7 +28,6 @@ export const audit: typeof english.audit = {
       vehicles_imported: 'लिस्ट डाली',
       ingest_key_created: 'ट्रैकर की चाबी बनाई',
       ingest_key_revoked: 'ट्रैकर की चाबी बंद की',
-      heat_alert_acknowledged: 'गर्मी का अलर्ट देखा',
       alert_acknowledged: 'अलर्ट देखा',
       referral_joined: 'नए ड्राइवर के कॉइन दिए',
       referral_rejected: 'भेजा हुआ नाम मना किया',
