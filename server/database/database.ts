@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { PreparingClient } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** The database or one of its transactions. */
@@ -30,11 +31,12 @@ function createTypeParsers(): pg.CustomTypesConfig {
 }
 
 export class Database extends Kysely<Tables> {
-  /** For the prepared statements of the poll and of ingestion, and for the job queue. */
+  /** For the job queue. */
   readonly pool: pg.Pool;
 
   constructor(databaseUrl: string, logger: Logger) {
     const pool = new pg.Pool({
+      Client: PreparingClient,
       connectionString: databaseUrl,
       application_name: 'tipahiya',
       max: POOL_SIZE,

@@ -1,28 +1,30 @@
 import { sql } from 'kysely';
 import { toTimestamp } from '../../../../contracts/calendar';
 import { SESSION_LIFETIME_MS } from '../../../../contracts/limits';
+import { prepareStatement } from '../../../database/preparedStatements';
 import type { Actor } from '../../../utils/authorization';
 import { createBatchLoader } from '../../../database/batchLoader';
 import type { Database, Executor } from '../../../database/database';
 import type { Clock } from '../../../config/dependencies';
 import { generateToken, hashToken } from '../../../utils/secrets';
 
-// The subselects hide the array's length from the planner, which then keeps one generic plan.
-const LOAD_ACTORS_SQL = `
+const selectActors = prepareStatement<Actor & { ordinality: number }>(
+  'load_actors',
+  `
   select input.ordinality, users.id, users.role
   from unnest((select $1::bytea[])) with ordinality as input(token_hash)
   join sessions using (token_hash)
   join users on users.id = sessions.user_id
-  where sessions.expires_at > (select $2::timestamptz)`;
+  where sessions.expires_at > (select $2::timestamptz)`,
+);
 
 export function createSessionLoader(
-  { pool }: Database,
+  database: Database,
   clock: Clock,
 ): (tokenHash: string) => Promise<Actor | undefined> {
-  return createBatchLoader<Actor>(async (tokenHashes) => {
-    const values = [tokenHashes, toTimestamp(clock.now())];
-    return (await pool.query({ name: 'load_actors', text: LOAD_ACTORS_SQL, values })).rows;
-  });
+  return createBatchLoader((tokenHashes) =>
+    selectActors(database, [tokenHashes, toTimestamp(clock.now())]),
+  );
 }
 
 /** Returns the bearer token of the new session. */

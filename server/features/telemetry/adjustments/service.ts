@@ -5,7 +5,7 @@ import { deleteHistory, loadSamples } from '../history/repository';
 import { getBucketStartMs } from '../history/sampleCodec';
 import { replayHistory } from '../replay/service';
 import { lockVehicle, type LockedVehicle } from '../snapshots/lockVehicles';
-import { saveVehicles } from '../snapshots/saveVehicles';
+import { saveVehicle } from '../snapshots/saveVehicles';
 import { calibrateCounter, carryOverCounter, type CounterState } from '../state/counters';
 import type { DailyCounterState } from '../state/dailyCounter';
 import { INITIAL_STATE, INITIAL_TRACKING, type VehicleState } from '../state/vehicleState';
@@ -20,14 +20,9 @@ export async function setOdometer(
   const vehicle = requireFound(await lockVehicle(transaction, vehicleId));
   const { tracking, analysis } = vehicle.state;
   const odometer = calibrateCounter(tracking.odometer, odometerKm, nowMs);
-  await saveVehicles(transaction, [
-    {
-      ...vehicle,
-      state: { tracking: { ...tracking, odometer }, analysis },
-      samples: [],
-      closedDays: [],
-    },
-  ]);
+  await saveVehicle(transaction, vehicle, {
+    state: { tracking: { ...tracking, odometer }, analysis },
+  });
 }
 
 function rewindCounter(
@@ -54,7 +49,7 @@ async function truncateHistory(
   await deleteHistory(transaction, vehicle.vehicleId, fromMs);
   if (fromMs === 0) return INITIAL_STATE;
 
-  await saveVehicles(transaction, [{ ...vehicle, samples, closedDays: [] }]);
+  await saveVehicle(transaction, vehicle, { samples });
   const { odometer, runHours } = vehicle.state.tracking;
   const truncated = {
     ...vehicle.state.analysis,
@@ -90,14 +85,9 @@ export async function discardTelemetry(
   const fromMs = Math.min(assignedAtMs, vehicle.state.analysis.day.lastSampleAtMs + 1);
   const { tracking, analysis } = await truncateHistory(transaction, vehicle, fromMs, nowMs);
   const receipt = { ...tracking.receipt, trackerAssignedAtMs: vehicle.trackerAssignedAtMs };
-  await saveVehicles(transaction, [
-    {
-      ...vehicle,
-      state: { tracking: { ...tracking, receipt }, analysis },
-      samples: [],
-      closedDays: [],
-    },
-  ]);
+  await saveVehicle(transaction, vehicle, {
+    state: { tracking: { ...tracking, receipt }, analysis },
+  });
 }
 
 /** History has no foreign key, which would cost ingestion a row lock per bucket. */

@@ -3,7 +3,12 @@ import type { Dependencies } from '../../../config/dependencies';
 import { groupBy } from '../../../utils/groupBy';
 import { raiseAlerts } from '../alerts/service';
 import { lockVehiclesByDevice, type LockedVehicle } from '../snapshots/lockVehicles';
-import { saveVehicles, type VehicleWrite } from '../snapshots/saveVehicles';
+import {
+  encodeVehicle,
+  saveVehicles,
+  type EncodedVehicle,
+  type VehicleWrite,
+} from '../snapshots/saveVehicles';
 import { applyReport, type VehicleEvent } from '../state/applyReport';
 import type { TelemetryReport } from '../state/report';
 
@@ -57,14 +62,14 @@ function applyReports(
 export function commitReports(dependencies: Dependencies, reports: QueuedReport[]): Promise<void> {
   const reportsByDevice = groupBy(reports, ({ report }) => report.deviceId);
   return dependencies.database.transaction().execute(async (transaction) => {
-    const vehicles = await lockVehiclesByDevice(transaction, [...reportsByDevice.keys()]);
-    const writes = vehicles.map((vehicle) =>
-      applyReports(vehicle, reportsByDevice.get(vehicle.deviceId) ?? []),
-    );
-    await saveVehicles(transaction, writes);
-    const events = writes.flatMap(({ vehicleId, events }) =>
-      events.map((event) => ({ ...event, vehicleId })),
-    );
+    const vehicles: EncodedVehicle[] = [];
+    const events: (VehicleEvent & { vehicleId: string })[] = [];
+    await lockVehiclesByDevice(transaction, [...reportsByDevice.keys()], (vehicle) => {
+      const write = applyReports(vehicle, reportsByDevice.get(vehicle.deviceId) ?? []);
+      vehicles.push(encodeVehicle(write));
+      for (const event of write.events) events.push({ ...event, vehicleId: vehicle.vehicleId });
+    });
+    await saveVehicles(transaction, vehicles);
     if (events.length > 0) await raiseAlerts(transaction, dependencies, events);
   });
 }

@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import { createBatchLoader } from '../../../database/batchLoader';
 import type { Database } from '../../../database/database';
+import { prepareStatement } from '../../../database/preparedStatements';
 import type { Tables } from '../../../database/tables';
 
 const SNAPSHOT_COLUMNS = [
@@ -54,10 +55,11 @@ export function createSnapshotLoader(
     from unnest((select $1::uuid[])) with ordinality as input(id)
     join vehicles using (id)
     join telemetry_snapshots on vehicle_id = input.id`.compile(database).sql;
-  const loadRow = createBatchLoader<{ values: unknown[] }>(
-    async (vehicleIds) =>
-      (await database.pool.query({ name: 'load_snapshots', text, values: [vehicleIds] })).rows,
+  const selectSnapshots = prepareStatement<{ ordinality: number; values: unknown[] }>(
+    'load_snapshots',
+    text,
   );
+  const loadRow = createBatchLoader((vehicleIds) => selectSnapshots(database, [vehicleIds]));
   return async (vehicleId) => {
     const row = await loadRow(vehicleId);
     return row && unpackSnapshot(row.values);

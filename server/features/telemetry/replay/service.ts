@@ -6,7 +6,7 @@ import type { Executor } from '../../../database/database';
 import { loadDailySummaries, loadLastSummaries, loadSamples } from '../history/repository';
 import { lockNextVehicleToReplay, type LockedVehicle } from '../snapshots/lockVehicles';
 import { restoreAnalysis } from '../snapshots/restoreState';
-import { saveVehicles } from '../snapshots/saveVehicles';
+import { saveVehicle } from '../snapshots/saveVehicles';
 import { analyseSample, INITIAL_ANALYSIS, type Analysis } from '../state/analyseSample';
 import { getKmPerPct } from '../state/range';
 
@@ -54,15 +54,11 @@ async function replayNextVehicle(transaction: Executor, nowMs: number): Promise<
     vehicle.replayFromMs,
     nowMs,
   );
-  await saveVehicles(transaction, [
-    {
-      ...vehicle,
-      state: { ...vehicle.state, analysis },
-      replayFromMs: null,
-      samples: [],
-      closedDays,
-    },
-  ]);
+  await saveVehicle(transaction, vehicle, {
+    state: { ...vehicle.state, analysis },
+    replayFromMs: null,
+    closedDays,
+  });
   return true;
 }
 

@@ -1,6 +1,6 @@
 /** Reads vehicles' states, and holds their row locks until the transaction ends. */
-import { CompiledQuery } from 'kysely';
 import type { Executor } from '../../../database/database';
+import { prepareStatement } from '../../../database/preparedStatements';
 import { matchAnyId } from '../../../database/queryHelpers';
 import { loadLastSummaries } from '../history/repository';
 import type { VehicleContext } from '../state/report';
@@ -25,16 +25,25 @@ const SELECT_STATES_SQL = `
   from vehicles join telemetry_snapshots on vehicle_id = vehicles.id`;
 
 // Every batch locks in vehicle order, so concurrent batches cannot deadlock.
-const LOCK_BY_DEVICE_SQL = `${SELECT_STATES_SQL}
+const lockRowsByDevice = prepareStatement<StoredVehicle>(
+  'lock_states_by_device',
+  `${SELECT_STATES_SQL}
   where tracker_device_id = any((select $1::text[])::text[])
-  order by vehicle_id for no key update of telemetry_snapshots`;
+  order by vehicle_id for no key update of telemetry_snapshots`,
+);
 
-const LOCK_BY_ID_SQL = `${SELECT_STATES_SQL}
-  where vehicle_id = $1 for no key update of telemetry_snapshots`;
+const lockRowById = prepareStatement<StoredVehicle>(
+  'lock_state_by_id',
+  `${SELECT_STATES_SQL}
+  where vehicle_id = $1 for no key update of telemetry_snapshots`,
+);
 
-const LOCK_FOR_REPLAY_SQL = `${SELECT_STATES_SQL}
+const lockRowToReplay = prepareStatement<StoredVehicle>(
+  'lock_state_to_replay',
+  `${SELECT_STATES_SQL}
   where replay_from_ms is not null
-  order by replay_from_ms limit 1 for no key update of telemetry_snapshots skip locked`;
+  order by replay_from_ms limit 1 for no key update of telemetry_snapshots skip locked`,
+);
 
 async function restoreStates(
   transaction: Executor,
@@ -52,46 +61,52 @@ async function restoreStates(
   );
 }
 
-async function lockVehicles(
+/** Returns a function that decodes any of `rows`. */
+async function createRowDecoder(
   transaction: Executor,
-  text: string,
-  values: unknown[],
-): Promise<LockedVehicle[]> {
-  const { rows } = await transaction
-    .withoutPlugins()
-    .executeQuery<StoredVehicle>(CompiledQuery.raw(text, values));
+  rows: StoredVehicle[],
+): Promise<(row: StoredVehicle) => LockedVehicle> {
   const restoredStates = await restoreStates(
     transaction,
     rows.filter((row) => row.needsRestore).map((row) => row.vehicleId),
   );
-  return rows.map((row) => ({
-    ...row,
-    state: row.state
-      ? decodeState(row.state)
-      : (restoredStates.get(row.vehicleId) ?? INITIAL_STATE),
-  }));
+  return ({ vehicleId, deviceId, state, replayFromMs, trackerAssignedAtMs, linkedAtMs }) => ({
+    vehicleId,
+    deviceId,
+    state: state ? decodeState(state) : (restoredStates.get(vehicleId) ?? INITIAL_STATE),
+    replayFromMs,
+    trackerAssignedAtMs,
+    linkedAtMs,
+  });
 }
 
+/** Decodes one vehicle at a time for `visitVehicle`, so that a batch's states are short-lived garbage. */
 export async function lockVehiclesByDevice(
   transaction: Executor,
   deviceIds: string[],
-): Promise<LockedVehicle[]> {
-  const vehicles = await lockVehicles(transaction, LOCK_BY_DEVICE_SQL, [deviceIds]);
-  // A statement that waited for the lock has the new state, but the old tracker id.
-  return vehicles.filter(
-    (vehicle) => vehicle.trackerAssignedAtMs >= vehicle.state.tracking.receipt.trackerAssignedAtMs,
-  );
+  visitVehicle: (vehicle: LockedVehicle) => void,
+): Promise<void> {
+  const rows = await lockRowsByDevice(transaction, [deviceIds]);
+  const decodeRow = await createRowDecoder(transaction, rows);
+  for (const row of rows) {
+    const vehicle = decodeRow(row);
+    // A statement that waited for a tracker's correction has the new state, but the old tracker id.
+    if (vehicle.trackerAssignedAtMs >= vehicle.state.tracking.receipt.trackerAssignedAtMs)
+      visitVehicle(vehicle);
+  }
 }
 
 export async function lockVehicle(
   transaction: Executor,
   vehicleId: string,
 ): Promise<LockedVehicle | undefined> {
-  return (await lockVehicles(transaction, LOCK_BY_ID_SQL, [vehicleId]))[0];
+  const rows = await lockRowById(transaction, [vehicleId]);
+  return rows.map(await createRowDecoder(transaction, rows))[0];
 }
 
 export async function lockNextVehicleToReplay(
   transaction: Executor,
 ): Promise<LockedVehicle | undefined> {
-  return (await lockVehicles(transaction, LOCK_FOR_REPLAY_SQL, []))[0];
+  const rows = await lockRowToReplay(transaction, []);
+  return rows.map(await createRowDecoder(transaction, rows))[0];
 }

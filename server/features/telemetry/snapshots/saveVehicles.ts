@@ -1,8 +1,8 @@
-import { CompiledQuery } from 'kysely';
 import { encodeByteaArray, encodeFloat8Array } from '../../../database/binaryArrays';
 import type { Executor } from '../../../database/database';
-import { saveDailySummaries } from '../history/repository';
-import { encodeBuckets } from '../history/sampleCodec';
+import { prepareStatement } from '../../../database/preparedStatements';
+import { saveDailySummaries, type DailySummary } from '../history/repository';
+import { encodeBuckets, type Bucket } from '../history/sampleCodec';
 import type { Analysis } from '../state/analyseSample';
 import type { Sample } from '../state/sample';
 import { encodeState } from '../state/stateCodec';
@@ -14,7 +14,7 @@ export interface VehicleWrite extends Pick<LockedVehicle, 'vehicleId' | 'state' 
   closedDays: Analysis[];
 }
 
-/** Parameters 7 and up of `SAVE_VEHICLES_SQL`. */
+/** Parameters 7 and up of `writeRows`. */
 const SNAPSHOT_COLUMNS = [
   'socPct',
   'socAtMs',
@@ -47,7 +47,9 @@ const SNAPSHOT_COLUMNS = [
 ] as const satisfies (keyof SnapshotValues)[];
 
 // A bucket takes a resent batch once, and stops growing at 16 KiB.
-const SAVE_VEHICLES_SQL = `
+const writeRows = prepareStatement(
+  'save_vehicles',
+  `
   with history as (
     insert into history_buckets as stored (vehicle_id, start_ms, samples)
     select ($1::uuid[])[vehicle_index], start_ms, samples
@@ -79,31 +81,71 @@ const SAVE_VEHICLES_SQL = `
     is_charging, charge_pct_per_minute, km_per_pct, reported_at_ms, received_at_ms, day_start_ms, day_distance_km,
     day_distance_before_link_km, day_run_hours, day_soh_pct, clock_offset_minutes, correction_flags
   )
-  where vehicle_id = new.id`;
+  where vehicle_id = new.id`,
+);
+
+export interface EncodedVehicle extends Pick<VehicleWrite, 'vehicleId' | 'replayFromMs'> {
+  state: Buffer;
+  snapshot: SnapshotValues;
+  buckets: Bucket[];
+  summaries: DailySummary[];
+}
+
+export function encodeVehicle({
+  vehicleId,
+  replayFromMs,
+  state,
+  samples,
+  closedDays,
+}: VehicleWrite): EncodedVehicle {
+  return {
+    vehicleId,
+    replayFromMs,
+    state: encodeState(state),
+    snapshot: projectSnapshot(state),
+    buckets: encodeBuckets(samples),
+    summaries: closedDays.map((day) => projectDailySummary(vehicleId, day)),
+  };
+}
 
 /** Writes states, snapshots, samples and closed days. `transaction` must hold each vehicle's lock. */
-export async function saveVehicles(transaction: Executor, writes: VehicleWrite[]): Promise<void> {
-  const snapshots = writes.map((write) => projectSnapshot(write.state));
-  const buckets = writes.flatMap(({ samples }, index) =>
-    encodeBuckets(samples).map((bucket) => ({ vehicleIndex: index + 1, bucket })),
-  );
-  await transaction.executeQuery(
-    CompiledQuery.raw(SAVE_VEHICLES_SQL, [
-      writes.map((write) => write.vehicleId),
-      encodeFloat8Array(buckets, ({ vehicleIndex }) => vehicleIndex),
-      encodeFloat8Array(buckets, ({ bucket }) => bucket.startMs),
-      encodeByteaArray(buckets.map(({ bucket }) => bucket.samples)),
-      encodeByteaArray(writes.map((write) => encodeState(write.state))),
-      encodeFloat8Array(writes, (write) => write.replayFromMs),
-      ...SNAPSHOT_COLUMNS.map((column) =>
-        encodeFloat8Array(snapshots, (snapshot) => snapshot[column]),
-      ),
-    ]),
-  );
-  await saveDailySummaries(
-    transaction,
-    writes.flatMap(({ vehicleId, closedDays }) =>
-      closedDays.map((day) => projectDailySummary(vehicleId, day)),
+export async function saveVehicles(
+  transaction: Executor,
+  vehicles: EncodedVehicle[],
+): Promise<void> {
+  const [buckets, bucketVehicleIndexes, summaries]: [Bucket[], number[], DailySummary[]] = [
+    [],
+    [],
+    [],
+  ];
+  vehicles.forEach((vehicle, index) => {
+    summaries.push(...vehicle.summaries);
+    for (const bucket of vehicle.buckets) {
+      buckets.push(bucket);
+      bucketVehicleIndexes.push(index + 1);
+    }
+  });
+  await writeRows(transaction, [
+    vehicles.map((vehicle) => vehicle.vehicleId),
+    encodeFloat8Array(bucketVehicleIndexes, Number),
+    encodeFloat8Array(buckets, (bucket) => bucket.startMs),
+    encodeByteaArray(buckets.map((bucket) => bucket.samples)),
+    encodeByteaArray(vehicles.map((vehicle) => vehicle.state)),
+    encodeFloat8Array(vehicles, (vehicle) => vehicle.replayFromMs),
+    ...SNAPSHOT_COLUMNS.map((column) =>
+      encodeFloat8Array(vehicles, ({ snapshot }) => snapshot[column]),
     ),
-  );
+  ]);
+  await saveDailySummaries(transaction, summaries);
+}
+
+/** Writes `vehicle` with `changes`. */
+export function saveVehicle(
+  transaction: Executor,
+  vehicle: LockedVehicle,
+  changes: Partial<VehicleWrite>,
+): Promise<void> {
+  return saveVehicles(transaction, [
+    encodeVehicle({ ...vehicle, samples: [], closedDays: [], ...changes }),
+  ]);
 }

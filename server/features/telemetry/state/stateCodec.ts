@@ -15,29 +15,23 @@ interface Layout<State> {
   fromArrays(arrays: unknown[][] | undefined): State;
 }
 
+/** Compiles the two conversions: looping over the keys would take a quarter of ingestion's time. */
 function createLayout<State extends Record<string, object>>(initialState: State): Layout<State> {
-  type Fields = Record<string, unknown>;
-  const reducers = Object.entries(initialState).map(([name, initialFields]) => ({
-    name,
-    initialFields,
-    keys: Object.keys(initialFields),
-  }));
-  return {
-    toArrays: (state) =>
-      reducers.map(({ name, keys }) => {
-        const fields = state[name] as Fields;
-        return keys.map((key) => fields[key]);
-      }),
-    fromArrays(arrays) {
-      const state: Fields = { ...initialState };
-      reducers.forEach(({ name, initialFields, keys }, reducerIndex) => {
-        const fields: Fields = { ...initialFields };
-        arrays?.[reducerIndex]?.forEach((value, index) => (fields[keys[index] as string] = value));
-        state[name] = fields;
-      });
-      return state as State;
-    },
-  };
+  const reducers = Object.entries(initialState);
+  const arrays = reducers.map(
+    ([name, fields]) => `[${Object.keys(fields).map((key) => `state.${name}.${key}`)}]`,
+  );
+  const objects = reducers.map(([name, fields], reducerIndex) => {
+    const values = `arrays[${reducerIndex}]`;
+    const properties = Object.entries(fields).map(
+      ([key, initialValue], index) =>
+        `${key}: ${values}?.length > ${index} ? ${values}[${index}] : ${JSON.stringify(initialValue)}`,
+    );
+    return `${name}: {${properties}}`;
+  });
+  return new Function(
+    `return { toArrays: (state) => [${arrays}], fromArrays: (arrays = []) => ({${objects}}) }`,
+  )();
 }
 
 const trackingLayout = createLayout(INITIAL_TRACKING);

@@ -4,31 +4,26 @@ import type { IngestKey } from '../../../../../contracts/schemas/trackers';
 import { createBatchLoader } from '../../../../database/batchLoader';
 import type { Database, Executor } from '../../../../database/database';
 import { fetchSequencePage } from '../../../../database/pagination';
+import { prepareStatement } from '../../../../database/preparedStatements';
 import type { Tables } from '../../../../database/tables';
 
 interface IngestScope {
   allowedDeviceId: string | null;
 }
 
-const LOAD_KEYS_SQL = `
+const selectScopes = prepareStatement<IngestScope & { ordinality: number }>(
+  'load_ingest_keys',
+  `
   select input.ordinality, vehicles.tracker_device_id as "allowedDeviceId"
   from unnest((select $1::bytea[])) with ordinality as input(key_hash)
   join ingest_keys using (key_hash)
-  left join vehicles on vehicles.id = ingest_keys.vehicle_id`;
+  left join vehicles on vehicles.id = ingest_keys.vehicle_id`,
+);
 
-export function createIngestKeyLoader({
-  pool,
-}: Database): (keyHash: string) => Promise<IngestScope | undefined> {
-  return createBatchLoader<IngestScope>(
-    async (keyHashes) =>
-      (
-        await pool.query({
-          name: 'load_ingest_keys',
-          text: LOAD_KEYS_SQL,
-          values: [keyHashes],
-        })
-      ).rows,
-  );
+export function createIngestKeyLoader(
+  database: Database,
+): (keyHash: string) => Promise<IngestScope | undefined> {
+  return createBatchLoader((keyHashes) => selectScopes(database, [keyHashes]));
 }
 
 export function listIngestKeys(executor: Executor, page: PageQuery): Promise<Page<IngestKey>> {
