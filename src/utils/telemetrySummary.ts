@@ -41,7 +41,10 @@ export function readVoltage({ packVoltage, measuredAt }: Telemetry, nowMs: numbe
   return buildReading(packVoltage ?? null, measuredAt.packVoltage ?? null, nowMs);
 }
 
-export function getHeatLevel({ tempC, isTempOverRange }: Telemetry): TemperatureLevel {
+export function getHeatLevel({
+  tempC,
+  isTempOverRange,
+}: Pick<Telemetry, 'tempC' | 'isTempOverRange'>): TemperatureLevel {
   return isTempOverRange ? 'critical' : getTemperatureLevel(getDisplayValue('tempC', tempC) ?? 0);
 }
 

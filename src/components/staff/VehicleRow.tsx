@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Vehicle } from '../../../contracts/schemas/vehicles';
-import {
-  getDisplayValue,
-  getTemperatureLevel,
-  isLowCharge,
-  isStale,
-} from '../../../contracts/telemetryRules';
+import { getDisplayValue, isLowCharge, isStale } from '../../../contracts/telemetryRules';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatAge, formatPerson, formatTemperature, joinCaption } from '../../utils/format';
+import { getHeatLevel } from '../../utils/telemetrySummary';
 import { TEMPERATURE_TONES } from '../telemetry/MetricCard';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
@@ -21,7 +17,7 @@ export function VehicleRow({
   const { t } = useTranslation();
   const nowMs = useServerTime();
   const { socPct, tempC, reportedAt } = vehicle;
-  const level = getTemperatureLevel(tempC ?? 0);
+  const level = getHeatLevel(vehicle);
   const chips = [
     level !== 'normal' && (
       <Chip

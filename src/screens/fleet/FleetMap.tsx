@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Vehicle } from '../../../contracts/schemas/vehicles';
-import { getTemperatureLevel, isLowCharge, isStale } from '../../../contracts/telemetryRules';
+import { isLowCharge, isStale } from '../../../contracts/telemetryRules';
 import { MapPanel } from '../../components/telemetry/MapPanel';
 import { TEMPERATURE_TONES } from '../../components/telemetry/MetricCard';
 import { AppText } from '../../components/ui/AppText';
@@ -11,14 +11,13 @@ import type { PagedQuery } from '../../hooks/useApi';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { MapMarker } from '../../platform/types';
 import { spacing } from '../../theme/tokens';
+import { getHeatLevel } from '../../utils/telemetrySummary';
 
-function buildMarker(
-  { id, lat, lng, fixAt, tempC, socPct, registrationNo }: Vehicle,
-  nowMs: number,
-): MapMarker[] {
+function buildMarker(vehicle: Vehicle, nowMs: number): MapMarker[] {
+  const { id, lat, lng, fixAt, socPct, registrationNo } = vehicle;
   if (lat === null || lng === null || fixAt === null) return [];
   const warningTone =
-    TEMPERATURE_TONES[getTemperatureLevel(tempC ?? 0)] ??
+    TEMPERATURE_TONES[getHeatLevel(vehicle)] ??
     (isLowCharge(socPct ?? 100) ? 'warning' : undefined);
   return [
     {
