@@ -135,11 +135,7 @@ export async function seedTour(server) {
     trackerDeviceId: 'demo-48',
     assignedUserId: voltageDriver.id,
   });
-  await sendSkewedReports(server, voltageVehicle, -330, {
-    packVoltage: 51.2,
-    lat: 28.6,
-    lng: 77.1,
-  });
+  await sendSkewedReports(server, voltageVehicle, -330, { packVoltage: 51.2 });
   return {
     visitor: { baseUrl: server.url },
     newDriver: await server.createUser({ name: '' }),
