@@ -18,6 +18,7 @@ export const Vehicle = Type.Object({
   driverPhone: Nullable(Type.String()),
   socPct: Nullable(Type.Number()),
   tempC: Nullable(Type.Number()),
+  isTempOverRange: Type.Boolean(),
   lat: Nullable(Type.Number()),
   lng: Nullable(Type.Number()),
   fixAt: Nullable(Timestamp),
