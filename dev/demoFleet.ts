@@ -17,9 +17,9 @@ export const VEHICLE_COMMANDS = {
 } as const;
 
 export const CLOCK_COMMANDS = {
-  clockBehind: '5½ h behind',
+  clockBehind: '5 h 30 min behind',
   clockCorrect: 'Correct',
-  clockAhead: '5½ h ahead',
+  clockAhead: '5 h 30 min ahead',
 } as const;
 
 export const SENSOR_COMMANDS = { allSensors: 'All sensors', gpsOnly: 'GPS only' } as const;

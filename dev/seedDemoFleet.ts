@@ -1,12 +1,12 @@
 import { getCalendarMonth, HOUR_MS } from '../contracts/calendar';
 import { DOCUMENT_TYPES } from '../contracts/enums';
 import { MAX_REPORTS_PER_REQUEST } from '../contracts/limits';
-import type { Dependencies } from '../server/config/dependencies';
 import { requireSuccess } from './apiClient';
 import { TEST_LOGINS } from './demoFleet';
 import type { FleetFixtures, TestUser } from './harness/fleetFixtures';
 import { simulateHistory } from './simulator/rickshaw';
-import { LIVE_DEVICE_IDS } from './simulator/startSimulator';
+import { ALL_SENSOR_DEVICE_IDS, GPS_ONLY_DEVICE_ID } from './simulator/startSimulator';
+import { getRoutePosition } from './simulator/streetGrid';
 import { createSpecimenPdf, drawSpecimenCard } from './specimens';
 
 type CreatedRecord = { id: string };
@@ -15,7 +15,7 @@ async function seedVehicles(
   { createVehicle, sendReports }: FleetFixtures,
   drivers: TestUser[],
 ): Promise<void> {
-  for (const [index, deviceId] of [...LIVE_DEVICE_IDS, 'demo-silent'].entries()) {
+  for (const [index, deviceId] of [...ALL_SENSOR_DEVICE_IDS, 'demo-silent'].entries()) {
     const vehicle = await createVehicle({
       registrationNo: `DL1ER000${index + 1}`,
       trackerDeviceId: deviceId,
@@ -34,7 +34,7 @@ async function seedVehicles(
     const reports = simulateHistory(
       { ...state },
       index === 0 ? 30 : 5,
-      Date.now() - (LIVE_DEVICE_IDS.includes(deviceId) ? 0 : 5 * HOUR_MS),
+      Date.now() - (ALL_SENSOR_DEVICE_IDS.includes(deviceId) ? 0 : 5 * HOUR_MS),
     );
     while (reports.length > 0)
       await sendReports(vehicle, ...reports.splice(0, MAX_REPORTS_PER_REQUEST));
@@ -42,9 +42,11 @@ async function seedVehicles(
   await createVehicle({ registrationNo: 'DL1ER0007', trackerDeviceId: 'demo-new' });
   const gpsOnlyVehicle = await createVehicle({
     registrationNo: 'DL1ER0008',
-    trackerDeviceId: 'demo-gps-only',
+    trackerDeviceId: GPS_ONLY_DEVICE_ID,
   });
-  await sendReports(gpsOnlyVehicle, { lat: 28.61, lng: 77.23 }, { deviceId: 'demo-unregistered' });
+  await sendReports(gpsOnlyVehicle, getRoutePosition(ALL_SENSOR_DEVICE_IDS.length, 0), {
+    deviceId: 'demo-unregistered',
+  });
 }
 
 async function seedRewards(
@@ -92,10 +94,7 @@ async function seedDocuments({ staff }: FleetFixtures, driver: TestUser): Promis
 }
 
 /** Fills an empty database with a small fleet, through the API. */
-export async function seedDemoFleet(
-  dependencies: Dependencies,
-  fixtures: FleetFixtures,
-): Promise<void> {
+export async function seedDemoFleet(fixtures: FleetFixtures): Promise<void> {
   const drivers = [await fixtures.createUser({ ...TEST_LOGINS.driver, language: 'hi' })];
   for (let number = 2; number <= 7; number += 1)
     drivers.push(

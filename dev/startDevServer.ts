@@ -73,7 +73,6 @@ export async function startDevServer({
   if (storage.needsSeed) {
     console.log('Seeding the demo fleet...');
     await seedDemoFleet(
-      dependencies,
       await createFleetFixtures(database, loopbackUrl, { staffFields: TEST_LOGINS.staff }),
     );
     await storage.markSeeded();

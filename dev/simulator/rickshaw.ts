@@ -30,6 +30,8 @@ export interface Rickshaw {
   isGpsOnly?: boolean;
 }
 
+export type RegisteredRickshaw = Rickshaw & { vehicleId: string };
+
 export function advanceRickshaw(rickshaw: Rickshaw, elapsedMs: number): void {
   const hours = elapsedMs / HOUR_MS;
   if (rickshaw.mode === 'driving') {

@@ -3,21 +3,24 @@ import type { Database } from '../../server/database/database';
 import { findUserByPhone } from '../../server/features/registry/users/repository';
 import { requireSuccess, type ApiClient } from '../apiClient';
 import { TEST_LOGINS, type SimulatorCommand } from '../demoFleet';
-import { advanceRickshaw, buildReport, type Rickshaw } from './rickshaw';
+import { overrideTracking } from './overrideTracking';
+import { advanceRickshaw, buildReport, type RegisteredRickshaw, type Rickshaw } from './rickshaw';
 
 const REPORT_INTERVAL_MS = 5 * SECOND_MS;
 const RECHARGE_BELOW_PCT = 8;
 /** The error of a tracker that confuses India's time with UTC. */
 const CLOCK_SKEW_MS = 330 * MINUTE_MS;
-export const LIVE_DEVICE_IDS = ['demo-1', 'demo-2', 'demo-3', 'demo-4', 'demo-5'];
+export const ALL_SENSOR_DEVICE_IDS = ['demo-1', 'demo-2', 'demo-3', 'demo-4', 'demo-5'];
+export const GPS_ONLY_DEVICE_ID = 'demo-gps-only';
+const LIVE_DEVICE_IDS = [...ALL_SENSOR_DEVICE_IDS, GPS_ONLY_DEVICE_ID];
 
 const COMMAND_CHANGES: Record<SimulatorCommand, Partial<Rickshaw>> = {
   drive: { mode: 'driving', targetTempC: undefined, tempC: 34, hasLostGps: false },
-  charge: { mode: 'charging' },
-  lowCharge: { mode: 'driving', socPct: 15 },
-  warm: { tempC: 48, targetTempC: 48 },
-  critical: { tempC: 57, targetTempC: 57 },
-  spike: { tempC: 38, targetTempC: 51 },
+  charge: { mode: 'charging', isGpsOnly: false },
+  lowCharge: { mode: 'driving', socPct: 15, isGpsOnly: false },
+  warm: { tempC: 48, targetTempC: 48, isGpsOnly: false },
+  critical: { tempC: 57, targetTempC: 57, isGpsOnly: false },
+  spike: { tempC: 38, targetTempC: 51, isGpsOnly: false },
   staleFix: { hasLostGps: true },
   noFix: { hasLostGps: true },
   unlink: {},
@@ -33,7 +36,7 @@ export interface Simulator {
   stopSimulator(): void;
 }
 
-async function resumeRickshaws(database: Database): Promise<(Rickshaw & { vehicleId: string })[]> {
+async function resumeRickshaws(database: Database): Promise<RegisteredRickshaw[]> {
   const snapshots = await database
     .selectFrom('vehicles')
     .innerJoin('telemetrySnapshots', 'vehicleId', 'id')
@@ -51,19 +54,24 @@ async function resumeRickshaws(database: Database): Promise<(Rickshaw & { vehicl
     tempC: 34,
     runHours: snapshot.runHours ?? 0,
     odometerKm: snapshot.odometerKm ?? 0,
+    isGpsOnly: snapshot.trackerDeviceId === GPS_ONLY_DEVICE_ID,
+    clockOffsetMs: snapshot.clockOffsetMinutes * MINUTE_MS,
   }));
 }
 
 /** Drives the demo vehicles on from their stored state, reporting through the real ingestion route. */
 export async function startSimulator(database: Database, tracker: ApiClient): Promise<Simulator> {
   const rickshaws = await resumeRickshaws(database);
-  const sendReports = (): Promise<unknown> =>
-    requireSuccess(
-      tracker.post(
-        '/ingest/reports',
-        rickshaws.map((rickshaw) => buildReport(rickshaw, Date.now())),
-      ),
-    );
+  let lastRequest: Promise<unknown> | undefined;
+  /** Runs one request at a time, so that no report in flight undoes `applyChange`. */
+  function sendReports(applyChange?: () => Promise<void>): Promise<unknown> {
+    lastRequest = Promise.allSettled([lastRequest]).then(async () => {
+      await applyChange?.();
+      const reports = rickshaws.map((rickshaw) => buildReport(rickshaw, Date.now()));
+      return requireSuccess(tracker.post('/ingest/reports', reports));
+    });
+    return lastRequest;
+  }
   await sendReports();
 
   const timer = setInterval(() => {
@@ -82,28 +90,10 @@ export async function startSimulator(database: Database, tracker: ApiClient): Pr
     async runCommand(command) {
       const [rickshaw] = rickshaws;
       if (!rickshaw) throw new Error('No demo vehicle exists. Run: npm run dev -- --reset');
-      if (command === 'critical' || command === 'spike') {
-        // Forgets the open episode and its readings, so that each press sends its SMS.
-        const { vehicleId } = rickshaw;
-        await database
-          .deleteFrom('historyBuckets')
-          .where('vehicleId', '=', vehicleId)
-          .where('startMs', '>', Date.now() - 25 * MINUTE_MS)
-          .execute();
-        await database.deleteFrom('alerts').where('vehicleId', '=', vehicleId).execute();
-      }
-      Object.assign(rickshaw, COMMAND_CHANGES[command]);
-      await sendReports();
-      // Ingestion never moves a fix back in time, so these two write to the snapshot directly.
-      const snapshotUpdate = database
-        .updateTable('telemetrySnapshots')
-        .where('vehicleId', '=', rickshaw.vehicleId);
-      if (command === 'staleFix')
-        await snapshotUpdate
-          .set({ fixAtMs: Date.now() - 20 * MINUTE_MS - REPORT_INTERVAL_MS })
-          .execute();
-      if (command === 'noFix')
-        await snapshotUpdate.set({ fixAtMs: null, lat: null, lng: null }).execute();
+      await sendReports(() => {
+        Object.assign(rickshaw, COMMAND_CHANGES[command]);
+        return overrideTracking(database, rickshaw, command);
+      });
       const driver = await findUserByPhone(database, TEST_LOGINS.driver.phone);
       if (command === 'unlink' || driver?.vehicleId === null) {
         await database

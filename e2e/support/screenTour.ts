@@ -122,7 +122,7 @@ function listStops(text, server, { vehicleId, id: driverId }) {
 }
 
 export async function seedTour(server) {
-  await seedDemoFleet(server, server);
+  await seedDemoFleet(server);
   await server.sendReports({ trackerDeviceId: 'demo-2' }, { tempC: 57 });
   const user = await findUserByPhone(server.database, TEST_LOGINS.driver.phone);
   const driver = Object.assign(
