@@ -2,7 +2,7 @@
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
 import type { Database } from '../../server/database/database';
 import { lockVehicle } from '../../server/features/telemetry/snapshots/lockVehicles';
-import { saveVehicles } from '../../server/features/telemetry/snapshots/saveVehicles';
+import { saveVehicle } from '../../server/features/telemetry/snapshots/saveVehicles';
 import { carryOverCounter } from '../../server/features/telemetry/state/counters';
 import {
   INITIAL_TRACKING,
@@ -48,10 +48,10 @@ export async function overrideTracking(
   const getOverride = OVERRIDES[command];
   if (!getOverride) return;
   await database.transaction().execute(async (transaction) => {
-    const { state, ...vehicle } = requireFound(await lockVehicle(transaction, rickshaw.vehicleId));
-    const tracking = { ...state.tracking, ...getOverride(state.tracking, rickshaw) };
-    await saveVehicles(transaction, [
-      { ...vehicle, state: { ...state, tracking }, samples: [], closedDays: [] },
-    ]);
+    const vehicle = requireFound(await lockVehicle(transaction, rickshaw.vehicleId));
+    const { tracking, analysis } = vehicle.state;
+    await saveVehicle(transaction, vehicle, {
+      state: { tracking: { ...tracking, ...getOverride(tracking, rickshaw) }, analysis },
+    });
   });
 }

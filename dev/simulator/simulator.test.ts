@@ -1,0 +1,36 @@
+import { afterAll, expect, it } from 'vitest';
+import { startSuiteServer } from '../harness/suiteServer';
+import { startSimulator } from './startSimulator';
+
+const { database, tracker, staff, createVehicle } = await startSuiteServer();
+const { id } = await createVehicle({ trackerDeviceId: 'demo-1' });
+const simulator = await startSimulator(database, tracker);
+afterAll(simulator.stopSimulator);
+
+async function getTelemetryAfter(command) {
+  await simulator.runCommand(command);
+  return (await staff.get(`/vehicles/${id}/telemetry`)).body;
+}
+
+it('removes, ages and restores the fix', async () => {
+  expect(await getTelemetryAfter('noFix')).toMatchObject({ lat: null, fixAt: null });
+  const { fixAt } = await getTelemetryAfter('staleFix');
+  expect(Date.parse(fixAt)).toBeLessThan(Date.now() - 20 * 60_000);
+  const telemetry = await getTelemetryAfter('drive');
+  expect(telemetry.fixAt).toBe(telemetry.measuredAt.socPct);
+});
+
+it('switches between GPS only and all sensors', async () => {
+  expect(await getTelemetryAfter('gpsOnly')).toMatchObject({
+    socPct: null,
+    tempC: null,
+    packVoltage: expect.closeTo(53.6, 0),
+  });
+  expect(await getTelemetryAfter('allSensors')).toMatchObject({ tempC: 34 });
+});
+
+it('raises an alert for each critical command', async () => {
+  await simulator.runCommand('critical');
+  await simulator.runCommand('critical');
+  expect((await staff.get(`/alerts?vehicleId=${id}`)).body.items).toHaveLength(2);
+});
