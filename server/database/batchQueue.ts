@@ -18,25 +18,32 @@ interface BatchQueue<Item, Result> {
 
 /** Requests that arrive while earlier batches are in flight share one query or commit. */
 export function createBatchQueue<Item, Result>(
-  baseConcurrency: number,
+  maxConcurrency: number,
   runBatch: (items: Item[]) => Promise<Result>,
 ): BatchQueue<Item, Result> {
   const queue: QueuedRequest<Item, Result>[] = [];
   let queuedItemCount = 0;
   let inFlightCount = 0;
+  let lastBatchSize = 0;
+  let isStartScheduled = false;
 
   function finishBatch(): void {
     inFlightCount -= 1;
     startBatches();
   }
 
-  /** Waiting makes small batches larger. Once they are full, more of them run at a time instead. */
-  function getConcurrencyLimit(): number {
-    return queuedItemCount >= MAX_BATCH_ITEMS ? 2 * baseConcurrency : baseConcurrency;
+  /** A batch has a fixed cost, so one only overlaps another when it is at least as large. */
+  function canStartBatch(): boolean {
+    return (
+      inFlightCount === 0 ||
+      (inFlightCount < maxConcurrency &&
+        queuedItemCount >= Math.min(lastBatchSize, MAX_BATCH_ITEMS))
+    );
   }
 
   function startBatches(): void {
-    while (queue.length > 0 && inFlightCount < getConcurrencyLimit()) {
+    isStartScheduled = false;
+    while (queue.length > 0 && canStartBatch()) {
       const items: Item[] = [];
       let requestCount = 0;
       for (const request of queue) {
@@ -46,6 +53,7 @@ export function createBatchQueue<Item, Result>(
       }
       queuedItemCount -= items.length;
       inFlightCount += 1;
+      lastBatchSize = items.length;
       const result = runBatch(items);
       result.then(finishBatch, finishBatch);
       for (const request of queue.splice(0, requestCount)) request.resolve(result);
@@ -61,7 +69,9 @@ export function createBatchQueue<Item, Result>(
     return new Promise((resolve) => {
       assertCapacity();
       queuedItemCount += items.length;
-      if (queue.push({ items, resolve }) === 1) setImmediate(startBatches);
+      queue.push({ items, resolve });
+      if (!isStartScheduled) setImmediate(startBatches);
+      isStartScheduled = true;
     });
   }
 

@@ -4,6 +4,7 @@ import { DAY_MS, toTimestamp } from '../../../contracts/calendar';
 import type { SmsStatus } from '../../../contracts/enums';
 import type { SmsTemplateName } from '../../config/smsTemplates';
 import type { Executor } from '../../database/database';
+import { matchAnyId } from '../../database/queryHelpers';
 
 /** Stored values; the lowest is sent first. Sign-in codes precede all of them: see `sendDirectSms`. */
 export const SMS_PRIORITIES = { driverSafety: 1, officeAlert: 2, notification: 3 } as const;
@@ -58,6 +59,11 @@ export function selectSmsStatus(sourceIdColumn: string): RawBuilder<SmsStatus | 
     where message.source_id = ${sql.ref(sourceIdColumn)}
     order by message.user_id is null, message.sequence_no limit 1
   )`;
+}
+
+/** Deletes the messages that `sourceIds` caused, so that the queued ones are not sent. */
+export async function deleteSourceSms(transaction: Executor, sourceIds: string[]): Promise<void> {
+  await transaction.deleteFrom('smsMessages').where(matchAnyId('sourceId', sourceIds)).execute();
 }
 
 /** Deletes the messages to the account `userId` and to each of its `phones`. */

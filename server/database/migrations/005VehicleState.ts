@@ -38,7 +38,10 @@ alter table telemetry_snapshots
   add heat_rank smallint generated always as (
     case when is_temp_over_range then -121 when temp_c >= 45 then -floor(temp_c) end
   ) stored,
-  add state bytea;
+  add state bytea,
+  add recent_start_ms bigint,
+  add recent_samples bytea,
+  set (fillfactor = 75);
 
 -- is_charging now holds the inferred state too.
 update telemetry_snapshots set
@@ -56,6 +59,12 @@ alter table telemetry_snapshots drop charging_at_ms;
 create index snapshots_overheated on telemetry_snapshots (heat_rank, vehicle_id) where heat_rank is not null;
 create index snapshots_corrected on telemetry_snapshots (correction_flags, vehicle_id) where correction_flags > 0;
 create index snapshots_to_replay on telemetry_snapshots (replay_from_ms) where replay_from_ms is not null;
+
+-- The newest samples wait in the snapshot, so that most reports write one row.
+create view history_samples as
+  select vehicle_id, start_ms, samples from history_buckets
+  union all
+  select vehicle_id, recent_start_ms, recent_samples from telemetry_snapshots where recent_start_ms is not null;
 
 create view daily_totals as
   select vehicle_id, summary.day_start_ms, distance_km, summary.run_hours, summary.soh_pct

@@ -41,6 +41,8 @@ export interface TelemetryTables {
     /** Bit n stands for `TRACKER_CORRECTIONS[n]`. */
     correctionFlags: number;
     state: Buffer | null;
+    recentStartMs: number | null;
+    recentSamples: Buffer | null;
     replayFromMs: number | null;
     heatRank: GeneratedAlways<number | null>;
     lowChargeRank: GeneratedAlways<number | null>;
@@ -48,6 +50,8 @@ export interface TelemetryTables {
     lacksBatteryFields: GeneratedAlways<boolean | null>;
   };
   historyBuckets: { vehicleId: string; startMs: number; samples: Buffer };
+  /** A view of the buckets and each snapshot's recent samples. */
+  historySamples: TelemetryTables['historyBuckets'];
   dailySummaries: {
     vehicleId: string;
     dayStartMs: number;

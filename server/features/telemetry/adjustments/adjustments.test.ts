@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { startSuiteServer } from '../../../../dev/harness/suiteServer';
 import { getPastTimestamp } from '../../../../dev/harness/testData';
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({ alertPhones: ['9000000099'] });
 const { staff, clock } = server;
 let vehicle;
 beforeEach(async () => {
@@ -39,8 +39,11 @@ it('continues the totals with a replacement tracker, and names the correction', 
   ]);
 });
 
-it("discards the other unit's values and history when a mistyped id is corrected", async () => {
-  await sendLive({ socPct: 9, odometerKm: 70_000, lat: 19, lng: 72 }, { odometerKm: 70_002 });
+it("discards the other unit's values, history and alerts when a mistyped id is corrected", async () => {
+  await sendLive(
+    { socPct: 9, tempC: 60, odometerKm: 70_000, lat: 19, lng: 72 },
+    { odometerKm: 70_002 },
+  );
   await changeTracker({ discardTelemetry: true });
   expect(await getTelemetry()).toMatchObject({
     socPct: null,
@@ -52,6 +55,8 @@ it("discards the other unit's values and history when a mistyped id is corrected
     { socPct: [], tempC: [] },
     0,
   ]);
+  expect((await staff.get(`/alerts?vehicleId=${vehicle.id}`)).body.items).toEqual([]);
+  expect(await server.database.selectFrom('smsMessages').select('id').execute()).toEqual([]);
   await sendLive({ odometerKm: 120, lat: 28.6, lng: 77.2 });
   expect(await getTelemetry()).toMatchObject({ odometerKm: 120, lat: 28.6 });
 });

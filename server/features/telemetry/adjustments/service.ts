@@ -1,6 +1,8 @@
 /** Changes that staff make to a vehicle's telemetry. */
+import { deleteSourceSms } from '../../../common/notifications/smsOutbox';
 import type { Executor } from '../../../database/database';
 import { requireFound } from '../../../utils/errors';
+import { deleteVehicleAlerts } from '../alerts/repository';
 import { deleteHistory, loadSamples } from '../history/repository';
 import { getBucketStartMs } from '../history/sampleCodec';
 import { replayHistory } from '../replay/service';
@@ -49,7 +51,7 @@ async function truncateHistory(
   await deleteHistory(transaction, vehicle.vehicleId, fromMs);
   if (fromMs === 0) return INITIAL_STATE;
 
-  await saveVehicle(transaction, vehicle, { samples });
+  await saveVehicle(transaction, vehicle, { samples, recentBucket: undefined });
   const { odometer, runHours } = vehicle.state.tracking;
   const truncated = {
     ...vehicle.state.analysis,
@@ -81,12 +83,17 @@ export async function discardTelemetry(
   const vehicle = requireFound(await lockVehicle(transaction, vehicleId));
   const hasReported = vehicle.state.tracking.receipt.trackerAssignedAtMs >= assignedAtMs;
   if (!hasReported) return;
+  await deleteSourceSms(
+    transaction,
+    await deleteVehicleAlerts(transaction, vehicleId, assignedAtMs),
+  );
   // The open day has no summary yet, so the replay must start no later than that day.
   const fromMs = Math.min(assignedAtMs, vehicle.state.analysis.day.lastSampleAtMs + 1);
   const { tracking, analysis } = await truncateHistory(transaction, vehicle, fromMs, nowMs);
   const receipt = { ...tracking.receipt, trackerAssignedAtMs: vehicle.trackerAssignedAtMs };
   await saveVehicle(transaction, vehicle, {
     state: { tracking: { ...tracking, receipt }, analysis },
+    recentBucket: undefined,
   });
 }
 

@@ -135,3 +135,18 @@ export async function deleteExpiredAlerts(executor: Executor, nowMs: number): Pr
     .where('raisedAt', '<', toTimestamp(nowMs - RETENTION_MS))
     .execute();
 }
+
+/** Deletes the alerts raised from `fromMs` on, and returns their ids. */
+export async function deleteVehicleAlerts(
+  transaction: Executor,
+  vehicleId: string,
+  fromMs: number,
+): Promise<string[]> {
+  const alerts = await transaction
+    .deleteFrom('alerts')
+    .where('vehicleId', '=', vehicleId)
+    .where('raisedAt', '>=', toTimestamp(fromMs))
+    .returning('id')
+    .execute();
+  return alerts.map((alert) => alert.id);
+}

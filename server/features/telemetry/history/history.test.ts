@@ -58,7 +58,7 @@ it('moves buckets into new partitions, expires them after 35 days and keeps the 
   const countBuckets = async () =>
     (
       await server.database
-        .selectFrom('historyBuckets')
+        .selectFrom('historySamples')
         .selectAll()
         .where('vehicleId', '=', vehicle.id)
         .execute()

@@ -17,7 +17,7 @@ async function createPartition(transaction: Executor, startMs: number): Promise<
   await sql
     .raw(
       `
-    create table ${name} (like history_buckets including all) with (fillfactor = 50);
+    create table ${name} (like history_buckets including all) with (fillfactor = 80);
     with moved as (
       delete from history_buckets_default where start_ms >= ${startMs} and start_ms < ${endMs} returning *
     ) insert into ${name} select * from moved;
@@ -49,6 +49,11 @@ export function maintainHistoryPartitions(database: Database, nowMs: number): Pr
       delete from history_buckets_default as bucket
       where start_ms < ${oldestMs} and not exists (
         select from telemetry_snapshots where vehicle_id = bucket.vehicle_id and replay_from_ms < ${oldestMs}
+      )`.execute(transaction);
+    await sql`
+      update telemetry_snapshots set recent_start_ms = null, recent_samples = null where vehicle_id in (
+        select vehicle_id from telemetry_snapshots where recent_start_ms < ${oldestMs} and replay_from_ms is null
+        for no key update skip locked
       )`.execute(transaction);
     if (expiredNames.length + missingStartTimes.length > 0)
       await sql`lock table only history_buckets`.execute(transaction);

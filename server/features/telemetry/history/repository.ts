@@ -3,8 +3,9 @@ import { getDayStartMs } from '../../../../contracts/calendar';
 import { MAX_REPORT_AGE_MS } from '../../../../contracts/limits';
 import type { Executor } from '../../../database/database';
 import type { Tables } from '../../../database/tables';
-import type { Sample } from '../state/sample';
-import { decodeBuckets, getBucketStartMs } from './sampleCodec';
+import type { TimeRange } from '../state/clock';
+import { SAMPLE_TIME_UNIT_MS, type Sample } from '../state/sample';
+import { decodeBuckets, encodeBuckets, getBucketStartMs } from './sampleCodec';
 
 export type DailySummary = Tables['dailySummaries'];
 export type DailyTotals = Selectable<Tables['dailyTotals']>;
@@ -17,7 +18,7 @@ export async function loadSamples(
   toMs: number,
 ): Promise<Sample[]> {
   const buckets = await executor
-    .selectFrom('historyBuckets')
+    .selectFrom('historySamples')
     .select(['startMs', 'samples'])
     .where('vehicleId', '=', vehicleId)
     .where('startMs', '>=', getBucketStartMs(fromMs))
@@ -41,16 +42,17 @@ export function loadDailyTotals(
     .execute();
 }
 
-export function loadDailySummaries(
-  executor: Executor,
+/** Deletes and returns the summaries from `fromMs` on. */
+export function takeDailySummaries(
+  transaction: Executor,
   vehicleId: string,
   fromMs: number,
 ): Promise<DailySummary[]> {
-  return executor
-    .selectFrom('dailySummaries')
-    .selectAll()
+  return transaction
+    .deleteFrom('dailySummaries')
     .where('vehicleId', '=', vehicleId)
     .where('dayStartMs', '>=', fromMs)
+    .returningAll()
     .execute();
 }
 
@@ -89,6 +91,26 @@ export async function saveDailySummaries(
       closing_odometer_km = excluded.closing_odometer_km, closing_run_hours = excluded.closing_run_hours,
       discharge_km = excluded.discharge_km, discharge_pct = excluded.discharge_pct,
       checkpoint = excluded.checkpoint`.execute(transaction);
+}
+
+/** Removes the samples from `fromMs` to `toMs`, both included. */
+export async function deleteSamples(
+  transaction: Executor,
+  vehicleId: string,
+  { fromMs, toMs }: TimeRange,
+): Promise<void> {
+  const buckets = await transaction
+    .deleteFrom('historyBuckets')
+    .where('vehicleId', '=', vehicleId)
+    .where('startMs', '>=', getBucketStartMs(fromMs))
+    .where('startMs', '<=', toMs)
+    .returning(['startMs', 'samples'])
+    .execute();
+  const remaining = decodeBuckets(buckets).filter(
+    ({ atMs }) => atMs <= fromMs - SAMPLE_TIME_UNIT_MS || atMs > toMs,
+  );
+  const rows = encodeBuckets(remaining).map((bucket) => ({ ...bucket, vehicleId }));
+  if (rows.length > 0) await transaction.insertInto('historyBuckets').values(rows).execute();
 }
 
 /** Deletes the buckets and summaries that hold `fromMs` or any later time. */

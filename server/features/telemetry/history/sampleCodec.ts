@@ -64,9 +64,9 @@ function isSameSample(first: Sample, second: Sample | undefined): boolean {
   );
 }
 
-/** Encodes one vehicle's `samples`, in any order, as one bucket per interval. */
-export function encodeBuckets(samples: Sample[]): Bucket[] {
-  const buckets: Bucket[] = [];
+/** Encodes one vehicle's `samples`, in any order, as one bucket per interval, after `firstBucket`. */
+export function encodeBuckets(samples: Sample[], firstBucket?: Bucket): Bucket[] {
+  const buckets: Bucket[] = firstBucket ? [{ ...firstBucket }] : [];
   samples.forEach((sample, index) => {
     if (isSameSample(sample, samples[index + 1])) return;
     const startMs = getBucketStartMs(sample.atMs);

@@ -2,6 +2,7 @@ import type { ReportRejectionCode } from '../../../../contracts/enums';
 import type { Dependencies } from '../../../config/dependencies';
 import { groupBy } from '../../../utils/groupBy';
 import { raiseAlerts } from '../alerts/service';
+import { deleteSamples } from '../history/repository';
 import { lockVehiclesByDevice, type LockedVehicle } from '../snapshots/lockVehicles';
 import {
   encodeVehicle,
@@ -10,6 +11,7 @@ import {
   type VehicleWrite,
 } from '../snapshots/saveVehicles';
 import { applyReport, type VehicleEvent } from '../state/applyReport';
+import type { TimeRange } from '../state/clock';
 import type { TelemetryReport } from '../state/report';
 
 export interface QueuedReport {
@@ -26,23 +28,27 @@ function compareReports(first: QueuedReport, second: QueuedReport): number {
   return first.receivedAtMs - second.receivedAtMs || getTime(first) - getTime(second);
 }
 
-function applyReports(
-  vehicle: LockedVehicle,
-  reports: QueuedReport[],
-): VehicleWrite & { events: VehicleEvent[] } {
+interface VehicleOutcome extends VehicleWrite {
+  events: VehicleEvent[];
+  misdatedRange: TimeRange | undefined;
+}
+
+function applyReports(vehicle: LockedVehicle, reports: QueuedReport[]): VehicleOutcome {
   const { vehicleId, trackerAssignedAtMs, linkedAtMs } = vehicle;
-  const write: ReturnType<typeof applyReports> = {
+  const write: VehicleOutcome = {
     vehicleId,
     state: vehicle.state,
+    recentBucket: vehicle.recentBucket,
     replayFromMs: vehicle.replayFromMs,
     samples: [],
     closedDays: [],
     events: [],
+    misdatedRange: undefined,
   };
   reports.sort(compareReports).forEach((queued, index) => {
     const { report, receivedAtMs } = queued;
     const isNewestOfRequest = reports[index + 1]?.receivedAtMs !== receivedAtMs;
-    const { state, isAccepted, events, sample, isLate, closedDay } = applyReport(
+    const { state, isAccepted, events, sample, isLate, closedDay, misdatedRange } = applyReport(
       write.state,
       report,
       { trackerAssignedAtMs, linkedAtMs, receivedAtMs, isNewestOfRequest },
@@ -53,6 +59,10 @@ function applyReports(
     if (sample) write.samples.push(sample);
     if (sample && isLate)
       write.replayFromMs = Math.min(sample.atMs, write.replayFromMs ?? Infinity);
+    if (misdatedRange) {
+      write.misdatedRange = misdatedRange;
+      write.replayFromMs = Math.min(misdatedRange.fromMs, write.replayFromMs ?? Infinity);
+    }
     if (closedDay) write.closedDays.push(closedDay);
   });
   return write;
@@ -64,12 +74,16 @@ export function commitReports(dependencies: Dependencies, reports: QueuedReport[
   return dependencies.database.transaction().execute(async (transaction) => {
     const vehicles: EncodedVehicle[] = [];
     const events: (VehicleEvent & { vehicleId: string })[] = [];
+    const misdatedRanges = new Map<string, TimeRange>();
     await lockVehiclesByDevice(transaction, [...reportsByDevice.keys()], (vehicle) => {
       const write = applyReports(vehicle, reportsByDevice.get(vehicle.deviceId) ?? []);
-      vehicles.push(encodeVehicle(write));
+      vehicles.push(encodeVehicle(write, !write.misdatedRange));
+      if (write.misdatedRange) misdatedRanges.set(vehicle.vehicleId, write.misdatedRange);
       for (const event of write.events) events.push({ ...event, vehicleId: vehicle.vehicleId });
     });
     await saveVehicles(transaction, vehicles);
+    for (const [vehicleId, range] of misdatedRanges)
+      await deleteSamples(transaction, vehicleId, range);
     if (events.length > 0) await raiseAlerts(transaction, dependencies, events);
   });
 }

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { HOUR_MS, toTimestamp } from '../../../../contracts/calendar';
 import { startSuiteServer } from '../../../../dev/harness/suiteServer';
 import { shuffleItems } from '../../../../dev/harness/testData';
+import { loadSamples } from '../history/repository';
 import { buildPhaseReports, getPosition } from '../state/testing/virtualTracker';
 import { replayLateReports } from './service';
 
@@ -89,4 +90,17 @@ it('reports range, charging state and time to full after a shuffled backlog', as
     isCharging: true,
     estimatedMinutesToFull: 180,
   });
+});
+
+it('removes the samples that were filed too early while a new offset was being learned', async () => {
+  const vehicle = await server.createVehicle();
+  for (let minute = 0; minute <= 10; minute += 1) {
+    server.clock.offsetMs = minute * 60_000;
+    const reportedAt = toTimestamp(server.clock.now() + (minute <= 5 ? 5.5 * HOUR_MS : 0));
+    await server.sendReports(vehicle, { reportedAt, odometerKm: 100 + minute });
+    await replayLateReports(server);
+  }
+  const { days } = await readResults(vehicle);
+  expect(days.reduce((total, day) => total + day.distanceKm, 0)).toBe(10);
+  expect(await loadSamples(server.database, vehicle.id, 0, Date.now() - HOUR_MS)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { DAY_MS, getDayStartMs, SECOND_MS } from '../../../../contracts/calendar
 import { HISTORY_RETENTION_DAYS } from '../../../../contracts/limits';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Executor } from '../../../database/database';
-import { loadDailySummaries, loadLastSummaries, loadSamples } from '../history/repository';
+import { takeDailySummaries, loadLastSummaries, loadSamples } from '../history/repository';
 import { lockNextVehicleToReplay, type LockedVehicle } from '../snapshots/lockVehicles';
 import { restoreAnalysis } from '../snapshots/restoreState';
 import { saveVehicle } from '../snapshots/saveVehicles';
@@ -25,7 +25,7 @@ export async function replayHistory(
   const previousDay = (await loadLastSummaries(transaction, [vehicleId], firstDayMs)).get(
     vehicleId,
   );
-  const summaries = await loadDailySummaries(transaction, vehicleId, firstDayMs);
+  const summaries = await takeDailySummaries(transaction, vehicleId, firstDayMs);
   const storedDays = [
     state.analysis,
     ...summaries.map((summary) => restoreAnalysis(summary, kmPerPct)),

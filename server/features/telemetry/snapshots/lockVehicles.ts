@@ -3,6 +3,7 @@ import type { Executor } from '../../../database/database';
 import { prepareStatement } from '../../../database/preparedStatements';
 import { matchAnyId } from '../../../database/queryHelpers';
 import { loadLastSummaries } from '../history/repository';
+import type { Bucket } from '../history/sampleCodec';
 import type { VehicleContext } from '../state/report';
 import { decodeState } from '../state/stateCodec';
 import { INITIAL_STATE, type VehicleState } from '../state/vehicleState';
@@ -12,15 +13,23 @@ export interface LockedVehicle extends VehicleContext {
   vehicleId: string;
   deviceId: string;
   state: VehicleState;
+  /** Samples that are not yet in a history bucket. */
+  recentBucket: Bucket | undefined;
   /** Time of the oldest sample that the analysis has not seen. */
   replayFromMs: number | null;
 }
 
-type StoredVehicle = Omit<LockedVehicle, 'state'> & { state: Buffer | null; needsRestore: boolean };
+interface StoredVehicle extends Omit<LockedVehicle, 'state' | 'recentBucket'> {
+  state: Buffer | null;
+  recentStartMs: number | null;
+  recentSamples: Buffer;
+  needsRestore: boolean;
+}
 
 const SELECT_STATES_SQL = `
   select vehicle_id as "vehicleId", tracker_device_id as "deviceId", state, replay_from_ms as "replayFromMs",
     tracker_assigned_at_ms as "trackerAssignedAtMs", linked_at_ms as "linkedAtMs",
+    recent_start_ms as "recentStartMs", recent_samples as "recentSamples",
     state is null and reported_at_ms is not null as "needsRestore"
   from vehicles join telemetry_snapshots on vehicle_id = vehicles.id`;
 
@@ -70,13 +79,18 @@ async function createRowDecoder(
     transaction,
     rows.filter((row) => row.needsRestore).map((row) => row.vehicleId),
   );
-  return ({ vehicleId, deviceId, state, replayFromMs, trackerAssignedAtMs, linkedAtMs }) => ({
-    vehicleId,
-    deviceId,
-    state: state ? decodeState(state) : (restoredStates.get(vehicleId) ?? INITIAL_STATE),
-    replayFromMs,
-    trackerAssignedAtMs,
-    linkedAtMs,
+  return (row) => ({
+    vehicleId: row.vehicleId,
+    deviceId: row.deviceId,
+    state: row.state
+      ? decodeState(row.state)
+      : (restoredStates.get(row.vehicleId) ?? INITIAL_STATE),
+    recentBucket: row.recentStartMs
+      ? { startMs: row.recentStartMs, samples: row.recentSamples }
+      : undefined,
+    replayFromMs: row.replayFromMs,
+    trackerAssignedAtMs: row.trackerAssignedAtMs,
+    linkedAtMs: row.linkedAtMs,
   });
 }
 

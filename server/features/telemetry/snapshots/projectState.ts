@@ -13,13 +13,24 @@ import { encodeCheckpoint } from '../state/stateCodec';
 import type { Tracking, VehicleState } from '../state/vehicleState';
 
 export type SnapshotValues = Required<
-  Omit<Updateable<Tables['telemetrySnapshots']>, 'vehicleId' | 'state' | 'replayFromMs'>
+  Omit<
+    Updateable<Tables['telemetrySnapshots']>,
+    'vehicleId' | 'state' | 'replayFromMs' | 'recentStartMs' | 'recentSamples'
+  >
 >;
 
 const MAX_FLAG_LAG_MS = 2 * MINUTE_MS;
 
-/** The tracker's own flag wins while it is as recent as the charge; otherwise the state is inferred. */
-function getChargingState({ tracking: { battery }, analysis }: VehicleState): boolean | null {
+/**
+ * The tracker's own flag wins while it is as recent as the charge; otherwise the state is inferred.
+ * Driving away ends either.
+ */
+function getChargingState({
+  tracking: { battery, motion },
+  analysis,
+}: VehicleState): boolean | null {
+  const readingAtMs = Math.max(battery.socAtMs, battery.chargingAtMs);
+  if (readingAtMs > 0 && motion.hasMoved && motion.atMs > readingAtMs) return false;
   return battery.socAtMs - battery.chargingAtMs <= MAX_FLAG_LAG_MS
     ? battery.isCharging
     : isChargeRising(analysis.charging, battery.socAtMs);

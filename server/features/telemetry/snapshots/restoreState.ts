@@ -5,7 +5,7 @@ import { INITIAL_ANALYSIS, type Analysis } from '../state/analyseSample';
 import { INITIAL_BATTERY } from '../state/battery';
 import { INITIAL_COUNTER, type CounterState } from '../state/counters';
 import { INITIAL_DAILY_COUNTER } from '../state/dailyCounter';
-import { INITIAL_HEAT, type HeatState } from '../state/heat';
+import { INITIAL_HEAT, recordAlert, type HeatState } from '../state/heat';
 import { INITIAL_POSITION } from '../state/position';
 import { createRangeState } from '../state/range';
 import { decodeCheckpoint } from '../state/stateCodec';
@@ -60,7 +60,7 @@ function restoreHeat({ tempC, tempAtMs, receivedAtMs }: SnapshotValues): HeatSta
   const hasAlerted =
     tempAtMs && (tempC ?? 0) >= CRITICAL_TEMP_C && !isStale(tempAtMs, receivedAtMs ?? 0);
   return hasAlerted
-    ? { ...INITIAL_HEAT, level: 'heat_critical', lastHotAtMs: tempAtMs }
+    ? recordAlert(INITIAL_HEAT, { kind: 'heat_critical', atMs: tempAtMs })
     : INITIAL_HEAT;
 }
 

@@ -1,7 +1,14 @@
 /** The one pass of a report. It is pure: it reads no clock, no database and no history. */
 import { analyseSample, type Analysis } from './analyseSample';
 import { readBatteryValues, reduceBattery } from './battery';
-import { correctFixTime, correctReportTime, INITIAL_CLOCK, reduceClock } from './clock';
+import {
+  correctFixTime,
+  correctReportTime,
+  findMisdatedRange,
+  INITIAL_CLOCK,
+  reduceClock,
+  type TimeRange,
+} from './clock';
 import { ODOMETER_RULES, RUN_HOURS_RULES } from './counterRules';
 import { carryOverCounter, getTotalAt, reduceCounter } from './counters';
 import { endEpisode, reduceHeat, type HeatEvent } from './heat';
@@ -24,6 +31,8 @@ export interface ReportOutcome {
   isLate?: boolean;
   /** The analysis at the end of the day that this report closed. */
   closedDay?: Analysis;
+  /** History holds samples in this interval that belong to a later time. */
+  misdatedRange?: TimeRange;
 }
 
 /** Follows a change of tracker or driver that was made since the last report. */
@@ -119,6 +128,7 @@ export function applyReport(
 ): ReportOutcome {
   const { receivedAtMs, isNewestOfRequest, linkedAtMs } = receipt;
   let current = applyContext(previous, receipt);
+  const previousClock = current.clock;
   if (isNewestOfRequest && report.reportedAtMs !== undefined)
     current = { ...current, clock: reduceClock(current.clock, report.reportedAtMs, receivedAtMs) };
   const atMs = correctReportTime(current.clock, report.reportedAtMs, receivedAtMs);
@@ -137,5 +147,6 @@ export function applyReport(
     sample,
     isLate,
     closedDay: hasClosedDay ? analysis : undefined,
+    misdatedRange: findMisdatedRange(previousClock, current.clock),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { buildPhaseReports, runReports } from './testing/virtualTracker';
+import { buildPhaseReports, getPosition, runReports } from './testing/virtualTracker';
 
 const CHARGE = { minutes: 40, pct: 12 };
 const runPhases = (phases, flickerSeed) =>
@@ -45,4 +45,9 @@ it.each([
 
 it("prefers the tracker's own flag", () => {
   expect(runPhases([CHARGE]).sendReports([{ isCharging: false }]).snapshot.isCharging).toBe(false);
+});
+
+it('ends when the vehicle drives away without another battery report', () => {
+  const reports = [{ isCharging: true, ...getPosition(0) }, getPosition(0.2), getPosition(0.4)];
+  expect(runReports(reports).snapshot.isCharging).toBe(false);
 });

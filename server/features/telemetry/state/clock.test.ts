@@ -87,3 +87,15 @@ it.each([
   const clock = { ...INITIAL_CLOCK, offsetMs: INDIA_OFFSET_MS };
   expect(correctFixTime(clock, fixAtMs + skewMs, nowMs, nowMs)).toBe(fixAtMs);
 });
+
+it.each([[[40, 20, 0]], [[0, 20, 40]]])(
+  'learns from bursts of separate requests aged %j seconds',
+  (ages) => {
+    const burst = ages.map((ageSeconds, index) => ({
+      afterMs: index ? 50 : MINUTE_MS,
+      skewMs: -INDIA_OFFSET_MS - ageSeconds * SECOND_MS,
+      tempC: 60,
+    }));
+    expect(runReports(Array(4).fill(burst).flat()).alertKinds).toEqual(['heat_critical']);
+  },
+);

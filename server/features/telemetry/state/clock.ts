@@ -6,7 +6,7 @@ const TIME_ZONE_STEP_MS = 30 * MINUTE_MS;
 const MAX_TIME_ZONE_OFFSET_MS = 14 * HOUR_MS;
 const GPS_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 /** Network latency plus the drift of the tracker's clock. */
-const MAX_RESIDUAL_MS = 3 * MINUTE_MS;
+const MAX_RESIDUAL_MS = 4 * MINUTE_MS;
 const MAX_JITTER_MS = 8 * SECOND_MS;
 const MAX_RATE_ERROR = 0.1;
 const MIN_OBSERVATION_COUNT = 4;
@@ -58,9 +58,10 @@ export function reduceClock(
 
   const elapsedMs = receivedAtMs - state.firstReceivedAtMs;
   const toleranceMs = Math.min(MAX_JITTER_MS + elapsedMs * MAX_RATE_ERROR, MAX_RESIDUAL_MS);
-  const isInStep =
-    state.observationCount > 0 && Math.abs(skewMs - state.firstSkewMs) <= toleranceMs;
-  if (!isInStep) {
+  const isSameOffset = state.observationCount > 0 && findOffset(state.firstSkewMs) === offsetMs;
+  // The earlier reports of a burst lag the live ones, and do not contradict them.
+  if (isSameOffset && skewMs < state.firstSkewMs - toleranceMs) return state;
+  if (!isSameOffset || skewMs > state.firstSkewMs + toleranceMs) {
     return {
       offsetMs: state.offsetMs,
       observationCount: 1,
@@ -73,6 +74,21 @@ export function reduceClock(
   return observationCount >= MIN_OBSERVATION_COUNT && elapsedMs >= MIN_OBSERVATION_MS
     ? { ...INITIAL_CLOCK, offsetMs }
     : { ...state, observationCount, lastReportedAtMs: reportedAtMs };
+}
+
+export interface TimeRange {
+  fromMs: number;
+  toMs: number;
+}
+
+/** Returns the past interval in which the reports that taught `next` its offset were filed. */
+export function findMisdatedRange(previous: ClockState, next: ClockState): TimeRange | undefined {
+  const errorMs = previous.offsetMs - next.offsetMs;
+  if (errorMs <= 0 || errorMs > MAX_REPORT_AGE_MS) return undefined;
+  return {
+    fromMs: previous.firstReceivedAtMs + previous.firstSkewMs - previous.offsetMs,
+    toMs: previous.lastReportedAtMs - previous.offsetMs,
+  };
 }
 
 /** Caps `timeMs` at the time of receipt. Returns undefined when it is unreadable or too old. */

@@ -89,90 +89,80 @@ function isAuthoritative(
   return value > total || rank < (bestRank ?? rank) || isJumpUndone;
 }
 
-function applyReading(rules: CounterRules, state: CounterState, reading: Reading): CounterState {
+// The three functions below change `draft`, the one copy of the state that `reduceCounter` makes.
+
+function applyReading(rules: CounterRules, draft: CounterState, reading: Reading): void {
   const { value, rank, atMs, increment } = reading;
-  const previousTotal = state.total ?? value;
-  let total = findDirectTotal(rules, state, previousTotal, reading);
-  if (total === undefined && isAuthoritative(rules, state, previousTotal, reading)) total = value;
-  if (total === undefined && increment === undefined && state.bestRank !== null) return state;
+  const previousTotal = draft.total ?? value;
+  let total = findDirectTotal(rules, draft, previousTotal, reading);
+  if (total === undefined && isAuthoritative(rules, draft, previousTotal, reading)) total = value;
+  if (total === undefined && increment === undefined && draft.bestRank !== null) return;
   total ??= previousTotal + (increment ?? 0);
 
-  let totalBeforeJump = total === previousTotal ? state.totalBeforeJump : null;
-  if (total - previousTotal > rules.stepTolerance) totalBeforeJump = previousTotal;
-  const isBest = rank <= (state.bestRank ?? rank);
-  const isIncremental = total !== value;
-  return {
-    ...state,
-    total,
-    atMs,
-    totalBeforeJump,
-    isIncremental,
-    bestRank: isBest ? rank : state.bestRank,
-    offset: isBest ? total - value : state.offset,
-    isLesserSourceDetached: isBest ? state.isLesserSourceDetached : isIncremental,
-    isFromGps: false,
-  };
+  if (total !== previousTotal)
+    draft.totalBeforeJump = total - previousTotal > rules.stepTolerance ? previousTotal : null;
+  draft.total = total;
+  draft.atMs = atMs;
+  draft.isIncremental = total !== value;
+  draft.isFromGps = false;
+  if (rank > (draft.bestRank ?? rank)) {
+    draft.isLesserSourceDetached = draft.isIncremental;
+  } else {
+    draft.bestRank = rank;
+    draft.offset = total - value;
+  }
 }
 
 function applyReadings(
   rules: CounterRules,
-  state: CounterState,
+  draft: CounterState,
   values: SourceValues,
   atMs: number,
-): CounterState {
+): void {
   const readings = values.map((value) =>
     value !== undefined && isInRange(rules.metric, value) ? value : null,
   );
   // A unit that is booting, or whose controller is asleep, reports 0.
   const rank = readings.some(Boolean) ? readings.findIndex(Boolean) : readings.indexOf(0);
   const value = readings[rank];
-  if (typeof value !== 'number') return state.isFromGps ? state : { ...state, invalidAtMs: atMs };
+  draft.invalidAtMs = typeof value === 'number' || draft.isFromGps ? 0 : atMs;
+  if (typeof value !== 'number') return;
 
-  const change = value - (state.lastReadings[rank] ?? NaN);
-  const isIncrement =
-    change >= -value && isPlausibleStep(rules, change, atMs - state.lastReadingsAtMs);
-  const counterIncrease = state.counterIncrease + (isIncrement ? change : 0);
-  const isAdvancing = counterIncrease >= rules.comparisonWindow * MIN_GPS_SHARE;
-  const isUsable = isAdvancing || !state.isFromGps || (state.bestRank === null && value > 0);
-  const next = isUsable
-    ? applyReading(rules, state, { value, rank, atMs, increment: isIncrement ? change : undefined })
-    : state;
-  const hasAdvanced = isAdvancing || (!isIncrement && next.total !== state.total);
+  const previousTotal = draft.total;
+  const change = value - (draft.lastReadings[rank] ?? NaN);
+  const increment = isPlausibleStep(rules, change, atMs - draft.lastReadingsAtMs)
+    ? change
+    : undefined;
+  draft.lastReadings = readings;
+  draft.lastReadingsAtMs = atMs;
+  draft.counterIncrease += increment ?? 0;
+  const isAdvancing = draft.counterIncrease >= rules.comparisonWindow * MIN_GPS_SHARE;
+  if (isAdvancing || !draft.isFromGps || (draft.bestRank === null && value > 0))
+    applyReading(rules, draft, { value, rank, atMs, increment });
+  if (isAdvancing || (increment === undefined && draft.total !== previousTotal))
+    draft.gpsIncrease = draft.counterIncrease = 0;
+
   const lesserValue = readings.findLast(Boolean) ?? value;
-  return {
-    ...next,
-    invalidAtMs: 0,
-    lastReadings: readings,
-    lastReadingsAtMs: atMs,
-    isLesserSourceDetached:
-      lesserValue === value
-        ? next.isLesserSourceDetached
-        : Math.abs(lesserValue - value) > rules.stepTolerance,
-    gpsIncrease: hasAdvanced ? 0 : state.gpsIncrease,
-    counterIncrease: hasAdvanced ? 0 : counterIncrease,
-  };
+  if (lesserValue !== value)
+    draft.isLesserSourceDetached = Math.abs(lesserValue - value) > rules.stepTolerance;
 }
 
 /** Adds what GPS has measured to the total when there is no usable counter. */
 function applyGpsIncrease(
   rules: CounterRules,
-  state: CounterState,
+  draft: CounterState,
   gpsStep: number,
   atMs: number,
-): CounterState {
-  const isWindowFull = state.gpsIncrease >= rules.comparisonWindow;
-  const hasNoCounter = state.lastReadingsAtMs === 0 && state.gpsIncrease > 0;
-  if (!state.isFromGps && !isWindowFull && !hasNoCounter) return state;
-  const increase = state.isFromGps ? gpsStep : state.gpsIncrease - state.counterIncrease;
-  return {
-    ...state,
-    total: (state.total ?? 0) + increase,
-    atMs,
-    invalidAtMs: 0,
-    isFromGps: true,
-    gpsIncrease: isWindowFull ? 0 : state.gpsIncrease,
-    counterIncrease: isWindowFull ? 0 : state.counterIncrease,
-  };
+): void {
+  const isWindowFull = draft.gpsIncrease >= rules.comparisonWindow;
+  const hasNoCounter = draft.lastReadingsAtMs === 0 && draft.gpsIncrease > 0;
+  if (!draft.isFromGps && !isWindowFull && !hasNoCounter) return;
+  draft.total =
+    (draft.total ?? 0) + (draft.isFromGps ? gpsStep : draft.gpsIncrease - draft.counterIncrease);
+  draft.atMs = Math.max(atMs, draft.atMs);
+  draft.invalidAtMs = 0;
+  draft.isFromGps = true;
+  if (isWindowFull) draft.gpsIncrease = draft.counterIncrease = 0;
 }
 
 export function reduceCounter(
@@ -183,11 +173,11 @@ export function reduceCounter(
   atMs: number,
 ): CounterState {
   const isLate = atMs < (state.isFromGps ? state.lastReadingsAtMs : getCounterTime(state));
-  let next = gpsStep ? { ...state, gpsIncrease: state.gpsIncrease + gpsStep } : state;
-  if (values && !isLate) next = applyReadings(rules, next, values, atMs);
-  return gpsStep === undefined
-    ? next
-    : applyGpsIncrease(rules, next, gpsStep, Math.max(atMs, next.atMs));
+  const draft = { ...state };
+  draft.gpsIncrease += gpsStep ?? 0;
+  if (values && !isLate) applyReadings(rules, draft, values, atMs);
+  if (gpsStep !== undefined) applyGpsIncrease(rules, draft, gpsStep, atMs);
+  return draft;
 }
 
 /** Returns the total at `atMs`, the time of the report that carried `values` and led to `state`. */

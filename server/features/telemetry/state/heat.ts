@@ -17,12 +17,12 @@ const COOLDOWN_MS = 10 * MINUTE_MS;
 /** A tracker that went silent while hot never reports the cooldown, so silence ends an episode too. */
 const MAX_EPISODE_SILENCE_MS = HOUR_MS;
 
-type HeatLevel = Extract<AlertKind, `heat_${string}`>;
+const LEVELS = { heat_spike: 1, heat_critical: 2 } satisfies Partial<Record<AlertKind, number>>;
 
 export interface HeatState {
   recentTemps: MinimumQueue;
-  /** The highest alert of the open episode. */
-  level: HeatLevel | null;
+  /** The level of the open episode's highest alert, else 0. */
+  level: number;
   lastHotAtMs: number;
   /** Start of the episode's current run of cool readings, else 0. */
   coolSinceMs: number;
@@ -32,20 +32,24 @@ export interface HeatState {
 
 export const INITIAL_HEAT: HeatState = {
   recentTemps: [],
-  level: null,
+  level: 0,
   lastHotAtMs: 0,
   coolSinceMs: 0,
   pendingSpikeAtMs: 0,
 };
 
 export interface HeatEvent {
-  kind: HeatLevel;
+  kind: keyof typeof LEVELS;
   atMs: number;
   tempC: number;
 }
 
+export function recordAlert(state: HeatState, { kind, atMs }: Omit<HeatEvent, 'tempC'>): HeatState {
+  return { ...state, level: LEVELS[kind], lastHotAtMs: Math.max(atMs, state.lastHotAtMs) };
+}
+
 export function endEpisode(state: HeatState): HeatState {
-  return { ...state, level: null, lastHotAtMs: 0, coolSinceMs: 0 };
+  return { ...state, level: 0, lastHotAtMs: 0, coolSinceMs: 0 };
 }
 
 /** Only a rise of the charge is a swap: a fast fall with heat is a failing pack. */
@@ -109,11 +113,8 @@ export function reduceHeat(
     if (!state.level) event = { kind: 'heat_spike', atMs: newestAtMs, tempC: newestTempC };
     state = { ...state, pendingSpikeAtMs: 0 };
   }
-  if (tempC && tempC >= CRITICAL_TEMP_C && state.level !== 'heat_critical')
+  if (tempC && tempC >= CRITICAL_TEMP_C && state.level < LEVELS.heat_critical)
     event = { kind: 'heat_critical', atMs, tempC };
   if (!event || isStale(event.atMs, receivedAtMs)) return { state };
-  return {
-    state: { ...state, level: event.kind, lastHotAtMs: Math.max(event.atMs, state.lastHotAtMs) },
-    event,
-  };
+  return { state: recordAlert(state, event), event };
 }

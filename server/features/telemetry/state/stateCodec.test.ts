@@ -1,6 +1,6 @@
-import { pack } from 'msgpackr';
 import { expect, it } from 'vitest';
 import { decodeState } from './stateCodec';
+import { TaggedValueCursor } from './taggedValues';
 import { INITIAL_STATE } from './vehicleState';
 
 it('keeps the stored order of reducers and fields, to which a change may only append', () => {
@@ -33,7 +33,7 @@ it('keeps the stored order of reducers and fields, to which a change may only ap
 });
 
 it('gives fields that the stored state lacks their initial values', () => {
-  expect(decodeState(pack([1, [[86_400_000]]]))).toEqual({
+  expect(decodeState(Buffer.from('01010104419499700000000000', 'hex'))).toEqual({
     ...INITIAL_STATE,
     analysis: {
       ...INITIAL_STATE.analysis,
@@ -43,5 +43,11 @@ it('gives fields that the stored state lacks their initial values', () => {
 });
 
 it('refuses an unknown format version', () => {
-  expect(() => decodeState(pack([2]))).toThrow('format version 2');
+  expect(() => decodeState(Buffer.from([2]))).toThrow('format version 2');
+});
+
+it('keeps the stored bytes of each kind of value', () => {
+  const cursor = new TaggedValueCursor();
+  cursor.writeValue([0, null, false, true, 1.5]);
+  expect(cursor.finishWriting().toString('hex')).toBe('050500010203043ff8000000000000');
 });

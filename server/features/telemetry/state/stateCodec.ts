@@ -1,70 +1,73 @@
 /**
- * A stored state is MessagePack: the format version, then one array of values per reducer, in the
- * key order of its initial state. A field or reducer that is appended takes its initial value in
- * older data. Any other change needs a new version.
+ * A stored state is a version byte, the analysis and the tracking. Each of those is a count of
+ * reducers, and each reducer a count of values, in the key order of its initial state. A field or
+ * reducer that is appended takes its initial value in older data. Any other change needs a new version.
  */
-import { Packr } from 'msgpackr';
 import { INITIAL_ANALYSIS, type Analysis } from './analyseSample';
+import { TaggedValueCursor } from './taggedValues';
 import { INITIAL_TRACKING, type VehicleState } from './vehicleState';
 
 const FORMAT_VERSION = 1;
-const packer = new Packr({ useRecords: false });
+const cursor = new TaggedValueCursor();
 
-interface Layout<State> {
-  toArrays(state: State): unknown[][];
-  fromArrays(arrays: unknown[][] | undefined): State;
+interface Layout<Section> {
+  writeSection(section: Section): void;
+  readSection(): Section;
 }
 
-/** Compiles the two conversions: looping over the keys would take a quarter of ingestion's time. */
-function createLayout<State extends Record<string, object>>(initialState: State): Layout<State> {
-  const reducers = Object.entries(initialState);
-  const arrays = reducers.map(
-    ([name, fields]) => `[${Object.keys(fields).map((key) => `state.${name}.${key}`)}]`,
-  );
-  const objects = reducers.map(([name, fields], reducerIndex) => {
-    const values = `arrays[${reducerIndex}]`;
+/** Compiles both functions from the keys of `initialSection`: looping over keys is several times slower. */
+function compileLayout<Section extends Record<string, object>>(
+  initialSection: Section,
+): Layout<Section> {
+  const reducers = Object.entries(initialSection);
+  const writes = reducers.flatMap(([name, fields]) => [
+    `cursor.writeByte(${Object.keys(fields).length})`,
+    ...Object.keys(fields).map((key) => `cursor.writeValue(section.${name}.${key})`),
+  ]);
+  const reads = reducers.map(([name, fields], reducerIndex) => {
     const properties = Object.entries(fields).map(
       ([key, initialValue], index) =>
-        `${key}: ${values}?.length > ${index} ? ${values}[${index}] : ${JSON.stringify(initialValue)}`,
+        `${key}: fieldCount > ${index} ? cursor.readValue() : ${JSON.stringify(initialValue)}`,
     );
-    return `${name}: {${properties}}`;
+    return `${name}: (fieldCount = reducerCount > ${reducerIndex} ? cursor.readByte() : 0, {${properties}})`;
   });
-  return new Function(
-    `return { toArrays: (state) => [${arrays}], fromArrays: (arrays = []) => ({${objects}}) }`,
-  )();
+  const source = `return {
+    writeSection(section) { cursor.writeByte(${reducers.length}); ${writes.join(';')} },
+    readSection() { const reducerCount = cursor.readByte(); let fieldCount; return {${reads}}; },
+  }`;
+  return new Function('cursor', source)(cursor);
 }
 
-const trackingLayout = createLayout(INITIAL_TRACKING);
-const analysisLayout = createLayout(INITIAL_ANALYSIS);
+const trackingLayout = compileLayout(INITIAL_TRACKING);
+const analysisLayout = compileLayout(INITIAL_ANALYSIS);
 
-function unpackSections(bytes: Buffer): unknown[][][] {
-  const [version, ...sections] = packer.unpack(bytes);
-  if (version !== FORMAT_VERSION)
-    throw new Error(`Vehicle state has format version ${version}; expected ${FORMAT_VERSION}`);
-  return sections;
-}
-
-export function encodeState({ tracking, analysis }: VehicleState): Buffer {
-  return packer.pack([
-    FORMAT_VERSION,
-    analysisLayout.toArrays(analysis),
-    trackingLayout.toArrays(tracking),
-  ]);
-}
-
-export function decodeState(bytes: Buffer): VehicleState {
-  const [analysis, tracking] = unpackSections(bytes);
-  return {
-    tracking: trackingLayout.fromArrays(tracking),
-    analysis: analysisLayout.fromArrays(analysis),
-  };
+function writeAnalysis(analysis: Analysis): void {
+  cursor.startWriting();
+  cursor.writeByte(FORMAT_VERSION);
+  analysisLayout.writeSection(analysis);
 }
 
 /** A checkpoint is the analysis at the end of a day, from which a replay starts. */
 export function encodeCheckpoint(analysis: Analysis): Buffer {
-  return packer.pack([FORMAT_VERSION, analysisLayout.toArrays(analysis)]);
+  writeAnalysis(analysis);
+  return cursor.finishWriting();
 }
 
 export function decodeCheckpoint(bytes: Buffer): Analysis {
-  return analysisLayout.fromArrays(unpackSections(bytes)[0]);
+  cursor.startReading(bytes);
+  const version = cursor.readByte();
+  if (version !== FORMAT_VERSION)
+    throw new Error(`Vehicle state has format version ${version}; expected ${FORMAT_VERSION}`);
+  return analysisLayout.readSection();
+}
+
+export function encodeState({ tracking, analysis }: VehicleState): Buffer {
+  writeAnalysis(analysis);
+  trackingLayout.writeSection(tracking);
+  return cursor.finishWriting();
+}
+
+export function decodeState(bytes: Buffer): VehicleState {
+  const analysis = decodeCheckpoint(bytes);
+  return { tracking: trackingLayout.readSection(), analysis };
 }
