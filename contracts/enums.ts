@@ -145,6 +145,7 @@ export const AUDIT_ACTIONS = [
   'redemption_converted',
   'redemption_cancelled',
   'redemptions_exported',
+  'coin_entry_reversed',
   'document_uploaded',
   'document_read',
   'document_review_started',

@@ -1,38 +1,31 @@
+import { DOCUMENT_ERRORS } from './errors/documentErrors';
+import { IMPORT_ERRORS } from './errors/importErrors';
+import { REWARD_ERRORS } from './errors/rewardErrors';
+import { SIGN_IN_ERRORS } from './errors/signInErrors';
+import { USER_ERRORS } from './errors/userErrors';
+import { VEHICLE_ERRORS } from './errors/vehicleErrors';
+
 /** HTTP status and English message of each error code. The app translates the code. */
 export const ERROR_DEFINITIONS = {
   REQUEST_MALFORMED: [400, 'The request cannot be parsed'],
   UNAUTHENTICATED: [401, 'A valid bearer token is required'],
-  CODE_INCORRECT: [401, 'Code incorrect'],
   FORBIDDEN: [403, 'The staff role is required'],
   HTTPS_REQUIRED: [403, 'The request must reach a trusted proxy over HTTPS'],
   OWN_RECORD: [403, 'Staff cannot decide their own record'],
   NOT_FOUND: [404, 'Not found'],
   STATUS_CONFLICT: [409, 'The current status does not allow this change'],
-  ALREADY_REFERRED: [409, 'Already referred'],
-  PHONE_IN_USE: [409, 'phone belongs to another account'],
-  REGISTRATION_IN_USE: [409, 'registrationNo belongs to another vehicle'],
-  TRACKER_IN_USE: [409, 'trackerDeviceId belongs to another vehicle'],
-  DRIVER_HAS_VEHICLE: [409, 'assignedUserId is linked to another vehicle'],
-  LAST_STAFF: [409, 'The last staff account cannot be demoted or deleted'],
-  REDEMPTION_PENDING: [409, 'The account has a pending redemption'],
-  DOCUMENT_LIMIT_REACHED: [409, 'The account holds the maximum of 40 documents'],
-  FILE_TOO_LARGE: [413, 'The file is larger than 10 MB'],
   BODY_TOO_LARGE: [413, 'The request body is too large'],
-  FILE_TYPE_UNSUPPORTED: [415, 'The file content is not of an accepted type'],
   CONTENT_TYPE_UNSUPPORTED: [415, 'The Content-Type is not supported by this route'],
   VALIDATION_FAILED: [422, 'Invalid input'],
-  SELF_REFERRAL: [422, 'You cannot refer your own number'],
-  REFEREE_IS_USER: [422, 'This number already has an account'],
-  INSUFFICIENT_COINS: [422, 'Insufficient coins'],
   IDEMPOTENCY_KEY_REUSED: [422, 'Idempotency-Key was already used for a different request'],
-  IMPORT_TOO_LARGE: [422, 'The table exceeds 100,000 rows or 100 MB uncompressed'],
-  SIGN_IN_LOCKED: [429, 'Too many incorrect codes'],
-  RESEND_TOO_SOON: [429, 'A code was sent less than 30 seconds ago'],
-  CODE_LIMIT_REACHED: [429, 'Too many codes were requested'],
   INTERNAL_ERROR: [500, 'Internal server error'],
-  SMS_FAILED: [502, 'The SMS gateway did not accept the message'],
   SERVICE_UNAVAILABLE: [503, 'The service is temporarily unavailable'],
-  FILE_DAMAGED: [500, 'The stored file is missing or failed authentication'],
+  ...SIGN_IN_ERRORS,
+  ...USER_ERRORS,
+  ...VEHICLE_ERRORS,
+  ...REWARD_ERRORS,
+  ...DOCUMENT_ERRORS,
+  ...IMPORT_ERRORS,
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERROR_DEFINITIONS;

@@ -8,6 +8,9 @@ import { rewardsSql } from './migrations/003Rewards';
 import { documentsSql } from './migrations/004Documents';
 import { vehicleStateSql } from './migrations/005VehicleState';
 import { alertsSql } from './migrations/006Alerts';
+import { ledgerCorrectionsSql } from './migrations/007LedgerCorrections';
+import { signInSql } from './migrations/008SignIn';
+import { documentReviewSql } from './migrations/009DocumentReview';
 import { acquireTransactionLock } from './queryHelpers';
 
 function createMigration(statements: string): Migration {
@@ -26,6 +29,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_documents': createMigration(documentsSql),
   '005_vehicle_state': createMigration(vehicleStateSql),
   '006_alerts': createMigration(alertsSql),
+  '007_ledger_corrections': createMigration(ledgerCorrectionsSql),
+  '008_sign_in': createMigration(signInSql),
+  '009_document_review': createMigration(documentReviewSql),
 };
 
 async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {

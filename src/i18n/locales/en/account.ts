@@ -72,3 +72,11 @@ export const account = {
     completed: 'Account deleted',
   },
 };
+
+export const signInErrors = {
+  CODE_INCORRECT: 'Code incorrect',
+  SIGN_IN_LOCKED: 'Too many wrong codes. Wait 10 minutes.',
+  RESEND_TOO_SOON: 'A code was just sent. Enter that one.',
+  CODE_LIMIT_REACHED: 'Too many codes were requested. Try again later.',
+  SMS_FAILED: 'The SMS could not be sent. Try again.',
+};

@@ -32,6 +32,7 @@ export const audit = {
       redemption_created: 'Redemption entered',
       redemption_converted: 'Redemption converted',
       redemption_cancelled: 'Redemption cancelled',
+      coin_entry_reversed: 'Coin entry reversed',
       redemptions_exported: 'Redemptions exported',
       document_uploaded: 'Document uploaded',
       document_read: 'Document viewed',

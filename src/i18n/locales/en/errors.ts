@@ -1,3 +1,10 @@
+import { signInErrors } from './account';
+import { documentErrors } from './documents';
+import { vehicleErrors } from './fleet';
+import { importErrors } from './imports';
+import { rewardErrors } from './rewards';
+import { userErrors } from './staff';
+
 export const errors = {
   errors: {
     UNREACHABLE: 'Cannot reach the server. Check your internet.',
@@ -7,37 +14,22 @@ export const errors = {
     LOCAL_FILE_MISSING: 'The file is no longer on this phone. Upload it again.',
     REQUEST_MALFORMED: 'That did not arrive complete. Try again.',
     UNAUTHENTICATED: 'Sign in again.',
-    CODE_INCORRECT: 'Code incorrect',
     FORBIDDEN: 'Only staff can do this.',
     HTTPS_REQUIRED: 'The connection is not secure. Try again later.',
     OWN_RECORD: 'Another staff member must decide your own records.',
     NOT_FOUND: 'This is no longer available.',
     STATUS_CONFLICT: 'Someone has already changed this. Check its status.',
-    ALREADY_REFERRED: 'Already referred',
-    PHONE_IN_USE: 'Another account uses this number.',
-    REGISTRATION_IN_USE: 'This vehicle is already in the fleet.',
-    TRACKER_IN_USE: 'Another vehicle uses this tracker.',
-    DRIVER_HAS_VEHICLE: 'This driver already has a vehicle. Unlink it first.',
-    LAST_STAFF: 'This is the only staff account. Add another first.',
-    REDEMPTION_PENDING: 'This driver has a pending redemption. Convert or cancel it first.',
-    DOCUMENT_LIMIT_REACHED: 'The limit is 40 files. Delete an old one first.',
-    FILE_TOO_LARGE: 'This file is larger than 10 MB. Choose a smaller one.',
     BODY_TOO_LARGE: 'That is too much to send at once.',
-    FILE_TYPE_UNSUPPORTED:
-      'This file cannot be used. Choose a JPG or PNG photo with Gallery, or a PDF with the PDF button.',
     CONTENT_TYPE_UNSUPPORTED: 'That could not be sent. Update the app.',
     VALIDATION_FAILED: 'Something entered is not valid. Check it and try again.',
-    SELF_REFERRAL: 'You cannot refer your own number.',
-    REFEREE_IS_USER: 'This number already has an account.',
-    INSUFFICIENT_COINS: 'Insufficient coins',
     IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt was saved. Close this and check it first.',
-    IMPORT_TOO_LARGE: 'This file is too large. Split it into files of at most 1,00,000 rows.',
-    SIGN_IN_LOCKED: 'Too many wrong codes. Wait 10 minutes.',
-    RESEND_TOO_SOON: 'A code was just sent. Enter that one.',
-    CODE_LIMIT_REACHED: 'Too many codes were requested. Try again later.',
     INTERNAL_ERROR: 'Something went wrong. Try again.',
-    SMS_FAILED: 'The SMS could not be sent. Try again.',
     SERVICE_UNAVAILABLE: 'The server is busy. Try again shortly.',
-    FILE_DAMAGED: 'This file is damaged and cannot be opened.',
+    ...signInErrors,
+    ...userErrors,
+    ...vehicleErrors,
+    ...rewardErrors,
+    ...documentErrors,
+    ...importErrors,
   },
 };

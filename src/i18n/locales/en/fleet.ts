@@ -90,3 +90,9 @@ export const fleet = {
     revokeQuestion: 'Trackers that use “{{name}}” stop reporting at once.',
   },
 };
+
+export const vehicleErrors = {
+  REGISTRATION_IN_USE: 'This vehicle is already in the fleet.',
+  TRACKER_IN_USE: 'Another vehicle uses this tracker.',
+  DRIVER_HAS_VEHICLE: 'This driver already has a vehicle. Unlink it first.',
+};

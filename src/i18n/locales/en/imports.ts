@@ -44,3 +44,7 @@ export const imports = {
     },
   },
 };
+
+export const importErrors = {
+  IMPORT_TOO_LARGE: 'This file is too large. Split it into files of at most 1,00,000 rows.',
+};

@@ -76,3 +76,10 @@ export const rewards = {
     empty: 'No pending redemptions for this month',
   },
 };
+
+export const rewardErrors = {
+  ALREADY_REFERRED: 'Already referred',
+  SELF_REFERRAL: 'You cannot refer your own number.',
+  REFEREE_IS_USER: 'This number already has an account.',
+  INSUFFICIENT_COINS: 'Insufficient coins',
+};

@@ -57,3 +57,9 @@ export const staff = {
     },
   },
 };
+
+export const userErrors = {
+  PHONE_IN_USE: 'Another account uses this number.',
+  LAST_STAFF: 'This is the only staff account. Add another first.',
+  REDEMPTION_PENDING: 'This driver has a pending redemption. Convert or cancel it first.',
+};

@@ -34,6 +34,7 @@ export const audit: typeof english.audit = {
       redemption_created: 'किस्त में कॉइन लगाए',
       redemption_converted: 'किस्त में छूट दी',
       redemption_cancelled: 'कॉइन की एंट्री रद्द की',
+      coin_entry_reversed: 'कॉइन की एंट्री रद्द की',
       redemptions_exported: 'छूट की फ़ाइल निकाली',
       document_uploaded: 'कागज़ जमा किया',
       document_read: 'कागज़ देखा',

@@ -96,3 +96,10 @@ export const documents: typeof english.documents = {
     rejectTitle: 'पास क्यों नहीं हुआ?',
   },
 };
+
+export const documentErrors: typeof english.documentErrors = {
+  DOCUMENT_LIMIT_REACHED: '40 फ़ाइलें ही रख सकते हैं। पहले कोई पुरानी मिटाएँ।',
+  FILE_TOO_LARGE: 'यह फ़ाइल 10 MB से बड़ी है। छोटी फ़ाइल चुनें।',
+  FILE_TYPE_UNSUPPORTED: 'यह फ़ाइल नहीं चलेगी। गैलरी से JPG या PNG फ़ोटो चुनें, या PDF बटन से PDF चुनें।',
+  FILE_DAMAGED: 'यह फ़ाइल खराब है, खुल नहीं सकती।',
+};

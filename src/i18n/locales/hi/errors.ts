@@ -1,3 +1,9 @@
+import { signInErrors } from './account';
+import { documentErrors } from './documents';
+import { vehicleErrors } from './fleet';
+import { importErrors } from './imports';
+import { rewardErrors } from './rewards';
+import { userErrors } from './staff';
 import type * as english from '../en/errors';
 
 export const errors: typeof english.errors = {
@@ -9,36 +15,22 @@ export const errors: typeof english.errors = {
     LOCAL_FILE_MISSING: 'यह फ़ाइल अब फ़ोन में नहीं है। दोबारा जमा करें।',
     REQUEST_MALFORMED: 'जानकारी पूरी नहीं पहुँची। फिर से कोशिश करें।',
     UNAUTHENTICATED: 'दोबारा लॉगिन करें।',
-    CODE_INCORRECT: 'OTP गलत है',
     FORBIDDEN: 'यह काम सिर्फ़ स्टाफ़ कर सकता है।',
     HTTPS_REQUIRED: 'कनेक्शन सुरक्षित नहीं है। थोड़ी देर बाद कोशिश करें।',
     OWN_RECORD: 'आपके अपने मामले का फ़ैसला दूसरा स्टाफ़ करेगा।',
     NOT_FOUND: 'यह अब मौजूद नहीं है।',
     STATUS_CONFLICT: 'इसे कोई पहले ही बदल चुका है। दोबारा देख लें।',
-    ALREADY_REFERRED: 'यह नंबर पहले भेजा जा चुका है',
-    PHONE_IN_USE: 'यह नंबर दूसरे खाते में लगा है।',
-    REGISTRATION_IN_USE: 'यह गाड़ी पहले से जुड़ी है।',
-    TRACKER_IN_USE: 'यह ट्रैकर दूसरी गाड़ी में लगा है।',
-    DRIVER_HAS_VEHICLE: 'इस ड्राइवर के पास पहले से गाड़ी है। पहले उसे हटाएँ।',
-    LAST_STAFF: 'स्टाफ़ का यही एक खाता है। पहले दूसरा जोड़ें।',
-    REDEMPTION_PENDING: 'इस ड्राइवर के कॉइन किस्त में लगना बाकी हैं। पहले उन्हें लगाएँ या रद्द करें।',
-    DOCUMENT_LIMIT_REACHED: '40 फ़ाइलें ही रख सकते हैं। पहले कोई पुरानी मिटाएँ।',
-    FILE_TOO_LARGE: 'यह फ़ाइल 10 MB से बड़ी है। छोटी फ़ाइल चुनें।',
     BODY_TOO_LARGE: 'इतना एक साथ नहीं भेज सकते।',
-    FILE_TYPE_UNSUPPORTED: 'यह फ़ाइल नहीं चलेगी। गैलरी से JPG या PNG फ़ोटो चुनें, या PDF बटन से PDF चुनें।',
     CONTENT_TYPE_UNSUPPORTED: 'यह नहीं भेजा जा सका। ऐप अपडेट करें।',
     VALIDATION_FAILED: 'कुछ गलत लिखा है। जाँचकर फिर कोशिश करें।',
-    SELF_REFERRAL: 'आप अपना ही नंबर नहीं भेज सकते।',
-    REFEREE_IS_USER: 'इस नंबर का खाता पहले से है।',
-    INSUFFICIENT_COINS: 'इतने कॉइन नहीं हैं',
     IDEMPOTENCY_KEY_REUSED: 'आपकी पिछली कोशिश सेव हो चुकी है। इसे बंद करके पहले उसे देखें।',
-    IMPORT_TOO_LARGE: 'यह फ़ाइल बहुत बड़ी है। इसे 1,00,000 लाइन तक की फ़ाइलों में बाँटें।',
-    SIGN_IN_LOCKED: 'कई बार गलत OTP डाला गया। 10 मिनट रुकें।',
-    RESEND_TOO_SOON: 'OTP अभी भेजा गया है। वही डालें।',
-    CODE_LIMIT_REACHED: 'बहुत बार OTP माँगा गया है। बाद में कोशिश करें।',
     INTERNAL_ERROR: 'कुछ गड़बड़ हो गई। फिर से कोशिश करें।',
-    SMS_FAILED: 'SMS नहीं जा पाया। फिर से कोशिश करें।',
     SERVICE_UNAVAILABLE: 'सर्वर अभी व्यस्त है। थोड़ी देर में कोशिश करें।',
-    FILE_DAMAGED: 'यह फ़ाइल खराब है, खुल नहीं सकती।',
+    ...signInErrors,
+    ...userErrors,
+    ...vehicleErrors,
+    ...rewardErrors,
+    ...documentErrors,
+    ...importErrors,
   },
 };

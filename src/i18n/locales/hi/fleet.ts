@@ -89,3 +89,9 @@ export const fleet: typeof english.fleet = {
     revokeQuestion: '“{{name}}” वाले ट्रैकर तुरंत जानकारी भेजना बंद कर देंगे।',
   },
 };
+
+export const vehicleErrors: typeof english.vehicleErrors = {
+  REGISTRATION_IN_USE: 'यह गाड़ी पहले से जुड़ी है।',
+  TRACKER_IN_USE: 'यह ट्रैकर दूसरी गाड़ी में लगा है।',
+  DRIVER_HAS_VEHICLE: 'इस ड्राइवर के पास पहले से गाड़ी है। पहले उसे हटाएँ।',
+};

@@ -44,3 +44,7 @@ export const imports: typeof english.imports = {
     },
   },
 };
+
+export const importErrors: typeof english.importErrors = {
+  IMPORT_TOO_LARGE: 'यह फ़ाइल बहुत बड़ी है। इसे 1,00,000 लाइन तक की फ़ाइलों में बाँटें।',
+};

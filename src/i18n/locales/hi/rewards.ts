@@ -73,3 +73,10 @@ export const rewards: typeof english.rewards = {
     empty: 'इस महीने की कोई छूट बाकी नहीं',
   },
 };
+
+export const rewardErrors: typeof english.rewardErrors = {
+  ALREADY_REFERRED: 'यह नंबर पहले भेजा जा चुका है',
+  SELF_REFERRAL: 'आप अपना ही नंबर नहीं भेज सकते।',
+  REFEREE_IS_USER: 'इस नंबर का खाता पहले से है।',
+  INSUFFICIENT_COINS: 'इतने कॉइन नहीं हैं',
+};

@@ -58,3 +58,9 @@ export const staff: typeof english.staff = {
     },
   },
 };
+
+export const userErrors: typeof english.userErrors = {
+  PHONE_IN_USE: 'यह नंबर दूसरे खाते में लगा है।',
+  LAST_STAFF: 'स्टाफ़ का यही एक खाता है। पहले दूसरा जोड़ें।',
+  REDEMPTION_PENDING: 'इस ड्राइवर के कॉइन किस्त में लगना बाकी हैं। पहले उन्हें लगाएँ या रद्द करें।',
+};

@@ -1,0 +1,5 @@
+export const VEHICLE_ERRORS = {
+  REGISTRATION_IN_USE: [409, 'registrationNo belongs to another vehicle'],
+  TRACKER_IN_USE: [409, 'trackerDeviceId belongs to another vehicle'],
+  DRIVER_HAS_VEHICLE: [409, 'assignedUserId is linked to another vehicle'],
+} as const;
