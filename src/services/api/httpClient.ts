@@ -16,6 +16,8 @@ const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
 
 interface WriteOptions {
   idempotencyKey?: string;
+  /** Aborts an upload. */
+  signal?: AbortSignal;
   onProgress?(fraction: number): void;
 }
 
@@ -93,6 +95,8 @@ export function createHttpClient({
     options: WriteOptions = {},
   ): Promise<Result> {
     const controller = new AbortController();
+    if (options.signal?.aborted) controller.abort();
+    options.signal?.addEventListener('abort', () => controller.abort());
     let stallTimer: ReturnType<typeof setTimeout> | undefined;
     function restartStallTimer(): void {
       clearTimeout(stallTimer);
