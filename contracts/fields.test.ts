@@ -90,11 +90,11 @@ it('parseEmiMonth accepts a past month and refuses month 13', () => {
 });
 
 it('parseCalendarDate reads the day first and refuses an impossible date', () => {
-  expect(['7/1/2027', '2027-01-07', '31-02-2027'].map(parseCalendarDate)).toEqual([
-    '2027-01-07',
-    '2027-01-07',
-    null,
-  ]);
+  expect(
+    ['7/1/2027', '2027-01-07', '5/1/27', '५.१.२७', '5/1/7', '5/27', '31-02-2027'].map(
+      parseCalendarDate,
+    ),
+  ).toEqual(['2027-01-07', '2027-01-07', '2027-01-05', '2027-01-05', null, null, null]);
 });
 
 it('counts days and months in Asia/Kolkata', () => {

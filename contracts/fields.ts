@@ -94,10 +94,11 @@ export function parseEmiMonth(input: string): string | null {
   return /^20\d\d-(?:0[1-9]|1[0-2])$/.test(month) ? month : null;
 }
 
-/** Parses `YYYY-MM-DD` or the Indian order `D/M/YYYY` into `YYYY-MM-DD`. */
+/** Parses `YYYY-MM-DD` or the Indian order `D/M/YYYY` or `D/M/YY` into `YYYY-MM-DD`. */
 export function parseCalendarDate(input: string): string | null {
   const parts = normaliseDigits(input).split(/[\s./-]+/);
   if (parts[0]?.length !== 4) parts.reverse();
+  if (parts[0]?.length === 2) parts[0] = `20${parts[0]}`;
   const date = parts.map((part) => part.padStart(2, '0')).join('-');
   const timeMs = /^20\d\d-\d\d-\d\d$/.test(date) ? Date.parse(date) : NaN;
   return !Number.isNaN(timeMs) && getCalendarDate(timeMs) === date ? date : null;

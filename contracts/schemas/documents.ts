@@ -17,6 +17,10 @@ export const KycDocument = Type.Object({
   rejectReasonCode: Nullable(StringEnum(REJECT_REASON_CODES)),
   uploadedAt: Timestamp,
   reviewedBy: Nullable(Id),
+  // Staff lists only: a newer file replaces this undecided one.
+  isSuperseded: Type.Optional(Type.Boolean()),
+  // Staff lists only: another reviewer has this undecided document open.
+  isClaimedByColleague: Type.Optional(Type.Boolean()),
 });
 export type KycDocument = Static<typeof KycDocument>;
 

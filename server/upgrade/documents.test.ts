@@ -31,6 +31,10 @@ it('keeps documents, agreements and onboarding progress', async ({ server: { sta
   });
 });
 
+it('no longer counts a card whose rejected back was never replaced', async ({ server }) => {
+  expect((await server.users.driver.get('/me')).body.approvedTypeCount).toBe(0);
+});
+
 it('decrypts the files, and the orphan sweep deletes none', async ({ server }) => {
   await deleteOrphanedFiles({ ...server, clock: { now: () => Date.now() + 86_400_000 } });
   expect(await server.listFilePaths()).toHaveLength(14);

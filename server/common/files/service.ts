@@ -1,5 +1,6 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { HOUR_MS } from '../../../contracts/calendar';
+import { hasPdfHeader } from '../../../contracts/documentRules';
 import type { FileStore } from '../../adapters/fileStore';
 import type { Dependencies } from '../../config/dependencies';
 import { AppError } from '../../utils/errors';
@@ -28,7 +29,10 @@ export async function storeFile(
   let sizeBytes = 0;
 
   async function detectMimeType(): Promise<void> {
-    mimeType = (await fileTypeFromBuffer(Buffer.concat(signatureChunks)))?.mime ?? '';
+    const signature = Buffer.concat(signatureChunks);
+    mimeType =
+      (await fileTypeFromBuffer(signature))?.mime ??
+      (hasPdfHeader(signature) ? 'application/pdf' : '');
     if (!mimeTypes.includes(mimeType)) throw new AppError('FILE_TYPE_UNSUPPORTED', { mimeTypes });
   }
 

@@ -22,6 +22,7 @@ export interface DocumentTables {
     uploadedAt: Generated<string>;
     reviewedBy: string | null;
   };
+  reviewClaims: { reviewerId: string; documentId: string; expiresAt: string };
   agreements: SequencedRow & {
     userId: string;
     title: string;

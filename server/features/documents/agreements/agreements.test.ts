@@ -22,7 +22,7 @@ it('moves pending, sent, signed in order, and needs a PDF and a past date', asyn
   expect((await signAgreement(pdf, '2099-01-01')).body.field).toBe('signedAt');
   expect(await listFilePaths()).toEqual([]);
 
-  expect((await signAgreement(pdf, '5/1/2025')).status).toBe(200);
+  expect((await signAgreement(pdf, '5/1/25')).status).toBe(200);
   expect((await driver.get('/agreements')).body.items).toMatchObject([
     { status: 'signed', signedAt: '2025-01-04T18:30:00.000Z' },
   ]);
@@ -31,5 +31,16 @@ it('moves pending, sent, signed in order, and needs a PDF and a past date', asyn
   expect((await staff.post(`/agreements/${id}/send`)).status).toBe(409);
 
   await staff.delete(`/agreements/${id}`);
+  expect(await listFilePaths()).toEqual([]);
+});
+
+it('keeps staff from signing or deleting their own agreement', async () => {
+  const { id } = (await staff.post('/agreements', { userId: staff.id, title: 'Loan' })).body;
+  await staff.post(`/agreements/${id}/send`);
+  const responses = [
+    await staff.uploadFile(`/agreements/${id}/signed`, await createSpecimenPdf('Loan'), {}),
+    await staff.delete(`/agreements/${id}`),
+  ];
+  expect(responses.map(({ body }) => body.code)).toEqual(['OWN_RECORD', 'OWN_RECORD']);
   expect(await listFilePaths()).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { getDayStartMs, MINUTE_MS, toTimestamp } from '../../../../contracts/cal
 import type { AuditAction } from '../../../../contracts/enums';
 import { parseCalendarDate, parseTitle } from '../../../../contracts/fields';
 import type { Agreement, AgreementCreation } from '../../../../contracts/schemas/agreements';
-import { assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
+import { assertNotOwnRecord, assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
 import { AppError, createValidationError, requireValid } from '../../../utils/errors';
@@ -80,6 +80,7 @@ export function advanceAgreement(
 ): Promise<Agreement> {
   return database.transaction().execute(async (transaction) => {
     const agreement = await lockAgreement(transaction, agreementId);
+    if (change.status === 'signed') assertNotOwnRecord(actor, agreement.userId);
     if (agreement.status !== (change.status === 'sent' ? 'pending' : 'sent'))
       throw new AppError('STATUS_CONFLICT');
     await updateAgreement(transaction, agreementId, change);
@@ -111,6 +112,7 @@ export async function deleteAgreement(
 ): Promise<void> {
   const { fileKey } = await dependencies.database.transaction().execute(async (transaction) => {
     const agreement = await lockAgreement(transaction, agreementId);
+    assertNotOwnRecord(actor, agreement.userId);
     await deleteAgreementRow(transaction, agreementId);
     await recordChange(transaction, actor, 'agreement_deleted', agreement);
     return agreement;

@@ -7,7 +7,7 @@ import { startSuiteServer } from '../../../../dev/harness/suiteServer';
 import { runConcurrently } from '../../../../dev/harness/testData';
 import { createSpecimenPdf, drawSpecimenCard, padFile } from '../../../../dev/specimens';
 
-const { staff, createUser, listFilePaths } = await startSuiteServer();
+const { staff, database, createUser, listFilePaths } = await startSuiteServer();
 const [jpeg, png, pdf] = await Promise.all([
   drawSpecimenCard('PAN').jpeg().toBuffer(),
   drawSpecimenCard('PAN').png().toBuffer(),
@@ -53,6 +53,7 @@ describe('upload', () => {
     ['12 MB', 413, padFile(pdf, 12 * 1024 * 1024)],
     ['HEIC', 415, padFile(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 3_000_000)],
     ['HTML', 415, Buffer.from('<html>%PDF-1.4</html>')],
+    ['a PDF header after 1,024 bytes', 415, Buffer.concat([Buffer.alloc(1024, ' '), pdf])],
     ['an empty file', 415, Buffer.alloc(0)],
     ['an unknown docType', 422, jpeg, { docType: 'passport' }],
     ['the back of a PAN card', 422, jpeg, { documentSide: 'back' }],
@@ -62,6 +63,14 @@ describe('upload', () => {
     expect(await listNewPaths()).toEqual([]);
     expect((await driver.get('/documents')).body.items).toEqual([]);
   });
+
+  it.each(['\n', '\r\n', '\ufeff', 'x'.repeat(1019)])(
+    'accepts a PDF after prefix %#',
+    async (prefix) => {
+      const { body } = await uploadDocument(Buffer.concat([Buffer.from(prefix), pdf]));
+      expect(body.mimeType).toBe('application/pdf');
+    },
+  );
 
   it('refuses an oversized upload without Content-Length', async () => {
     const upload = startStreamedUpload(driver, padFile(pdf, 11 * 1024 * 1024));
@@ -149,6 +158,35 @@ describe('review', () => {
     expect((await staff.delete(`/documents/${id}`)).status).toBe(204);
     expect((await driver.get('/me')).body.approvedTypeCount).toBe(0);
     expect(await listNewPaths()).toEqual([]);
+  });
+
+  it('keeps a rejected back until it is replaced, and an approval when a spare copy is rejected', async () => {
+    for (const [documentSide, decision, expectedCount] of [
+      ['front', 'reject', 0],
+      ['back', 'reject', 0],
+      ['front', 'approve', 0],
+      ['back', 'approve', 1],
+      ['front', 'reject', 1],
+    ]) {
+      const { id } = (await uploadDocument(jpeg, { docType: 'aadhaar', documentSide })).body;
+      await reviewDocument(id, { decision, reasonCode: 'blurred' });
+      expect((await driver.get('/me')).body.approvedTypeCount).toBe(expectedCount);
+    }
+  });
+
+  it('flags a superseded file, and the last one that a colleague opened', async () => {
+    const colleague = await createUser({ role: 'staff' });
+    const [older, newer] = [(await uploadDocument()).body, (await uploadDocument()).body];
+    for (const { id } of [older, newer]) await colleague.post(`/documents/${id}/start-review`);
+    const listDocuments = async (user) =>
+      (await user.get(`/documents?userId=${driver.id}`)).body.items;
+    expect(await listDocuments(staff)).toMatchObject([
+      { id: newer.id, isSuperseded: false, isClaimedByColleague: true },
+      { id: older.id, isSuperseded: true, isClaimedByColleague: false },
+    ]);
+    expect((await listDocuments(colleague))[0].isClaimedByColleague).toBe(false);
+    await database.updateTable('reviewClaims').set({ expiresAt: '2020-01-01T00:00:00Z' }).execute();
+    expect((await listDocuments(staff))[0].isClaimedByColleague).toBe(false);
   });
 
   it('keeps staff from deciding their own document', async () => {

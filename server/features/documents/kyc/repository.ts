@@ -37,6 +37,32 @@ export function listDocuments(
   return fetchSequencePage(query, 'documents', page, isQueue ? 'asc' : 'desc');
 }
 
+/** Returns every document of `userIds`, newest first. */
+export function listOwnersDocuments(executor: Executor, userIds: string[]): Promise<KycDocument[]> {
+  return selectDocuments(executor)
+    .where('userId', 'in', userIds)
+    .orderBy('documents.sequenceNo', 'desc')
+    .execute();
+}
+
+export async function upsertReviewClaim(
+  executor: Executor,
+  claim: Tables['reviewClaims'],
+): Promise<void> {
+  await executor
+    .insertInto('reviewClaims')
+    .values(claim)
+    .onConflict((conflict) => conflict.column('reviewerId').doUpdateSet(claim))
+    .execute();
+}
+
+export function listReviewClaims(
+  executor: Executor,
+  validAt: string,
+): Promise<Tables['reviewClaims'][]> {
+  return executor.selectFrom('reviewClaims').selectAll().where('expiresAt', '>', validAt).execute();
+}
+
 export async function insertDocument(
   executor: Executor,
   document: Insertable<Tables['documents']>,

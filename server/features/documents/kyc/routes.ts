@@ -11,11 +11,12 @@ import {
   DocumentUploadFields,
   KycDocument,
 } from '../../../../contracts/schemas/documents';
-import { assertOwnerOrStaff, scopeQuery } from '../../../utils/authorization';
+import { assertOwnerOrStaff } from '../../../utils/authorization';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
 import { MAX_CONCURRENT_UPLOADS, receiveUpload, sendStoredFile } from '../../../http/fileTransfer';
-import { getDocument, listDocuments } from './repository';
+import { getDocument } from './repository';
+import { listVisibleDocuments } from './reviewQueue';
 import {
   authorizeDocumentRead,
   createDocument,
@@ -66,7 +67,7 @@ export function registerDocumentRoutes(api: Api, dependencies: Dependencies): vo
         response: { 200: PageOf(KycDocument) },
       },
     },
-    ({ actor, query }) => listDocuments(dependencies.database, scopeQuery(actor, query)),
+    ({ actor, query }) => listVisibleDocuments(dependencies, actor, query),
   );
 
   api.get(

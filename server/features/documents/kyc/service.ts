@@ -26,6 +26,7 @@ import {
   listDocuments,
   updateDocument,
 } from './repository';
+import { claimDocument } from './reviewQueue';
 
 async function auditStaffAction(
   executor: Executor,
@@ -125,6 +126,7 @@ export function startReview(
 ): Promise<KycDocument> {
   return changeDocument(dependencies, actor, documentId, async (transaction, document) => {
     assertReviewable(actor, document);
+    await claimDocument(transaction, actor.id, documentId, dependencies.clock.now());
     if (document.status === 'uploaded') {
       await updateDocument(transaction, documentId, { status: 'under_review' });
       await auditStaffAction(transaction, actor, 'document_review_started', document);
