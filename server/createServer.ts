@@ -14,6 +14,7 @@ import { TELEMETRY_ROUTES } from './features/telemetry/routes';
 import { registerAccessControl } from './http/access';
 import type { Api } from './http/api';
 import { registerBrowserApp } from './http/browserApp';
+import { registerChangeHandling } from './http/changes';
 import { sendError } from './http/errorHandler';
 import { registerLoadShedding } from './http/loadShedding';
 import { registerObservability } from './http/observability';
@@ -61,6 +62,7 @@ export async function createServer(dependencies: Dependencies): Promise<Api> {
     loadIngestKey: createIngestKeyLoader(database),
     metricsToken: config.metricsToken,
   });
+  registerChangeHandling(api, dependencies);
   await api.register(multipart);
   await registerOpenApi(api);
   registerObservability(api, database);

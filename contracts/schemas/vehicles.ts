@@ -47,6 +47,10 @@ export const VehicleUpdate = Type.Partial(
     discardTelemetry: Type.Boolean({
       description: "Erases the values and history that another vehicle's tracker sent",
     }),
+    // The vehicle as the client displayed it. A value that differs gives 409 `STATUS_CONFLICT`.
+    expectedAssignedUserId: Nullable(Id),
+    expectedTrackerDeviceId: RawText,
+    expectedRegistrationNo: RawText,
   }),
 );
 export type VehicleUpdate = Static<typeof VehicleUpdate>;

@@ -11,6 +11,7 @@ import { alertsSql } from './migrations/006Alerts';
 import { ledgerCorrectionsSql } from './migrations/007LedgerCorrections';
 import { signInSql } from './migrations/008SignIn';
 import { documentReviewSql } from './migrations/009DocumentReview';
+import { auditSubjectsSql } from './migrations/010AuditSubjects';
 import { acquireTransactionLock } from './queryHelpers';
 
 function createMigration(statements: string): Migration {
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007_ledger_corrections': createMigration(ledgerCorrectionsSql),
   '008_sign_in': createMigration(signInSql),
   '009_document_review': createMigration(documentReviewSql),
+  '010_audit_subjects': createMigration(auditSubjectsSql),
 };
 
 async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {

@@ -1,10 +1,11 @@
 import swagger from '@fastify/swagger';
 import Type from 'typebox';
+import { ConflictDetails } from '../../contracts/schemas/changes';
 import packageJson from '../../package.json' with { type: 'json' };
 import type { Api } from './api';
 
 const ErrorBody = Type.Object(
-  { code: Type.String(), message: Type.String() },
+  { code: Type.String(), message: Type.String(), ...ConflictDetails.properties },
   { description: 'Error', additionalProperties: true },
 );
 

@@ -2,9 +2,19 @@
 import type { Role } from '../../contracts/enums';
 import { AppError } from './errors';
 
+export interface IdempotentRequest {
+  key: string;
+  /** The route pattern without its leading slash. Stored keys depend on it. */
+  scope: string;
+  /** Hashes the path parameters with `input`, by default the method, query and body. */
+  computeHash: (input?: object) => Buffer;
+}
+
 export interface Actor {
   id: string;
   role: Role;
+  /** Set when a changing request carries an `Idempotency-Key`. */
+  idempotentRequest?: IdempotentRequest;
 }
 
 /** Answers NOT_FOUND for another driver's record, so that its existence stays hidden. */

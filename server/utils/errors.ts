@@ -1,3 +1,4 @@
+import type { AuditAction } from '../../contracts/enums';
 import { ERROR_DEFINITIONS, type ErrorCode } from '../../contracts/errorCodes';
 
 /** A refusal with a public error code. `details` become fields of the response body. */
@@ -9,6 +10,31 @@ export class AppError extends Error {
   ) {
     super(options.message ?? ERROR_DEFINITIONS[code][1], options);
   }
+}
+
+/** Selects the audit event that is reported as `conflictingChange`: the latest one that matches. */
+export interface ConflictFilter {
+  /** Ids of records, vehicles or accounts. Default: the ids in the path, or else in the body. */
+  subjectIds?: string[];
+  /** Default: every action except creations and reads. */
+  actions?: AuditAction[];
+}
+
+/** A `STATUS_CONFLICT` for which the default `ConflictFilter` would select the wrong event. */
+export class ConflictError extends AppError {
+  constructor(readonly filter: ConflictFilter = {}) {
+    super('STATUS_CONFLICT');
+  }
+}
+
+/** Checks an optional `expected…` field. `actions` are those that can change `actualValue`. */
+export function assertPrecondition<Value>(
+  expectedValue: Value | undefined,
+  actualValue: Value,
+  actions: AuditAction[],
+): void {
+  if (expectedValue !== undefined && expectedValue !== actualValue)
+    throw new ConflictError({ actions });
 }
 
 export function createValidationError(field: string, problem = 'is invalid'): AppError {

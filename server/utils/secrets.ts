@@ -20,6 +20,11 @@ export function generateToken(): string {
   return randomBytes(24).toString('base64url');
 }
 
+/** Derives a token from a random `seed`, which can be stored where the token cannot. */
+export function deriveToken(secretKey: Buffer, seed: string): string {
+  return deriveKey(secretKey, `token:${seed}`).toString('base64url', 0, 24);
+}
+
 /** Returns a `bytea` literal. A token has 192 random bits, so an unkeyed hash is sufficient. */
 export function hashToken(token: string): string {
   return `\\x${hash('sha256', token)}`;

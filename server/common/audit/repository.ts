@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { AuditAction } from '../../../contracts/enums';
+import type { ConflictingChange } from '../../../contracts/schemas/changes';
 import type { Page } from '../../../contracts/schemas/common';
 import type { AuditDetails, AuditEvent, AuditQuery } from '../../../contracts/schemas/office';
 import type { Executor } from '../../database/database';
 import { fetchSequencePage } from '../../database/pagination';
+import type { ConflictFilter } from '../../utils/errors';
 
 export interface AuditSubject {
   userId?: string | null;
@@ -46,4 +48,28 @@ export function listAuditEvents(
     ]);
   if (userId) query = query.where('auditEvents.userId', '=', userId);
   return fetchSequencePage(query, 'auditEvents', page);
+}
+
+/** An event's subject is its record, or else its vehicle, or else its account. */
+export function findLatestAuditEvent(
+  executor: Executor,
+  { subjectIds, actions }: Required<ConflictFilter>,
+): Promise<(ConflictingChange & { userId: string | null }) | undefined> {
+  return executor
+    .selectFrom('auditEvents as event')
+    .leftJoin('users as actor', 'actor.id', 'event.actorId')
+    .select([
+      'event.action',
+      'event.actorId',
+      'event.userId',
+      'event.createdAt',
+      sql<string | null>`nullif(actor.name, '')`.as('actorName'),
+    ])
+    .where(
+      sql<boolean>`coalesce(event.record_id, event.vehicle_id, event.user_id) = any(${subjectIds}::uuid[])`,
+    )
+    .where('event.action', 'in', actions)
+    .orderBy('event.sequenceNo', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }

@@ -13,7 +13,7 @@ interface IdempotentRequest {
   input: object;
 }
 
-/** Runs `createRecord` in a transaction, at most once per key. A repeat gets the first result. */
+/** Superseded by `runChange(dependencies, actor, createRecord, { input })`. */
 export function runIdempotentTransaction<Result extends object>(
   { database, config }: Dependencies,
   { userId, scope, key, input }: IdempotentRequest,
@@ -43,17 +43,53 @@ export function runIdempotentTransaction<Result extends object>(
   });
 }
 
-/** Deletes every stored response that describes `userId` or one of `recordIds`. */
+interface KeyIdentity {
+  userId: string;
+  scope: string;
+  key: string;
+}
+
+/** Inserts or locks the key's row. A concurrent repeat blocks until `transaction` ends. */
+export function claimKey(
+  transaction: Executor,
+  identity: KeyIdentity,
+  requestHash: Buffer,
+): Promise<{ isNew: boolean; requestHash: Buffer; response: unknown }> {
+  return (
+    transaction
+      .insertInto('idempotencyKeys')
+      .values({ ...identity, requestHash })
+      .onConflict((conflict) =>
+        conflict.columns(['userId', 'scope', 'key']).doUpdateSet({ key: identity.key }),
+      )
+      // `xmax` is 0 in a row that the statement inserted rather than updated.
+      .returning(['requestHash', 'response', sql<boolean>`xmax = 0`.as('isNew')])
+      .executeTakeFirstOrThrow()
+  );
+}
+
+export async function storeResponse(
+  transaction: Executor,
+  identity: KeyIdentity,
+  response: unknown,
+): Promise<void> {
+  await transaction
+    .updateTable('idempotencyKeys')
+    .set({ response: sql`${JSON.stringify(response ?? null)}::jsonb` })
+    .where((builder) => builder.and(identity))
+    .execute();
+}
+
+/** Deletes the keys of `userId`, and every response that contains that id or one of `recordIds`. */
 export async function eraseStoredResponses(
   executor: Executor,
   userId: string,
   recordIds: string[],
 ): Promise<void> {
+  const patterns = [userId, ...recordIds].map((id) => `%${id}%`);
   await sql`
     delete from idempotency_keys
-    where user_id = ${userId} or response ->> 'userId' = ${userId} or response ->> 'id' = any(${recordIds})`.execute(
-    executor,
-  );
+    where user_id = ${userId} or response::text like any(${patterns})`.execute(executor);
 }
 
 /** An outbox can retry for as long as a driver's session lasts. */

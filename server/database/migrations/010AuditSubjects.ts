@@ -1,0 +1,3 @@
+export const auditSubjectsSql = `
+create index audit_events_by_subject on audit_events (coalesce(record_id, vehicle_id, user_id));
+`;
