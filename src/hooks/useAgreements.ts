@@ -3,7 +3,7 @@ import * as api from '../services/api/agreements';
 import { useAction, usePagedQuery, type Actions, type PagedQuery } from './useApi';
 
 export function useAgreements(filter: AgreementQuery): PagedQuery<Agreement> {
-  return usePagedQuery('agreements', api.fetchAgreements, filter, { isPolled: !filter.userId });
+  return usePagedQuery('agreements', api.fetchAgreements, filter);
 }
 
 export function useAgreementActions(): Actions<

@@ -1,4 +1,4 @@
-/** The bases of the resource hooks: one record, a paged list, and a change. */
+/** The bases of the resource hooks: one record and a paged list. */
 import {
   useInfiniteQuery,
   useQuery,
@@ -10,6 +10,7 @@ import { useCallback, useMemo } from 'react';
 import type { Page, PageQuery } from '../../contracts/schemas/common';
 import { useAccount } from '../contexts/AccountContext';
 import type { HttpClient } from '../services/api/httpClient';
+import type { ApiQueryKey, Resource } from '../services/queryKeys';
 
 export const POLL_INTERVAL_MS = 30_000;
 
@@ -17,6 +18,7 @@ interface ApiQueryOptions {
   enabled?: boolean;
   /** Keeps the result on the device. Only the user's own records qualify. */
   isPersisted?: boolean;
+  /** Defaults to true. A query that is not polled is still repeated while it fails. */
   isPolled?: boolean;
 }
 
@@ -34,23 +36,23 @@ export interface PagedQuery<Item, FirstPage = Page<Item>> {
 function useSharedOptions({
   enabled = true,
   isPersisted = false,
-  isPolled = false,
+  isPolled = true,
 }: ApiQueryOptions): {
   enabled: boolean;
   meta: { isPersisted: boolean };
-  refetchInterval: number | false;
+  refetchInterval(query: { state: { error: Error | null } }): number | false;
   gcTime?: number;
 } {
   return {
     enabled: useIsFocused() && enabled,
     meta: { isPersisted },
-    refetchInterval: isPolled && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => (isPolled || state.error !== null) && POLL_INTERVAL_MS,
     gcTime: isPersisted ? Infinity : undefined,
   };
 }
 
 export function useApiQuery<Result>(
-  queryKey: unknown[],
+  queryKey: ApiQueryKey,
   fetchResult: (http: HttpClient) => Promise<Result>,
   options: ApiQueryOptions = {},
 ): UseQueryResult<Result> {
@@ -63,7 +65,7 @@ export function usePagedQuery<
   Filter extends PageQuery & { userId?: string },
   Result extends Page<unknown>,
 >(
-  resource: string,
+  resource: Resource,
   fetchPage: (http: HttpClient, filter: Filter) => Promise<Result>,
   filter: Filter,
   options: ApiQueryOptions = {},

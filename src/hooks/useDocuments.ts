@@ -4,11 +4,11 @@ import * as api from '../services/api/documents';
 import { useAction, useApiQuery, usePagedQuery, type Actions, type PagedQuery } from './useApi';
 
 export function useDocuments(filter: DocumentQuery): PagedQuery<KycDocument> {
-  return usePagedQuery('documents', api.fetchDocuments, filter, { isPolled: !filter.userId });
+  return usePagedQuery('documents', api.fetchDocuments, filter);
 }
 
 export function useDocument(documentId: string): UseQueryResult<KycDocument> {
-  return useApiQuery(['document', documentId], (http) => api.fetchDocument(http, documentId));
+  return useApiQuery(['documents', documentId], (http) => api.fetchDocument(http, documentId));
 }
 
 export function useDocumentActions(): Actions<

@@ -24,7 +24,7 @@ function useCopyPruning(
 /** Caches a driver's screens before they are opened, and drops local files whose record is gone. */
 export function useOfflineData(): void {
   const { id: userId, role } = useAccount().user;
-  const options = { enabled: role === 'driver', isPrefetch: true };
+  const options = { enabled: role === 'driver', isPolled: false };
   useFleetConfig();
   usePagedQuery('ledger', fetchLedger, { userId }, options);
   usePagedQuery('referrals', fetchReferrals, { userId }, options);

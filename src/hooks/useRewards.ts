@@ -14,11 +14,11 @@ export function useLedger(userId: string): PagedQuery<LedgerEntry, Ledger> {
 }
 
 export function useReferrals(filter: ReferralQuery): PagedQuery<Referral> {
-  return usePagedQuery('referrals', api.fetchReferrals, filter, { isPolled: !filter.userId });
+  return usePagedQuery('referrals', api.fetchReferrals, filter);
 }
 
 export function useRedemptions(filter: RedemptionQuery): PagedQuery<Redemption> {
-  return usePagedQuery('redemptions', api.fetchRedemptions, filter, { isPolled: true });
+  return usePagedQuery('redemptions', api.fetchRedemptions, filter);
 }
 
 export function useRewardActions(): Actions<

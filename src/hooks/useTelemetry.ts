@@ -11,7 +11,6 @@ export function useTelemetry(vehicleId: string | null): UseQueryResult<Telemetry
   const isPersisted = vehicleId === useAccount().user.vehicleId;
   return useApiQuery(['telemetry', vehicleId], (http) => fetchTelemetry(http, vehicleId ?? ''), {
     enabled: vehicleId !== null,
-    isPolled: true,
     isPersisted,
   });
 }

@@ -1,28 +1,41 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Vehicle, VehicleCounts, VehicleQuery } from '../../contracts/schemas/vehicles';
 import * as api from '../services/api/vehicles';
-import { useAction, useApiQuery, usePagedQuery, type Actions, type PagedQuery } from './useApi';
+import type { Resource } from '../services/queryKeys';
+import { useApiQuery, usePagedQuery, type PagedQuery } from './useApi';
+import { useChange, type Changes } from './useChange';
+
+/** The resources that depend on a vehicle's registration, tracker or driver. */
+export const VEHICLE_RESOURCES: Resource[] = [
+  'vehicles',
+  'telemetry',
+  'history',
+  'alerts',
+  'trackerFaults',
+  'users',
+  'profile',
+];
 
 export function useVehicles(filter: VehicleQuery): PagedQuery<Vehicle> {
-  return usePagedQuery('vehicles', api.fetchVehicles, filter, { isPolled: true });
+  return usePagedQuery('vehicles', api.fetchVehicles, filter);
 }
 
 export function useVehicle(vehicleId: string): UseQueryResult<Vehicle> {
-  return useApiQuery(['vehicle', vehicleId], (http) => api.fetchVehicle(http, vehicleId));
+  return useApiQuery(['vehicles', vehicleId], (http) => api.fetchVehicle(http, vehicleId));
 }
 
 export function useVehicleCounts(): UseQueryResult<VehicleCounts> {
-  return useApiQuery(['vehicleCounts'], api.fetchVehicleCounts, { isPolled: true });
+  return useApiQuery(['vehicles', 'counts'], api.fetchVehicleCounts);
 }
 
-export function useVehicleActions(): Actions<
+export function useVehicleActions(): Changes<
   typeof api,
   'createVehicle' | 'updateVehicle' | 'deleteVehicle' | 'importVehicles'
 > {
   return {
-    createVehicle: useAction(api.createVehicle),
-    updateVehicle: useAction(api.updateVehicle),
-    deleteVehicle: useAction(api.deleteVehicle),
-    importVehicles: useAction(api.importVehicles),
+    createVehicle: useChange(api.createVehicle, VEHICLE_RESOURCES),
+    updateVehicle: useChange(api.updateVehicle, VEHICLE_RESOURCES),
+    deleteVehicle: useChange(api.deleteVehicle, VEHICLE_RESOURCES),
+    importVehicles: useChange(api.importVehicles, VEHICLE_RESOURCES),
   };
 }

@@ -1,7 +1,13 @@
 import type { ErrorCode } from '../../contracts/errorCodes';
 
 export type ClientErrorCode =
-  ErrorCode | 'UNREACHABLE' | 'TIMEOUT' | 'CAMERA_DENIED' | 'STORAGE_FAILED' | 'LOCAL_FILE_MISSING';
+  | ErrorCode
+  | 'UNREACHABLE'
+  | 'TIMEOUT'
+  | 'POSSIBLE_DUPLICATE'
+  | 'CAMERA_DENIED'
+  | 'STORAGE_FAILED'
+  | 'LOCAL_FILE_MISSING';
 
 /** A failure with a translatable code, from the server or from the device. */
 export class ClientError extends Error {
@@ -24,7 +30,15 @@ export class ClientError extends Error {
       this.status >= 500
     );
   }
+
+  /** True when the record is no longer as the user saw it, so that a retry cannot succeed. */
+  get isOutdated(): boolean {
+    return ['STATUS_CONFLICT', 'NOT_FOUND', 'IDEMPOTENCY_KEY_REUSED'].includes(this.code);
+  }
 }
+
+/** A change got no definite answer, so the server may have applied it. */
+export class UnknownOutcomeError extends ClientError {}
 
 export function toClientError(error: unknown): ClientError {
   return error instanceof ClientError ? error : new ClientError('INTERNAL_ERROR');

@@ -1,14 +1,15 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../stores/toastStore';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { useDialogTask } from '../../hooks/useDialogTask';
+import { UnknownOutcomeError } from '../../utils/clientError';
+import { ChangeDialog } from '../ui/ChangeDialog';
 import { Notice } from '../ui/Notice';
 import { useFieldForm, type FieldFormOptions } from './useFieldForm';
 
 interface FormDialogProps<Name extends string> extends FieldFormOptions<Name> {
   title: string;
   submitLabel?: string;
+  isSubmitDisabled?: boolean;
   onClose(): void;
 }
 
@@ -16,46 +17,38 @@ interface FormDialogProps<Name extends string> extends FieldFormOptions<Name> {
 export function FormDialog<Name extends string>({
   title,
   submitLabel,
+  isSubmitDisabled,
   onSubmit,
   onClose,
   children,
   ...formOptions
 }: PropsWithChildren<FormDialogProps<Name>>): ReactNode {
   const { t } = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const { inputs, isDirty, isPending, submitForm } = useFieldForm({
+  const [hasRequestedClose, setHasRequestedClose] = useState(false);
+  const { fieldInputs, formError, isDirty, isPending, submitForm } = useFieldForm({
     ...formOptions,
-    async onSubmit(values) {
-      await onSubmit(values);
-      showToast(t('common.saved'));
-      onClose();
-    },
+    onSubmit: useDialogTask(onSubmit, { title, successMessage: t('common.saved'), onClose }),
   });
+  const isUnsaved = isDirty && !isPending && !(formError instanceof UnknownOutcomeError);
+  const isDiscarding = isUnsaved && hasRequestedClose;
 
   return (
-    <Dialog
+    <ChangeDialog
       title={title}
-      onClose={() => (isDirty && !isDiscarding ? setIsDiscarding(true) : onClose())}
-      actions={
-        <>
-          <Button
-            grows
-            variant="secondary"
-            label={t(isDiscarding ? 'common.discard' : 'common.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            grows
-            label={submitLabel ?? t('common.save')}
-            isBusy={isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
+      submitButton={{
+        label: submitLabel ?? t('common.save'),
+        isDisabled: isSubmitDisabled,
+        onPress: submitForm,
+      }}
+      isPending={isPending}
+      error={formError}
+      closeLabel={isDiscarding ? t('common.discard') : undefined}
+      onClose={onClose}
+      onRequestClose={isUnsaved && !isDiscarding ? () => setHasRequestedClose(true) : onClose}
     >
       {children}
-      {inputs}
+      {fieldInputs}
       {isDiscarding && <Notice tone="warning" message={t('common.discardQuestion')} />}
-    </Dialog>
+    </ChangeDialog>
   );
 }

@@ -29,7 +29,10 @@ export interface FieldFormOptions<Name extends string> {
 }
 
 interface FieldForm {
-  /** The inputs, followed by any error that belongs to none of them. */
+  fieldInputs: ReactNode;
+  /** A failure that belongs to none of the fields. */
+  formError: Error | null;
+  /** `fieldInputs`, followed by the notice of `formError`. */
   inputs: ReactNode;
   isDirty: boolean;
   isPending: boolean;
@@ -78,7 +81,7 @@ export function useFieldForm<Name extends string>({
     })();
 
   const visibleEntries = entries.filter(([, field]) => !field.isHidden);
-  const inputs = visibleEntries.map(([name, { kind, label, options }], index) => {
+  const fieldInputs = visibleEntries.map(([name, { kind, label, options }], index) => {
     const nextName = visibleEntries.slice(index + 1).find(([, field]) => !field.options)?.[0];
     return (
       <Controller
@@ -117,11 +120,14 @@ export function useFieldForm<Name extends string>({
     );
   });
 
+  const formError = error && !findRefusedField(error) ? error : null;
   return {
+    fieldInputs,
+    formError,
     inputs: (
       <>
-        {inputs}
-        <ErrorNotice error={error && !findRefusedField(error) ? error : null} />
+        {fieldInputs}
+        <ErrorNotice error={formError} />
       </>
     ),
     isDirty: formState.isDirty,

@@ -1,11 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useDialogTask } from '../../hooks/useDialogTask';
 import { useTask } from '../../hooks/useTask';
-import { showToast } from '../../stores/toastStore';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Dialog } from './Dialog';
-import { ErrorNotice } from './Notice';
+import { ChangeDialog } from './ChangeDialog';
+import { useOpenDialog, type DialogRenderer } from './DialogHost';
 
 interface ConfirmationProps {
   message?: string;
@@ -31,50 +30,37 @@ export function ConfirmDialog({
   onClose,
   children,
 }: PropsWithChildren<ConfirmDialogProps>): ReactNode {
-  const { t } = useTranslation();
-  const { runTask, isPending, error } = useTask(async () => {
-    await onConfirm();
-    if (successMessage) showToast(successMessage);
-    onClose();
-  });
+  const { runTask, isPending, error } = useTask(
+    useDialogTask(onConfirm, { title, successMessage, onClose }),
+  );
   return (
-    <Dialog
+    <ChangeDialog
       title={title}
+      submitButton={{
+        label: confirmLabel,
+        variant: isDestructive ? 'danger' : 'primary',
+        onPress: runTask,
+      }}
+      isPending={isPending}
+      error={error}
       onClose={onClose}
-      actions={
-        <>
-          <Button grows variant="secondary" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            grows
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            isBusy={isPending}
-            onPress={runTask}
-          />
-        </>
-      }
     >
       {message !== undefined && <AppText>{message}</AppText>}
       {children}
-      <ErrorNotice error={error} />
-    </Dialog>
+    </ChangeDialog>
   );
 }
 
 type TriggerProps = Omit<ButtonProps, 'onPress'>;
 
-/** A button that mounts the dialog which `renderDialog` returns. */
-export function DialogButton({
-  renderDialog,
-  ...buttonProps
-}: TriggerProps & { renderDialog(closeDialog: () => void): ReactNode }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button {...buttonProps} onPress={() => setIsOpen(true)} />
-      {isOpen && renderDialog(() => setIsOpen(false))}
-    </>
-  );
+interface DialogButtonProps extends TriggerProps {
+  renderDialog: DialogRenderer;
+}
+
+/** A button that opens a dialog on its screen; see `useOpenDialog`. */
+export function DialogButton({ renderDialog, ...buttonProps }: DialogButtonProps): ReactNode {
+  const openDialog = useOpenDialog();
+  return <Button {...buttonProps} onPress={() => openDialog(renderDialog)} />;
 }
 
 /** A button whose action runs after a confirmation with the same label. */

@@ -1,14 +1,19 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
+import { endAttempt } from '../../stores/attemptStore';
 import { solidColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { DialogHost } from './DialogHost';
 import { Row } from './Layout';
+import { PressGuard } from './PressGuard';
 
 interface DialogProps {
   title: string;
+  /** Stays in view below the scrolling content. */
+  notice?: ReactNode;
   actions: ReactNode;
   /** Called for Escape and Android's back button. */
   onClose(): void;
@@ -17,12 +22,14 @@ interface DialogProps {
 /** The one modal of the app. It is open for as long as it is mounted. */
 export function Dialog({
   title,
+  notice,
   actions,
   onClose,
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  useLayoutEffect(() => () => endAttempt('dialog'), []);
   return (
     <Modal
       transparent
@@ -47,11 +54,13 @@ export function Dialog({
             <AppText variant="title" role="heading" aria-level={2}>
               {title}
             </AppText>
-            {children}
+            <DialogHost>{children}</DialogHost>
           </ScrollView>
+          {notice ? <View style={styles.notice}>{notice}</View> : null}
           <Row wraps style={styles.actions}>
             {actions}
           </Row>
+          <PressGuard />
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -68,5 +77,6 @@ const styles = StyleSheet.create({
   },
   panel: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1, borderRadius: radii.xl },
   content: { padding: spacing.md, gap: 12 },
+  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   actions: { padding: spacing.md, paddingTop: spacing.sm },
 });

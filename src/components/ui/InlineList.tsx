@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '../../hooks/useApi';
 import { AppText } from './AppText';
 import { Column } from './Layout';
+import { useRowShiftGuard } from './PressGuard';
 import { QueryView } from './QueryView';
 import { TaskButton } from './TaskButton';
 
@@ -27,6 +28,7 @@ export function InlineList<Item extends { id: string }>({
   renderItem,
   emptyText,
 }: InlineListProps<Item>): ReactNode {
+  const shiftGuard = useRowShiftGuard(query.data);
   return (
     <QueryView query={query}>
       {(items) => (
@@ -36,6 +38,7 @@ export function InlineList<Item extends { id: string }>({
             <Fragment key={item.id}>{renderItem(item)}</Fragment>
           ))}
           <MoreButton query={query} />
+          {shiftGuard}
         </Column>
       )}
     </QueryView>

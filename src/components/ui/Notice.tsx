@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Tone } from '../../theme/colors';
 import { radii } from '../../theme/tokens';
-import { toClientError } from '../../utils/clientError';
+import { describeError } from '../../utils/describeError';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -45,7 +45,7 @@ export function Notice({
 
 export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation();
-  return error && <Notice tone="danger" message={t(`errors.${toClientError(error).code}`)} />;
+  return error && <Notice tone="danger" message={describeError(t, error)} />;
 }
 
 const styles = StyleSheet.create({ notice: { borderRadius: radii.md, padding: 12 } });

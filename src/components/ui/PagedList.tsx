@@ -6,6 +6,7 @@ import { CONTENT_MAX_WIDTH_PX, spacing } from '../../theme/tokens';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { MoreButton } from './InlineList';
 import { Column } from './Layout';
+import { useRowShiftGuard } from './PressGuard';
 import { QueryView } from './QueryView';
 import { useRefreshControl } from './ScrollBody';
 
@@ -31,7 +32,7 @@ export function VirtualList<Item>({
     <FlashList
       data={items}
       keyExtractor={getKey}
-      // A recycled cell would keep another item's open dialog and its position in the focus order.
+      // A recycled cell would keep another item's state and its position in the focus order.
       maxItemsInRecyclePool={0}
       renderItem={({ item, index }) => (
         <View key={getKey(item, index)} style={styles.cell}>
@@ -61,11 +62,19 @@ interface PagedListProps<Item> extends Pick<VirtualListProps<Item>, 'renderItem'
 export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
-  ...listProps
+  header,
+  renderItem,
 }: PagedListProps<Item>): ReactNode {
+  const shiftGuard = useRowShiftGuard(query.data);
   return (
     <VirtualList
-      {...listProps}
+      header={header}
+      renderItem={(item) => (
+        <>
+          {renderItem(item)}
+          {shiftGuard}
+        </>
+      )}
       items={query.data ?? []}
       getKey={(item) => item.id}
       onEndReached={() => void (query.hasNextPage && query.fetchNextPage())}

@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
+import { endAttempt } from '../../stores/attemptStore';
 import { useConnection } from '../../stores/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { DialogHost } from './DialogHost';
 import { Header, type HeaderProps } from './Header';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -29,8 +31,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isOffline =
     useConnection((state) => !state.hasNetwork || !state.isServerReachable) || hasFailedPoll;
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? () => endAttempt('screen') : undefined), [isFocused]);
   // An inactive tab stays mounted; hiding it keeps it out of the keyboard's focus order.
-  const isHidden = !useIsFocused() && kind === 'tab';
+  const isHidden = !isFocused && kind === 'tab';
 
   return (
     <KeyboardAvoidingView
@@ -51,7 +55,7 @@ export function Screen({
         </Row>
       )}
       <View role="main" style={[styles.fill, kind !== 'tab' && { paddingBottom: insets.bottom }]}>
-        {children}
+        <DialogHost isActive={isFocused}>{children}</DialogHost>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTask } from '../../hooks/useTask';
+import { showFailure } from '../../stores/failureStore';
 import { showToast } from '../../stores/toastStore';
-import { toClientError } from '../../utils/clientError';
 import { Button, type ButtonProps } from './Button';
 
 interface TaskButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
@@ -10,16 +9,18 @@ interface TaskButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   successMessage?: string;
 }
 
-/** A button that shows a spinner while `onPress` runs, and its outcome as a toast. */
+/** A button that shows a spinner while `onPress` runs, then a toast, or its failure in a dialog. */
 export function TaskButton({
   onPress,
   successMessage,
   ...buttonProps
 }: TaskButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const { runTask, isPending } = useTask(
-    () => onPress().then(() => successMessage && showToast(successMessage)),
-    (error) => showToast(t(`errors.${toClientError(error).code}`), 'danger'),
+  const performTask = (): Promise<unknown> =>
+    onPress().then(() => successMessage && showToast(successMessage));
+  const { runTask, isPending } = useTask(() =>
+    performTask().catch((error: Error) =>
+      showFailure({ title: buttonProps.label, error, retryTask: performTask }),
+    ),
   );
   return <Button {...buttonProps} isBusy={isPending} onPress={runTask} />;
 }

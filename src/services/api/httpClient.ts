@@ -25,8 +25,8 @@ interface WriteOptions {
 export interface HttpClient {
   get<Result>(url: string, params?: object): Promise<Result>;
   post<Result>(url: string, data?: object, options?: WriteOptions): Promise<Result>;
-  patch<Result>(url: string, data: object): Promise<Result>;
-  delete<Result>(url: string): Promise<Result>;
+  patch<Result>(url: string, data: object, options?: WriteOptions): Promise<Result>;
+  delete<Result>(url: string, options?: WriteOptions): Promise<Result>;
   uploadFile<Result>(
     url: string,
     file: LocalFile,
@@ -119,8 +119,8 @@ export function createHttpClient({
   return {
     get: (url, params) => sendRequest({ url, params }),
     post: (url, data = {}, options = {}) => sendRequest({ method: 'POST', url, data }, options),
-    patch: (url, data) => sendRequest({ method: 'PATCH', url, data }),
-    delete: (url) => sendRequest({ method: 'DELETE', url }),
+    patch: (url, data, options) => sendRequest({ method: 'PATCH', url, data }, options),
+    delete: (url, options) => sendRequest({ method: 'DELETE', url }, options),
     async uploadFile(url, file, fields = {}, options = {}) {
       const data = new FormData();
       for (const [name, value] of Object.entries(fields)) data.append(name, value);

@@ -5,8 +5,11 @@ export const common = {
     languageName: 'English',
     back: 'Back',
     cancel: 'Cancel',
+    close: 'Close',
     save: 'Save',
     saved: 'Saved',
+    unknownOutcome:
+      'It is not known whether this was saved. Trying again here will not save it twice.',
     edit: 'Edit',
     discard: 'Discard',
     discardQuestion: 'Your changes are not saved. Discard them?',
@@ -28,6 +31,7 @@ export const common = {
     openApp: 'Go to the app',
     pageNotFound: 'This page does not exist',
     restart: 'Restart the app',
+    clearCache: 'Reload all data and restart',
     crashHint: 'Anything waiting to be sent is safe.',
   },
   roles: {

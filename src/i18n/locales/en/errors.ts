@@ -9,6 +9,8 @@ export const errors = {
   errors: {
     UNREACHABLE: 'Cannot reach the server. Check your internet.',
     TIMEOUT: 'The network is slow. Try again.',
+    POSSIBLE_DUPLICATE:
+      'Not sent: you sent the same earlier, and it may have been saved. Check first. To send it as a new one, press again.',
     CAMERA_DENIED: 'Allow the camera in settings to take a photo.',
     STORAGE_FAILED: 'Could not save on this phone. Free some space and try again.',
     LOCAL_FILE_MISSING: 'The file is no longer on this phone. Upload it again.',

@@ -7,8 +7,10 @@ export const common: typeof english.common = {
     languageName: 'हिंदी',
     back: 'वापस',
     cancel: 'रहने दें',
+    close: 'बंद करें',
     save: 'सेव करें',
     saved: 'सेव हो गया',
+    unknownOutcome: 'पता नहीं चला कि यह सेव हुआ या नहीं। यहीं दोबारा भेजने से यह दो बार सेव नहीं होगा।',
     edit: 'बदलें',
     discard: 'हटा दें',
     discardQuestion: 'आपका लिखा हुआ सेव नहीं हुआ है। इसे हटा दें?',
@@ -30,6 +32,7 @@ export const common: typeof english.common = {
     openApp: 'ऐप पर जाएँ',
     pageNotFound: 'यह पेज नहीं मिला',
     restart: 'ऐप दोबारा खोलें',
+    clearCache: 'जानकारी नए सिरे से लोड करें',
     crashHint: 'जो भेजना बाकी था, वह सुरक्षित है।',
   },
   roles: {

@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto';
+import { useAttempt } from '../../stores/attemptStore';
+import { ClientError, toClientError, UnknownOutcomeError } from '../../utils/clientError';
+import type { HttpClient } from './httpClient';
+
+interface UnansweredRequest {
+  idempotencyKey: string;
+  attemptId: number;
+  serializedBody: string | undefined;
+}
+
+/** Requests whose outcome is unknown, by method and URL. */
+const unansweredRequests = new Map<string, UnansweredRequest>();
+
+async function sendWithKey<Result>(
+  method: 'POST' | 'PATCH' | 'DELETE',
+  url: string,
+  body: object | undefined,
+  sendRequest: (options: { idempotencyKey: string }) => Promise<Result>,
+): Promise<Result> {
+  const target = `${method} ${url}`;
+  const { attemptId } = useAttempt.getState();
+  const serializedBody = body && JSON.stringify(body);
+  const previous = unansweredRequests.get(target);
+  // This change may undo those of earlier attempts, so repeating them is no longer a duplicate.
+  for (const [name, request] of unansweredRequests)
+    if (name === target || request.attemptId !== attemptId) unansweredRequests.delete(name);
+
+  // A retry keeps its key also with an edited body, which the server refuses if the first applied.
+  const isRetry = previous?.attemptId === attemptId;
+  // A creation repeated in a new attempt may be meant as a retry, so the user is warned once.
+  if (!isRetry && method === 'POST' && body && previous?.serializedBody === serializedBody)
+    throw new ClientError('POSSIBLE_DUPLICATE');
+
+  const idempotencyKey = isRetry ? previous.idempotencyKey : randomUUID();
+  try {
+    return await sendRequest({ idempotencyKey });
+  } catch (error) {
+    const { isTransient, code, status, details } = toClientError(error);
+    if (!isTransient) throw error;
+    unansweredRequests.set(target, { idempotencyKey, attemptId, serializedBody });
+    throw new UnknownOutcomeError(code, status, details);
+  }
+}
+
+/** Returns a client whose writes carry an Idempotency-Key, reused only by retries of one attempt. */
+export function withIdempotencyKeys(http: HttpClient): HttpClient {
+  return {
+    ...http,
+    post: (url, data) => sendWithKey('POST', url, data, (options) => http.post(url, data, options)),
+    patch: (url, data) =>
+      sendWithKey('PATCH', url, data, (options) => http.patch(url, data, options)),
+    delete: (url) => sendWithKey('DELETE', url, undefined, (options) => http.delete(url, options)),
+    uploadFile: (url, file, fields, transferOptions) =>
+      sendWithKey('POST', url, { file, fields }, (options) =>
+        http.uploadFile(url, file, fields, { ...transferOptions, ...options }),
+      ),
+  };
+}
