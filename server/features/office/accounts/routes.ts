@@ -1,11 +1,6 @@
+import { ConditionalUserUpdate } from '../../../../contracts/schemas/changes';
 import { IdParams, PageOf } from '../../../../contracts/schemas/common';
-import {
-  ProfileUpdate,
-  User,
-  UserCreation,
-  UserQuery,
-  UserUpdate,
-} from '../../../../contracts/schemas/users';
+import { ProfileUpdate, User, UserCreation, UserQuery } from '../../../../contracts/schemas/users';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
 import { listUsers } from '../../registry/users/listRepository';
@@ -34,7 +29,7 @@ export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
         response: { 200: User },
       },
     },
-    (request) => updateProfile(dependencies, request.actor.id, request.body),
+    (request) => updateProfile(dependencies, request.actor, request.body),
   );
 
   api.get(
@@ -53,7 +48,7 @@ export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
       schema: { summary: 'Create an account', body: UserCreation, response: { 201: User } },
     },
     async (request, reply) =>
-      reply.code(201).send(await createUser(dependencies, request.actor.id, request.body)),
+      reply.code(201).send(await createUser(dependencies, request.actor, request.body)),
   );
 
   api.get(
@@ -72,10 +67,10 @@ export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
       schema: {
         summary: 'Change name, phone or role',
         params: IdParams,
-        body: UserUpdate,
+        body: ConditionalUserUpdate,
         response: { 200: User },
       },
     },
-    (request) => editUser(dependencies, request.actor.id, request.params.id, request.body),
+    (request) => editUser(dependencies, request.actor, request.params.id, request.body),
   );
 }

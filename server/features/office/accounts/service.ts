@@ -1,15 +1,19 @@
 import type { Role } from '../../../../contracts/enums';
 import { parseName, parsePhone } from '../../../../contracts/fields';
-import type {
-  ProfileUpdate,
-  User,
-  UserCreation,
-  UserUpdate,
-} from '../../../../contracts/schemas/users';
+import type { ConditionalUserUpdate } from '../../../../contracts/schemas/changes';
+import type { ProfileUpdate, User, UserCreation } from '../../../../contracts/schemas/users';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, parseOptionalField, requireValid } from '../../../utils/errors';
+import type { Actor } from '../../../utils/authorization';
+import {
+  AppError,
+  assertPrecondition,
+  parseOptionalField,
+  requireValid,
+} from '../../../utils/errors';
 import { recordAuditEvents } from '../../../common/audit/repository';
+import { eraseStoredResponses } from '../../../common/idempotency/repository';
+import { runChange } from '../../../common/idempotency/runChange';
 import { applyStaffSessionLifetime, deleteUserSessions } from '../../registry/sessions/repository';
 import { linkRefereeAccount } from '../../rewards/referrals/repository';
 import {
@@ -25,30 +29,33 @@ import {
 
 type UserDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
-export async function updateProfile(
-  { database }: UserDependencies,
-  userId: string,
+export function updateProfile(
+  dependencies: UserDependencies,
+  actor: Actor,
   update: ProfileUpdate,
 ): Promise<User> {
-  await updateUser(database, userId, {
-    name: parseOptionalField('name', update.name, parseName),
-    language: update.language,
+  const name = parseOptionalField('name', update.name, parseName);
+  return runChange(dependencies, actor, async (transaction) => {
+    const user = await lockUser(transaction, actor.id);
+    if (name && user.name && name !== user.name)
+      await recordAuditEvents(transaction, user.id, 'user_renamed', { userId: user.id });
+    await updateUser(transaction, user.id, { name, language: update.language });
+    return getUser(transaction, user.id);
   });
-  return getUser(database, userId);
 }
 
 export function createUser(
-  { database }: UserDependencies,
-  actorId: string | null,
+  dependencies: UserDependencies,
+  actor: Actor | null,
   creation: UserCreation,
 ): Promise<User> {
   const phone = requireValid('phone', parsePhone(creation.phone));
   const name = requireValid('name', parseName(creation.name));
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     const userId = await insertUser(transaction, { phone, name, role: creation.role });
     await recordAuditEvents(
       transaction,
-      actorId,
+      actor?.id ?? null,
       creation.role === 'staff' ? 'staff_added' : 'user_created',
       { userId },
     );
@@ -89,6 +96,7 @@ async function releasePhone(
     !(await hasAnyRecords(transaction, holder.id));
   if (!isReplaceable || !isConfirmed) throw new AppError('PHONE_IN_USE', { isReplaceable });
   await eraseIdentity(transaction, holder.id);
+  await eraseStoredResponses(transaction, holder.id, []);
   await recordAuditEvents(transaction, actorId, 'user_replaced', { userId: holder.id });
 }
 
@@ -109,17 +117,26 @@ async function changeRole(
   );
 }
 
+function assertUserUnchanged(update: ConditionalUserUpdate, user: UserRow): void {
+  const expectedPhone = parseOptionalField('expectedPhone', update.expectedPhone, parsePhone);
+  assertPrecondition(expectedPhone, user.phone, ['user_phone_changed']);
+  assertPrecondition(update.expectedName, user.name, ['user_renamed']);
+  assertPrecondition(update.expectedRole, user.role, ['staff_added', 'staff_removed']);
+}
+
 export function editUser(
-  { database, clock }: UserDependencies,
-  actorId: string | null,
+  dependencies: UserDependencies,
+  actor: Actor | null,
   userId: string,
-  update: UserUpdate,
+  update: ConditionalUserUpdate,
 ): Promise<User> {
   const phone = parseOptionalField('phone', update.phone, parsePhone);
   const name = parseOptionalField('name', update.name, parseName);
   const { role, replaceEmptyAccount = false } = update;
-  return database.transaction().execute(async (transaction) => {
+  const actorId = actor?.id ?? null;
+  return runChange(dependencies, actor, async (transaction) => {
     const user = await lockUser(transaction, userId);
+    assertUserUnchanged(update, user);
     if (phone && phone !== user.phone) {
       await releasePhone(transaction, actorId, phone, replaceEmptyAccount);
       await linkRefereeAccount(transaction, user);
@@ -129,7 +146,8 @@ export function editUser(
       await deleteUserSessions(transaction, userId);
       await recordAuditEvents(transaction, actorId, 'user_phone_changed', { userId });
     }
-    if (role && role !== user.role) await changeRole(transaction, actorId, user, role, clock.now());
+    if (role && role !== user.role)
+      await changeRole(transaction, actorId, user, role, dependencies.clock.now());
     if (name && name !== user.name)
       await recordAuditEvents(transaction, actorId, 'user_renamed', { userId });
     await updateUser(transaction, userId, { phone, name, role });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { DAY_MS } from '../../../../contracts/calendar';
 import { ApiClient } from '../../../../dev/apiClient';
@@ -5,7 +6,15 @@ import { startSuiteServer } from '../../../../dev/harness/suiteServer';
 import { createSpecimenPdf } from '../../../../dev/specimens';
 
 const server = await startSuiteServer({ alertPhones: ['9111111111'] });
-const { staff, anonymous, createUser } = server;
+const { anonymous, createUser } = server;
+
+/** Sends a new Idempotency-Key with every request, so that every result is stored. */
+class KeyedApiClient extends ApiClient {
+  request(method, path, payload, headers) {
+    return super.request(method, path, payload, { 'idempotency-key': randomUUID(), ...headers });
+  }
+}
+const staff = new KeyedApiClient(server.url, server.staff.token);
 
 it('queues a request with its due date, and lets the user cancel it after signing in', async () => {
   const driver = await createUser();
@@ -49,7 +58,8 @@ it('erases every trace of the person and keeps the coin totals', async () => {
     headers,
   );
   for (const { id } of [inbound, outbound]) await staff.post(`/referrals/${id}/join`);
-  const vehicle = await server.createVehicle({ assignedUserId: driver.id });
+  const vehicle = await server.createVehicle();
+  await staff.patch(`/vehicles/${vehicle.id}`, { assignedUserId: driver.id });
   await server.sendReports(vehicle, { tempC: 60 });
   const pdf = await createSpecimenPdf('PAN');
   const { body: document } = await driver.uploadFile(
@@ -109,4 +119,14 @@ it('erases every trace of the person and keeps the coin totals', async () => {
       })
     ).status,
   ).toBe(409);
+});
+
+it('erases the stored results of a replaced account', async () => {
+  const [name, phone] = ['Replaced Driver', '9444444444'];
+  await staff.post('/users', { name, phone });
+  const { id } = await createUser();
+  expect((await staff.patch(`/users/${id}`, { phone, replaceEmptyAccount: true })).status).toBe(
+    200,
+  );
+  expect(await server.dumpDatabase()).not.toContain(name);
 });

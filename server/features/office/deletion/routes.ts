@@ -11,7 +11,7 @@ export function registerDeletionRoutes(api: Api, dependencies: Dependencies): vo
       config: { access: 'user' },
       schema: { summary: 'Request deletion and end every session', response: { 200: User } },
     },
-    ({ actor }) => requestDeletion(dependencies, actor.id, actor.id),
+    ({ actor }) => requestDeletion(dependencies, actor, actor.id),
   );
 
   api.delete(
@@ -20,7 +20,7 @@ export function registerDeletionRoutes(api: Api, dependencies: Dependencies): vo
       config: { access: 'user' },
       schema: { summary: 'Cancel the deletion request', response: { 200: User } },
     },
-    ({ actor }) => cancelDeletion(dependencies, actor.id),
+    ({ actor }) => cancelDeletion(dependencies, actor),
   );
 
   api.post(
@@ -33,7 +33,7 @@ export function registerDeletionRoutes(api: Api, dependencies: Dependencies): vo
         response: { 200: User },
       },
     },
-    ({ actor, params }) => requestDeletion(dependencies, actor.id, params.id),
+    ({ actor, params }) => requestDeletion(dependencies, actor, params.id),
   );
 
   api.delete(
@@ -47,7 +47,7 @@ export function registerDeletionRoutes(api: Api, dependencies: Dependencies): vo
       },
     },
     async ({ actor, params }, reply) => {
-      await completeDeletion(dependencies, actor.id, params.id);
+      await completeDeletion(dependencies, actor, params.id);
       return reply.code(204).send(null);
     },
   );

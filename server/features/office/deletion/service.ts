@@ -1,8 +1,10 @@
 import { toTimestamp } from '../../../../contracts/calendar';
 import type { User } from '../../../../contracts/schemas/users';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError } from '../../../utils/errors';
+import type { Actor } from '../../../utils/authorization';
+import { AppError, ConflictError } from '../../../utils/errors';
 import { recordAuditEvents } from '../../../common/audit/repository';
+import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { deleteUserSessions } from '../../registry/sessions/repository';
 import { listRedemptions } from '../../rewards/coins/repository';
 import { deleteFiles } from '../../../common/files/service';
@@ -12,24 +14,28 @@ import { erasePersonalRecords } from './erasePersonalRecords';
 
 /** Ends every session. A repeated request keeps the first due date. */
 export function requestDeletion(
-  { database, clock }: Dependencies,
-  actorId: string,
+  dependencies: Dependencies,
+  actor: Actor,
   userId: string,
 ): Promise<User> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     const user = await lockUser(transaction, userId);
     await assertNotLastStaff(transaction, user);
-    if (!user.deletionRequestedAt) {
-      await updateUser(transaction, userId, { deletionRequestedAt: toTimestamp(clock.now()) });
-      await recordAuditEvents(transaction, actorId, 'deletion_requested', { userId });
+    if (user.deletionRequestedAt) {
+      assertRepeatAllowed(actor, { subjectIds: [userId], actions: ['deletion_requested'] });
+    } else {
+      const deletionRequestedAt = toTimestamp(dependencies.clock.now());
+      await updateUser(transaction, userId, { deletionRequestedAt });
+      await recordAuditEvents(transaction, actor.id, 'deletion_requested', { userId });
     }
     await deleteUserSessions(transaction, userId);
     return getUser(transaction, userId);
   });
 }
 
-export function cancelDeletion({ database }: Dependencies, userId: string): Promise<User> {
-  return database.transaction().execute(async (transaction) => {
+export function cancelDeletion(dependencies: Dependencies, actor: Actor): Promise<User> {
+  const userId = actor.id;
+  return runChange(dependencies, actor, async (transaction) => {
     if ((await lockUser(transaction, userId)).deletionRequestedAt) {
       await updateUser(transaction, userId, { deletionRequestedAt: null });
       await recordAuditEvents(transaction, userId, 'deletion_cancelled', { userId });
@@ -40,17 +46,20 @@ export function cancelDeletion({ database }: Dependencies, userId: string): Prom
 
 export async function completeDeletion(
   dependencies: Dependencies,
-  actorId: string,
+  actor: Actor,
   userId: string,
 ): Promise<void> {
-  const fileKeys = await dependencies.database.transaction().execute(async (transaction) => {
+  const fileKeys = await runChange(dependencies, actor, async (transaction) => {
     const user = await lockUser(transaction, userId);
     await assertNotLastStaff(transaction, user);
-    if (!user.deletionRequestedAt) throw new AppError('STATUS_CONFLICT');
+    if (!user.deletionRequestedAt) throw new ConflictError({ actions: ['deletion_cancelled'] });
     const pending = await listRedemptions(transaction, { userId, status: 'pending', limit: 1 });
     if (pending.items.length > 0) throw new AppError('REDEMPTION_PENDING');
     await eraseIdentity(transaction, userId);
-    await recordAuditEvents(transaction, actorId, 'deletion_completed', { userId });
+    const { vehicleId } = user;
+    if (vehicleId)
+      await recordAuditEvents(transaction, actor.id, 'vehicle_unlinked', { vehicleId, userId });
+    await recordAuditEvents(transaction, actor.id, 'deletion_completed', { userId });
     return erasePersonalRecords(transaction, user, toTimestamp(dependencies.clock.now()));
   });
   await deleteFiles(dependencies, fileKeys);

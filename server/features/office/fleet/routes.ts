@@ -53,7 +53,7 @@ export function registerVehicleRoutes(api: Api, dependencies: Dependencies): voi
       schema: { summary: 'Add a vehicle', body: VehicleCreation, response: { 201: Vehicle } },
     },
     async ({ actor, body }, reply) =>
-      reply.code(201).send(await createVehicle(dependencies, actor.id, body)),
+      reply.code(201).send(await createVehicle(dependencies, actor, body)),
   );
 
   api.patch(
@@ -67,7 +67,7 @@ export function registerVehicleRoutes(api: Api, dependencies: Dependencies): voi
         response: { 200: Vehicle },
       },
     },
-    ({ actor, params, body }) => editVehicle(dependencies, actor.id, params.id, body),
+    ({ actor, params, body }) => editVehicle(dependencies, actor, params.id, body),
   );
 
   api.delete(
@@ -81,7 +81,7 @@ export function registerVehicleRoutes(api: Api, dependencies: Dependencies): voi
       },
     },
     async ({ actor, params }, reply) => {
-      await deleteVehicle(dependencies, actor.id, params.id);
+      await deleteVehicle(dependencies, actor, params.id);
       return reply.code(204).send(null);
     },
   );

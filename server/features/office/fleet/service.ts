@@ -5,9 +5,11 @@ import type {
   VehicleUpdate,
 } from '../../../../contracts/schemas/vehicles';
 import { recordAuditEvents } from '../../../common/audit/repository';
+import { runChange } from '../../../common/idempotency/runChange';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Executor } from '../../../database/database';
-import { requireValid } from '../../../utils/errors';
+import type { Actor } from '../../../utils/authorization';
+import { assertPrecondition, parseOptionalField, requireValid } from '../../../utils/errors';
 import { lockUser } from '../../registry/users/repository';
 import { auditVehicleEdits } from '../../registry/vehicles/auditVehicleEdits';
 import {
@@ -39,58 +41,80 @@ async function prepareVehicle(
 }
 
 export function createVehicle(
-  { database }: Dependencies,
-  actorId: string,
+  dependencies: Dependencies,
+  actor: Actor,
   creation: VehicleCreation,
 ): Promise<Vehicle> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     await lockFleet(transaction);
     const vehicle = await prepareVehicle(transaction, creation);
     const vehicleId = await insertVehicle(transaction, vehicle);
-    await recordAuditEvents(transaction, actorId, 'vehicle_created', { vehicleId });
-    await auditVehicleEdits(transaction, actorId, [
+    await recordAuditEvents(transaction, actor.id, 'vehicle_created', { vehicleId });
+    await auditVehicleEdits(transaction, actor.id, [
       [{ ...vehicle, id: vehicleId, assignedUserId: null }, vehicle],
     ]);
     return getVehicle(transaction, vehicleId);
   });
 }
 
+function assertVehicleUnchanged(update: VehicleUpdate, vehicle: Required<VehicleCreation>): void {
+  assertPrecondition(update.expectedAssignedUserId, vehicle.assignedUserId, [
+    'vehicle_linked',
+    'vehicle_unlinked',
+  ]);
+  assertPrecondition(
+    parseOptionalField('expectedTrackerDeviceId', update.expectedTrackerDeviceId, parseDeviceId),
+    vehicle.trackerDeviceId,
+    ['vehicle_updated'],
+  );
+  assertPrecondition(
+    parseOptionalField(
+      'expectedRegistrationNo',
+      update.expectedRegistrationNo,
+      parseRegistrationNo,
+    ),
+    vehicle.registrationNo,
+    ['vehicle_updated'],
+  );
+}
+
 export function editVehicle(
-  { database, clock }: Dependencies,
-  actorId: string,
+  dependencies: Dependencies,
+  actor: Actor,
   vehicleId: string,
   update: VehicleUpdate,
 ): Promise<Vehicle> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     await lockFleet(transaction);
     const previous = await getVehicleRecord(transaction, vehicleId);
+    assertVehicleUnchanged(update, previous);
     const vehicle = await prepareVehicle(transaction, { ...previous, ...update });
     await updateVehicle(transaction, vehicleId, vehicle);
-    await auditVehicleEdits(transaction, actorId, [[previous, vehicle]]);
+    await auditVehicleEdits(transaction, actor.id, [[previous, vehicle]]);
     if (update.discardTelemetry) {
       // Correcting an id keeps what the vehicle's earlier trackers sent.
       const fromMs =
         vehicle.trackerDeviceId === previous.trackerDeviceId ? 0 : previous.trackerAssignedAtMs;
-      await discardTelemetry(transaction, vehicleId, fromMs, clock.now());
-      await recordAuditEvents(transaction, actorId, 'vehicle_telemetry_discarded', { vehicleId });
+      await discardTelemetry(transaction, vehicleId, fromMs, dependencies.clock.now());
+      await recordAuditEvents(transaction, actor.id, 'vehicle_telemetry_discarded', { vehicleId });
     }
     if (update.odometerKm !== undefined) {
-      await setOdometer(transaction, vehicleId, update.odometerKm, clock.now());
-      await recordAuditEvents(transaction, actorId, 'vehicle_odometer_set', { vehicleId });
+      await setOdometer(transaction, vehicleId, update.odometerKm, dependencies.clock.now());
+      await recordAuditEvents(transaction, actor.id, 'vehicle_odometer_set', { vehicleId });
     }
     return getVehicle(transaction, vehicleId);
   });
 }
 
 export function deleteVehicle(
-  { database }: Dependencies,
-  actorId: string,
+  dependencies: Dependencies,
+  actor: Actor,
   vehicleId: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     await lockFleet(transaction);
     const { assignedUserId: userId } = await getVehicleRecord(transaction, vehicleId);
-    await recordAuditEvents(transaction, actorId, 'vehicle_deleted', { vehicleId, userId });
+    await recordAuditEvents(transaction, actor.id, 'vehicle_deleted', { vehicleId, userId });
     await deleteTelemetry(transaction, vehicleId);
     await deleteVehicleRecord(transaction, vehicleId);
   });

@@ -30,7 +30,7 @@ export function registerAlertRoutes(api: Api, dependencies: Dependencies): void 
       },
     },
     async ({ actor, params }, reply) => {
-      await acknowledgeAlert(dependencies, actor.id, params.id);
+      await acknowledgeAlert(dependencies, actor, params.id);
       return reply.code(204).send(null);
     },
   );

@@ -1,7 +1,9 @@
 import { recordAuditEvents } from '../../../common/audit/repository';
+import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { enqueueSms } from '../../../common/notifications/smsOutbox';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Executor } from '../../../database/database';
+import type { Actor } from '../../../utils/authorization';
 import { requireFound } from '../../../utils/errors';
 import { buildAlertMessages } from './alertMessages';
 import { insertAlerts, lockAlert, markAcknowledged, type AlertEvent } from './repository';
@@ -19,15 +21,15 @@ export async function raiseAlerts(
 
 /** A repeat keeps the first acknowledgement. */
 export function acknowledgeAlert(
-  { database, clock }: Dependencies,
-  actorId: string,
+  dependencies: Dependencies,
+  actor: Actor,
   alertId: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     const { vehicleId, acknowledgedAt } = requireFound(await lockAlert(transaction, alertId));
-    if (acknowledgedAt) return;
-    await markAcknowledged(transaction, alertId, actorId, clock.now());
-    await recordAuditEvents(transaction, actorId, 'alert_acknowledged', {
+    if (acknowledgedAt) return assertRepeatAllowed(actor);
+    await markAcknowledged(transaction, alertId, actor.id, dependencies.clock.now());
+    await recordAuditEvents(transaction, actor.id, 'alert_acknowledged', {
       vehicleId,
       recordId: alertId,
     });

@@ -23,7 +23,7 @@ export function registerIngestKeyRoutes(api: Api, dependencies: Dependencies): v
       },
     },
     async ({ actor, body }, reply) =>
-      reply.code(201).send(await createIngestKey(dependencies, actor.id, body)),
+      reply.code(201).send(await createIngestKey(dependencies, actor, body)),
   );
 
   api.get(
@@ -46,7 +46,7 @@ export function registerIngestKeyRoutes(api: Api, dependencies: Dependencies): v
       schema: { summary: 'Revoke an ingest key', params: IdParams, response: { 204: NoContent } },
     },
     async ({ actor, params }, reply) => {
-      await revokeIngestKey(dependencies, actor.id, params.id);
+      await revokeIngestKey(dependencies, actor, params.id);
       return reply.code(204).send(null);
     },
   );
