@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { CACHE_VERSION, deserializeCache, serializeCache } from './cacheFormat';
 
-const MAX_PERSISTED_PAGES = 2;
+const STORAGE_KEY_PREFIX = 'tipahiya.cache.';
+let areAllErased = false;
 
 export interface QueryCache {
   queryClient: QueryClient;
@@ -15,32 +14,23 @@ export interface QueryCache {
   eraseCache(): Promise<void>;
 }
 
-/** Stores each query's data without its last error, and only the first pages of a list. */
-function serializeCache(cache: PersistedClient): string {
-  const queries = cache.clientState.queries.map((query) => {
-    const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
-    const data = pages
-      ? {
-          pages: pages.slice(0, MAX_PERSISTED_PAGES),
-          pageParams: pageParams?.slice(0, MAX_PERSISTED_PAGES),
-        }
-      : query.state.data;
-    return {
-      ...query,
-      state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
-    };
-  });
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+/** Deletes every stored cache and blocks writes until the app restarts. Outbox and session stay. */
+export async function eraseAllCaches(): Promise<void> {
+  areAllErased = true;
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(STORAGE_KEY_PREFIX),
+  );
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 }
 
 /** Creates the cache of `ownerId`. Only queries with `meta.isPersisted` reach the device's storage. */
 export function createQueryCache(ownerId: string): QueryCache {
-  const key = `tipahiya.cache.${ownerId}`;
+  const key = STORAGE_KEY_PREFIX + ownerId;
   let isErased = false;
   const storage = {
     getItem: (name: string) => AsyncStorage.getItem(name),
     setItem: async (name: string, value: string) =>
-      isErased ? undefined : AsyncStorage.setItem(name, value),
+      isErased || areAllErased ? undefined : AsyncStorage.setItem(name, value),
     removeItem: (name: string) => AsyncStorage.removeItem(name),
   };
   return {
@@ -56,8 +46,10 @@ export function createQueryCache(ownerId: string): QueryCache {
         storage,
         key,
         serialize: serializeCache,
+        deserialize: deserializeCache,
         throttleTime: 200,
       }),
+      buster: CACHE_VERSION,
       maxAge: Infinity,
       dehydrateOptions: {
         shouldDehydrateQuery: (query) =>

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Column } from '../../components/ui/Layout';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { eraseAllCaches } from '../../services/queryCache';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,11 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       >
         <Button label={t('common.restart')} onPress={restartApp} />
         <Button variant="secondary" label={t('common.retry')} onPress={retry} />
+        <Button
+          variant="secondary"
+          label={t('common.clearCache')}
+          onPress={() => void eraseAllCaches().finally(restartApp)}
+        />
       </EmptyState>
     </Column>
   );

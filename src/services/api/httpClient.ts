@@ -1,4 +1,10 @@
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  AxiosError,
+  create,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type { ErrorCode } from '../../../contracts/errorCodes';
 import type { Bytes, FileAdapter, LocalFile } from '../../platform/types';
 import { useConnection } from '../../stores/connectionStore';
@@ -43,8 +49,13 @@ interface HttpClientOptions {
   onRefusal?(status: number): void;
 }
 
+/** True for a proxy's or a captive portal's own page. The API sends only JSON, files and empty bodies. */
+function isForeignPage({ headers, data }: AxiosResponse): boolean {
+  return /html/i.test(String(headers['content-type'])) || (typeof data === 'string' && data !== '');
+}
+
 function recordResponse(response: AxiosResponse | undefined): void {
-  if (response) synchroniseClock(response.headers.date);
+  if (response && !isForeignPage(response)) synchroniseClock(response.headers.date);
   useConnection.setState({
     isServerReachable:
       response !== undefined && (response.status < 502 || response.data?.code === 'SMS_FAILED'),
@@ -72,14 +83,24 @@ export function createHttpClient({
         ...config,
         headers: { 'Idempotency-Key': idempotencyKey },
       });
+      if (isForeignPage(response))
+        throw new AxiosError('The response is not from the API', AxiosError.ERR_NETWORK);
       recordResponse(response);
       return response.data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
-      const { response } = error;
+      const { response, code } = error;
+      // A portal's 401 or 404 must neither end the session nor fail an outbox item.
+      if (
+        !response ||
+        (isForeignPage(response) && response.status < 500 && response.status !== 413)
+      ) {
+        recordResponse(undefined);
+        throw new ClientError(
+          response || code === AxiosError.ERR_NETWORK ? 'UNREACHABLE' : 'TIMEOUT',
+        );
+      }
       recordResponse(response);
-      if (!response)
-        throw new ClientError(error.code === 'ERR_NETWORK' ? 'UNREACHABLE' : 'TIMEOUT');
       onRefusal?.(response.status);
       throw new ClientError(
         response.data?.code ?? STATUS_ERROR_CODES[response.status] ?? 'SERVICE_UNAVAILABLE',
