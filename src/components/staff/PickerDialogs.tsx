@@ -1,14 +1,14 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../contracts/schemas/users';
 import type { Vehicle, VehicleQuery } from '../../../contracts/schemas/vehicles';
+import type { PagedQuery } from '../../hooks/useApi';
+import { useDialogTask } from '../../hooks/useDialogTask';
 import { useTask } from '../../hooks/useTask';
 import { useUsers } from '../../hooks/useUsers';
 import { useVehicles } from '../../hooks/useVehicles';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { ChangeDialog } from '../ui/ChangeDialog';
 import { InlineList } from '../ui/InlineList';
-import { ErrorNotice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
 import { UserRow } from './UserRow';
 import { VehicleRow } from './VehicleRow';
@@ -21,62 +21,70 @@ interface PickerProps<Item> {
   onClose(): void;
 }
 
-function PickerFrame({
+interface PickerDialogProps<Item> extends PickerProps<Item> {
+  query: PagedQuery<Item>;
+  searchLabel: string;
+  emptyText: string;
+  onSearch(text: string): void;
+  renderItem(item: Item, pickItem: () => void): ReactNode;
+}
+
+function PickerDialog<Item extends { id: string }>({
   title,
+  query,
+  searchLabel,
+  emptyText,
+  onSearch,
+  renderItem,
+  onPick,
   onClose,
-  children,
-}: PropsWithChildren<Omit<PickerProps<never>, 'onPick'>>): ReactNode {
-  const { t } = useTranslation();
+}: PickerDialogProps<Item>): ReactNode {
+  const { runTask, isPending, error } = useTask(useDialogTask(onPick, { title, onClose }));
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      actions={<Button grows variant="secondary" label={t('common.cancel')} onPress={onClose} />}
-    >
-      {children}
-    </Dialog>
+    <ChangeDialog title={title} isPending={isPending} error={error} onClose={onClose}>
+      <SearchField label={searchLabel} onSearch={onSearch} />
+      <InlineList
+        query={query}
+        emptyText={emptyText}
+        renderItem={(item) => renderItem(item, () => runTask(item))}
+      />
+    </ChangeDialog>
   );
 }
 
 /** Offers the accounts that have no vehicle. */
-export function DriverPickerDialog({ onPick, ...frameProps }: PickerProps<User>): ReactNode {
+export function DriverPickerDialog(pickerProps: PickerProps<User>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const users = useUsers({ query, onboarding: 'no_vehicle', limit: PAGE_SIZE });
-  const { runTask, error } = useTask((user: User) => onPick(user).then(frameProps.onClose));
   return (
-    <PickerFrame {...frameProps}>
-      <SearchField label={t('drivers.search')} onSearch={setQuery} />
-      <ErrorNotice error={error} />
-      <InlineList
-        query={users}
-        emptyText={t('vehicle.noFreeDriver')}
-        renderItem={(user) => <UserRow user={user} onPress={() => runTask(user)} />}
-      />
-    </PickerFrame>
+    <PickerDialog
+      {...pickerProps}
+      query={useUsers({ query, onboarding: 'no_vehicle', limit: PAGE_SIZE })}
+      searchLabel={t('drivers.search')}
+      emptyText={t('vehicle.noFreeDriver')}
+      onSearch={setQuery}
+      renderItem={(user, pickItem) => <UserRow user={user} onPress={pickItem} />}
+    />
   );
 }
 
+interface VehiclePickerDialogProps
+  extends PickerProps<Vehicle>, Pick<VehicleQuery, 'vehicleStatus'> {}
+
 export function VehiclePickerDialog({
-  onPick,
   vehicleStatus,
-  ...frameProps
-}: PickerProps<Vehicle> & Pick<VehicleQuery, 'vehicleStatus'>): ReactNode {
+  ...pickerProps
+}: VehiclePickerDialogProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const vehicles = useVehicles({ query, vehicleStatus, limit: PAGE_SIZE });
-  const { runTask, error } = useTask((vehicle: Vehicle) =>
-    onPick(vehicle).then(frameProps.onClose),
-  );
   return (
-    <PickerFrame {...frameProps}>
-      <SearchField label={t('fleet.search')} onSearch={setQuery} />
-      <ErrorNotice error={error} />
-      <InlineList
-        query={vehicles}
-        emptyText={t(vehicleStatus ? 'driver.noFreeVehicle' : 'fleet.empty')}
-        renderItem={(vehicle) => <VehicleRow vehicle={vehicle} onPress={() => runTask(vehicle)} />}
-      />
-    </PickerFrame>
+    <PickerDialog
+      {...pickerProps}
+      query={useVehicles({ query, vehicleStatus, limit: PAGE_SIZE })}
+      searchLabel={t('fleet.search')}
+      emptyText={t(vehicleStatus ? 'driver.noFreeVehicle' : 'fleet.empty')}
+      onSearch={setQuery}
+      renderItem={(vehicle, pickItem) => <VehicleRow vehicle={vehicle} onPress={pickItem} />}
+    />
   );
 }

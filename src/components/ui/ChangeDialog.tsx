@@ -44,6 +44,7 @@ export function ChangeDialog({
             grows
             variant="secondary"
             label={isCancellable ? (closeLabel ?? t('common.cancel')) : t('common.close')}
+            isBusy={isPending && !submitButton}
             isDisabled={isPending}
             onPress={onClose}
           />

@@ -13,15 +13,23 @@ import { useUserActions } from '../../hooks/useUsers';
 import { toClientError } from '../../utils/clientError';
 import { formatPerson, formatPhone } from '../../utils/format';
 
+interface PhoneDialogProps {
+  user: User;
+  onClose(): void;
+}
+
 /** Asks again when the new number has already made an empty account, which the move replaces. */
-function PhoneDialog({ userId, onClose }: { userId: string; onClose(): void }): ReactNode {
+function PhoneDialog({
+  user: { id: userId, phone: expectedPhone },
+  onClose,
+}: PhoneDialogProps): ReactNode {
   const { t } = useTranslation();
   const { updateUser } = useUserActions();
   const [occupiedPhone, setOccupiedPhone] = useState<string>();
 
   async function movePhone({ phone }: { phone: string }): Promise<void> {
     try {
-      await updateUser(userId, { phone });
+      await updateUser(userId, { phone, expectedPhone });
     } catch (error) {
       if (toClientError(error).details.isReplaceable) setOccupiedPhone(phone);
       throw error;
@@ -34,7 +42,9 @@ function PhoneDialog({ userId, onClose }: { userId: string; onClose(): void }): 
       message={t('driver.replaceQuestion', { phone: formatPhone(occupiedPhone) })}
       confirmLabel={t('driver.replace')}
       successMessage={t('common.saved')}
-      onConfirm={() => updateUser(userId, { phone: occupiedPhone, replaceEmptyAccount: true })}
+      onConfirm={() =>
+        updateUser(userId, { phone: occupiedPhone, expectedPhone, replaceEmptyAccount: true })
+      }
       onClose={onClose}
     />
   ) : (
@@ -64,7 +74,7 @@ export function AccountActions({ user, onDeleted }: { user: User; onDeleted(): v
         renderDialog={(closeDialog) => (
           <NameDialog
             name={user.name}
-            onSubmit={(values) => updateUser(user.id, values)}
+            onSubmit={({ name }) => updateUser(user.id, { name, expectedName: user.name })}
             onClose={closeDialog}
           />
         )}
@@ -73,7 +83,7 @@ export function AccountActions({ user, onDeleted }: { user: User; onDeleted(): v
         variant="secondary"
         icon="swap-horizontal-outline"
         label={t('driver.changePhone')}
-        renderDialog={(closeDialog) => <PhoneDialog userId={user.id} onClose={closeDialog} />}
+        renderDialog={(closeDialog) => <PhoneDialog user={user} onClose={closeDialog} />}
       />
       <ConfirmButton
         variant="secondary"
@@ -81,7 +91,7 @@ export function AccountActions({ user, onDeleted }: { user: User; onDeleted(): v
         label={t(`driver.setRole.${role}`)}
         message={t(`driver.roleQuestion.${role}`)}
         successMessage={t('common.saved')}
-        onConfirm={() => updateUser(user.id, { role })}
+        onConfirm={() => updateUser(user.id, { role, expectedRole: user.role })}
       />
       <Button
         variant="secondary"

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenAlertRow, PastAlertRow } from '../../components/alerts/AlertRow';
 import { InlineList, MoreButton } from '../../components/ui/InlineList';
+import { Column } from '../../components/ui/Layout';
+import { useRowShiftGuard } from '../../components/ui/PressGuard';
 import { Section } from '../../components/ui/Section';
 import { useAlerts } from '../../hooks/useAlerts';
 
@@ -14,9 +16,11 @@ interface OpenAlertListProps {
 /** Keeps the server's order, which is worst first. */
 export function OpenAlertList({ vehicleId, onSelect }: OpenAlertListProps): ReactNode {
   const query = useAlerts({ vehicleId, status: 'open', limit: 2 });
+  const shiftGuard = useRowShiftGuard(query.data);
+  if (!query.data?.length) return null;
   return (
-    <>
-      {query.data?.map((alert) => (
+    <Column gap="sm">
+      {query.data.map((alert) => (
         <OpenAlertRow
           key={alert.id}
           alert={alert}
@@ -24,7 +28,8 @@ export function OpenAlertList({ vehicleId, onSelect }: OpenAlertListProps): Reac
         />
       ))}
       <MoreButton query={query} />
-    </>
+      {shiftGuard}
+    </Column>
   );
 }
 

@@ -27,7 +27,7 @@ import { useVehicle, useVehicleActions } from '../../hooks/useVehicles';
 import { formatAge, formatPerson, formatPhone } from '../../utils/format';
 import { goBack } from '../../utils/goBack';
 import { OpenAlertList, PastAlertSection } from './AlertLists';
-import { VehicleDialog } from './VehicleDialog';
+import { buildVehicleUpdate, VehicleDialog } from './VehicleDialog';
 
 function PositionSection({
   telemetry: { vehicleId, registrationNo, lat, lng, fixAt },
@@ -85,7 +85,9 @@ function DriverLinkSection({
                 name: formatPerson(t, driverName, driverPhone),
                 registrationNo,
               })}
-              onConfirm={() => updateVehicle(id, { assignedUserId: null })}
+              onConfirm={() =>
+                updateVehicle(id, { assignedUserId: null, expectedAssignedUserId: assignedUserId })
+              }
             />
           </Row>
         </ListRow>
@@ -96,7 +98,9 @@ function DriverLinkSection({
           renderDialog={(closeDialog) => (
             <DriverPickerDialog
               title={t('vehicle.linkDriver')}
-              onPick={(user) => updateVehicle(id, { assignedUserId: user.id })}
+              onPick={(user) =>
+                updateVehicle(id, { assignedUserId: user.id, expectedAssignedUserId: null })
+              }
               onClose={closeDialog}
             />
           )}
@@ -142,7 +146,9 @@ export function VehicleDetail({
                   <VehicleDialog
                     title={t('vehicle.edit')}
                     vehicle={vehicle}
-                    onSubmit={(values) => updateVehicle(vehicleId, values)}
+                    onSubmit={(values) =>
+                      updateVehicle(vehicleId, buildVehicleUpdate(vehicle, values))
+                    }
                     onClose={closeDialog}
                   />
                 )}

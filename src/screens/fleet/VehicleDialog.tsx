@@ -6,10 +6,29 @@ import { FormDialog } from '../../components/forms/FormDialog';
 
 const TRACKER_CHANGES = ['replaced', 'mistyped'] as const;
 
+type VehicleFormValues = VehicleCreation & Pick<VehicleUpdate, 'discardTelemetry'>;
+
+/** Keeps only the edited fields, each with its value in `displayedVehicle` as the precondition. */
+export function buildVehicleUpdate(
+  displayedVehicle: Vehicle,
+  { registrationNo, trackerDeviceId, discardTelemetry }: VehicleFormValues,
+): VehicleUpdate {
+  const { registrationNo: expectedRegistrationNo, trackerDeviceId: expectedTrackerDeviceId } =
+    displayedVehicle;
+  return {
+    ...(registrationNo !== expectedRegistrationNo && { registrationNo, expectedRegistrationNo }),
+    ...(trackerDeviceId !== expectedTrackerDeviceId && {
+      trackerDeviceId,
+      expectedTrackerDeviceId,
+      discardTelemetry,
+    }),
+  };
+}
+
 interface VehicleDialogProps {
   title: string;
   vehicle?: Vehicle;
-  onSubmit(values: VehicleCreation & Pick<VehicleUpdate, 'discardTelemetry'>): Promise<unknown>;
+  onSubmit(values: VehicleFormValues): Promise<unknown>;
   onClose(): void;
 }
 

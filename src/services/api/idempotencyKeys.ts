@@ -37,9 +37,11 @@ async function sendWithKey<Result>(
     return await sendRequest({ idempotencyKey });
   } catch (error) {
     const { isTransient, code, status, details } = toClientError(error);
-    if (!isTransient) throw error;
-    unansweredRequests.set(target, { idempotencyKey, attemptId, serializedBody });
-    throw new UnknownOutcomeError(code, status, details);
+    // The refusal of an edited retry leaves the first request's outcome unknown.
+    if (isRetry) unansweredRequests.set(target, previous);
+    else if (isTransient)
+      unansweredRequests.set(target, { idempotencyKey, attemptId, serializedBody });
+    throw isTransient ? new UnknownOutcomeError(code, status, details) : error;
   }
 }
 

@@ -1,3 +1,4 @@
+import type { ConditionalUserUpdate } from '../../../contracts/schemas/changes';
 import type { Page } from '../../../contracts/schemas/common';
 import type {
   CodeReceipt,
@@ -8,7 +9,6 @@ import type {
   User,
   UserCreation,
   UserQuery,
-  UserUpdate,
 } from '../../../contracts/schemas/users';
 import type { HttpClient } from './httpClient';
 
@@ -52,7 +52,11 @@ export function createUser(http: HttpClient, creation: UserCreation): Promise<Us
   return http.post('/users', creation);
 }
 
-export function updateUser(http: HttpClient, userId: string, update: UserUpdate): Promise<User> {
+export function updateUser(
+  http: HttpClient,
+  userId: string,
+  update: ConditionalUserUpdate,
+): Promise<User> {
   return http.patch(`/users/${userId}`, update);
 }
 

@@ -11,6 +11,7 @@ export const common: typeof english.common = {
     save: 'सेव करें',
     saved: 'सेव हो गया',
     unknownOutcome: 'पता नहीं चला कि यह सेव हुआ या नहीं। यहीं दोबारा भेजने से यह दो बार सेव नहीं होगा।',
+    conflict: 'सेव नहीं हुआ, क्योंकि उससे पहले यह हो चुका था:\n{{change}}',
     edit: 'बदलें',
     discard: 'हटा दें',
     discardQuestion: 'आपका लिखा हुआ सेव नहीं हुआ है। इसे हटा दें?',
