@@ -31,7 +31,10 @@ export function isAwaitingDecision(status: DocumentStatus): boolean {
 }
 
 /** A PDF filed as the front holds the whole document. */
-function coversSide(document: DocumentSummary, side: DocumentSide): boolean {
+export function coversSide(
+  document: { documentSide?: string; mimeType?: string },
+  side: DocumentSide,
+): boolean {
   return (
     document.documentSide === side ||
     (document.documentSide === 'front' && document.mimeType === 'application/pdf')

@@ -46,6 +46,18 @@ async function expectPdfDrawn(page) {
     .toBe(true);
 }
 
+async function expectDamagedPdfRefused(page, pickerLabel, submitLabel) {
+  await chooseFile(page, pickerLabel, 'damaged.pdf', pdf.subarray(0, 200));
+  await expect(page.getByText('This file is damaged')).toBeVisible();
+  await expect(findButton(page, submitLabel)).toBeDisabled();
+  await pressDialogButton(page, 'Cancel');
+}
+
+async function downloadNewestFile() {
+  const [{ id }] = (await driver.get('/documents')).body.items;
+  return (await driver.get(`/documents/${id}/file`)).body;
+}
+
 test('a 2 MB JPG uploads as PAN and opens in the viewer, later also offline', async ({
   openApp,
 }) => {
@@ -81,6 +93,7 @@ test('a 12 MB PDF and files of the wrong type are refused, and nothing is saved'
     await chooseFile(page, button, name, content);
     await expect(page.getByRole('alert')).toContainText(message);
   }
+  await expectDamagedPdfRefused(page, 'PDF', 'Send');
   expect([await server.listFilePaths(), await listStoredFiles(page)]).toEqual([[], []]);
 });
 
@@ -127,7 +140,9 @@ test('a sideways photo with GPS EXIF, queued offline, survives a restart and arr
   await uploadPhoto(page, sidewaysPhoto);
   await expect(findText(page, 'Queued')).toBeVisible();
   await page.reload();
-  await expect(findText(page, 'Queued')).toBeVisible();
+  await findRow(page, 'Queued').click();
+  await expectImageShown(page);
+  await findButton(page, 'Back').click();
   await page.context().setOffline(false);
   await expect(findText(page, 'Uploaded')).toBeVisible();
 
@@ -176,8 +191,9 @@ test('staff create, send and sign an agreement, and the driver opens its PDF', a
   await fillFields(office, { Title: 'Vehicle loan' });
   await pressDialogButton(office, 'Save');
   await findButton(office, 'Mark sent').click();
+  await expectDamagedPdfRefused(office, 'Upload signed PDF', 'Mark signed');
   await chooseFile(office, 'Upload signed PDF', 'loan.pdf', pdf);
-  await office.getByRole('textbox').fill('5/1/2025');
+  await office.getByRole('textbox').fill('5/1/25');
   await pressDialogButton(office, 'Mark signed');
   await expect(findText(office, 'Signed')).toBeVisible();
 
@@ -209,33 +225,103 @@ test('a driver requests deletion, cancels it, requests it again, and staff compl
   expect(await server.listFilePaths()).toEqual([]);
 });
 
-test('a rotation in the preview is sent, and the second photo of a card is its back', async ({
-  openApp,
-}) => {
+test('a photo is saved as the side of its slot, with its rotation', async ({ openApp }) => {
   const page = await openApp(driver, 'document/aadhaar');
-  await uploadPhoto(page);
-  await expect(findText(page, 'Uploaded')).toBeVisible();
-  await chooseFile(page, 'Gallery', 'back.jpg', photo);
-  await findButton(page, 'Rotate').click();
-  await expect(page.getByRole('img', { name: 'Photo of the document' })).toHaveJSProperty(
-    'naturalWidth',
-    1500,
-  );
-  await pressDialogButton(page, 'Send');
-  await expect(findText(page, 'Uploaded')).toHaveCount(2);
-  const [{ id, documentSide }] = (await driver.get('/documents')).body.items;
-  const { width } = await sharp((await driver.get(`/documents/${id}/file`)).body).metadata();
-  expect([documentSide, width]).toEqual(['back', 1500]);
+  for (const name of ['Front', 'Front', 'Back']) {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      findButton(page.getByRole('group', { name }), 'Gallery').click(),
+    ]);
+    await chooser.setFiles({ name: 'card.jpg', mimeType: 'image/jpeg', buffer: photo });
+    if (name === 'Back') {
+      await findButton(page, 'Rotate').click();
+      await expect(page.getByRole('img', { name: 'Photo of the document' })).toHaveJSProperty(
+        'naturalWidth',
+        1500,
+      );
+    }
+    await pressDialogButton(page, 'Send');
+  }
+  await expect
+    .poll(async () => (await driver.get('/documents')).body.items.map((item) => item.documentSide))
+    .toEqual(['back', 'front', 'front']);
+  expect((await sharp(await downloadNewestFile()).metadata()).width).toBe(1500);
 });
 
-test('a document cannot be approved before its file is shown', async ({ server, openApp }) => {
-  await driver.uploadFile('/documents', photo, { docType: 'pan' });
-  const office = await openApp(server.staff, '', { hasFakeClock: true });
-  await office.route('**/file', () => {});
-  await findRow(office, 'PAN card').click();
-  await findButton(office, 'Approve').waitFor();
-  await office.clock.fastForward(5000);
-  await expect(findButton(office, 'Approve')).toBeDisabled();
+for (const sizeBytes of [100_000, 1_000_000]) {
+  test(`a transparent PNG of ${sizeBytes} bytes arrives on white`, async ({ openApp }) => {
+    const png = await sharp({
+      create: { width: 2401, height: 601, channels: 4, background: '#00000000' },
+    })
+      .png()
+      .toBuffer();
+    const page = await openApp(driver, 'document/pan');
+    await chooseFile(page, 'Gallery', 'scan.png', padFile(png, sizeBytes));
+    await pressDialogButton(page, 'Send');
+    await expect(findText(page, 'Uploaded')).toBeVisible();
+    const { channels } = await sharp(await downloadNewestFile()).stats();
+    expect(Math.min(...channels.map(({ min }) => min))).toBe(255);
+  });
+}
+
+test('a PDF with a line break before its header rotates and is sent', async ({ openApp }) => {
+  const page = await openApp(driver, 'document/pan');
+  await chooseFile(page, 'PDF', 'pan.pdf', Buffer.concat([Buffer.from('\r\n'), pdf]));
+  await expectPdfDrawn(page);
+  const isLandscape = () =>
+    page.getByRole('img', { name: 'Page 1' }).evaluate(({ width, height }) => width > height);
+  const wasLandscape = await isLandscape();
+  await findButton(page, 'Rotate').click();
+  await expect.poll(isLandscape).toBe(!wasLandscape);
+  await pressDialogButton(page, 'Send');
+  await expect(findText(page, 'Uploaded')).toBeVisible();
+});
+
+test('a locked PDF can be sent after a warning', async ({ openApp }) => {
+  const page = await openApp(driver, 'document/pan');
+  await chooseFile(page, 'PDF', 'pan.pdf', await createSpecimenPdf('PAN', 'DEMO1990'));
+  await expect(page.getByText('The office must be able to open this PDF')).toBeVisible();
+  await pressDialogButton(page, 'Send');
+  await expect(findText(page, 'Uploaded')).toBeVisible();
+});
+
+test('Discard says whether an upload is unsent, may have arrived, or has arrived', async ({
+  openApp,
+}) => {
+  const page = await openApp(driver, 'document/pan');
+  await findButton(page, 'Gallery').waitFor();
+  await page.context().setOffline(true);
+  await uploadPhoto(page);
+  await findButton(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toContainText('This has not been sent');
+  await page.route('**/documents', (route) => route.abort());
+  await page.context().setOffline(false);
+  await expect(page.getByRole('dialog')).toContainText('may already have reached the office');
+  await page.unroute('**/documents');
+  await expect(page.getByRole('dialog')).toContainText('can no longer be discarded');
+  expect((await driver.get('/documents')).body.items).toHaveLength(1);
+});
+
+test('a running upload can be stopped', async ({ server, openApp }) => {
+  const page = await openApp(driver, 'document/pan');
+  await chooseFile(page, 'PDF', 'pan.pdf', padFile(pdf, 8_000_000));
+  await expectPdfDrawn(page);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 100_000,
+  });
+  await pressDialogButton(page, 'Send');
+  await expect.poll(server.listFilePaths).toHaveLength(1);
+  await confirmAction(page, 'Stop upload');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(server.listFilePaths).toEqual([]);
+  expect([(await driver.get('/documents')).body.items, await listStoredFiles(page)]).toEqual([
+    [],
+    [],
+  ]);
 });
 
 test('the phone drops a file that staff removed, and the outbox of a deleted account', async ({

@@ -116,8 +116,11 @@ it('uploads a PDF, shows it from a local file and asks for its password', async 
       { uri: writeCacheFile('bank.pdf', '%PDF-1.4 passbook').uri, name: 'bank.pdf', size: 17 },
     ],
   });
-  for (const text of ['Documents', 'Bank passbook', 'PDF', 'Send', 'Uploaded'])
-    await pressText(text);
+  for (const text of ['Documents', 'Bank passbook', 'PDF']) await pressText(text);
+  const preview = await waitFor(() => screen.UNSAFE_getByType('RNPDFPdfView'));
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  fireEvent(preview, 'change', { nativeEvent: { message: 'loadComplete|1|595|842' } });
+  for (const text of ['Send', 'Uploaded']) await pressText(text);
   const pdfView = await waitFor(() => screen.UNSAFE_getByType('RNPDFPdfView'));
   expect(await new File(`file://${pdfView.props.path}`).text()).toBe('%PDF-1.4 passbook');
   fireEvent(pdfView, 'change', {

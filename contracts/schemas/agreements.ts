@@ -30,3 +30,9 @@ export const AgreementQuery = Type.Object({
   status: Type.Optional(StringEnum(['pending', 'sent', 'signed', 'unsigned'])),
 });
 export type AgreementQuery = Static<typeof AgreementQuery>;
+
+/** The status that the client displayed. One that differs gives 409 `STATUS_CONFLICT`. */
+export const AgreementPrecondition = Type.Object({
+  expectedStatus: Type.Optional(AgreementStatus),
+});
+export type AgreementPrecondition = Static<typeof AgreementPrecondition>;

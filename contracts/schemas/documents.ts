@@ -45,3 +45,9 @@ export const DocumentReview = Type.Object({
   reasonCode: Type.Optional(StringEnum(REJECT_REASON_CODES)),
 });
 export type DocumentReview = Static<typeof DocumentReview>;
+
+/** The status that the client displayed. One that differs gives 409 `STATUS_CONFLICT`. */
+export const DocumentPrecondition = Type.Object({
+  expectedStatus: Type.Optional(StringEnum(DOCUMENT_STATUSES)),
+});
+export type DocumentPrecondition = Static<typeof DocumentPrecondition>;

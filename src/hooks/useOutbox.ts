@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { toTimestamp } from '../../contracts/calendar';
@@ -5,6 +6,7 @@ import { useAccount } from '../contexts/AccountContext';
 import type { LocalFile } from '../platform/types';
 import type { OutboxItem } from '../services/outbox/outboxStorage';
 import { getServerTimeMs } from '../services/api/serverClock';
+import { invalidateResources } from '../services/queryKeys';
 import { ClientError } from '../utils/clientError';
 
 /** How long a form waits for the server's answer before it reports the item as queued. */
@@ -21,6 +23,17 @@ export function useUploadProgress(itemId: string): number | undefined {
   return useStore(useAccount().outbox.store, ({ upload }) =>
     upload?.itemId === itemId ? upload.fraction : undefined,
   );
+}
+
+/** Returns a function that discards an item, and resolves with false if it had been sent already. */
+export function useOutboxDiscard(): (item: OutboxItem) => Promise<boolean> {
+  const { outbox } = useAccount();
+  const queryClient = useQueryClient();
+  return async ({ id, resource }) => {
+    const discardedItem = await outbox.discardItem(id);
+    void invalidateResources(queryClient, [resource]);
+    return discardedItem !== undefined;
+  };
 }
 
 interface OutboxActions {

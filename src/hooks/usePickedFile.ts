@@ -22,7 +22,19 @@ interface PickedFile {
   clearFile(): void;
 }
 
-/** Holds one picked file, and deletes its temporary copy when it is replaced or no longer shown. */
+/** Deletes the temporary copy of `file` when it is replaced or the component unmounts. */
+export function useFileRelease(file: LocalFile | null): void {
+  const { files } = useDevice();
+  useEffect(() => () => void (file && files.releaseUri(file.uri)), [file, files]);
+}
+
+/** For a PDF that outlives the calling component. Its new owner calls `useFileRelease`. */
+export function usePdfPicker(): () => Promise<LocalFile | null> {
+  const { files } = useDevice();
+  return () => pickPdf(files);
+}
+
+/** Holds one picked file. */
 export function usePickedFile(onPicked?: (file: LocalFile) => void): PickedFile {
   const { files } = useDevice();
   const { user } = useAccount();
@@ -40,7 +52,7 @@ export function usePickedFile(onPicked?: (file: LocalFile) => void): PickedFile 
     },
   });
 
-  useEffect(() => () => void (file && files.releaseUri(file.uri)), [file, files]);
+  useFileRelease(file);
 
   return {
     file,

@@ -23,13 +23,16 @@ export interface MapViewProps {
   onMarkerPress?(markerId: string): void;
 }
 
-export type PdfFailure = 'password' | 'damaged';
+/** `unavailable` means that the renderer did not load, which says nothing about the file. */
+export type DisplayStatus = 'displayed' | 'locked' | 'damaged' | 'unavailable';
 
 export interface PdfViewProps {
   uri: string;
   password: string;
   zoom: number;
-  onFailure(failure: PdfFailure): void;
+  /** Clockwise. */
+  quarterTurns: number;
+  onStatusChange(status: DisplayStatus): void;
 }
 
 export type ZoomAreaProps = PropsWithChildren<{ zoom: number }>;

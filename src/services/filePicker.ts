@@ -1,15 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { hasPdfHeader } from '../../contracts/documentRules';
 import { MAX_FILE_BYTES, MAX_PHOTO_EDGE_PX } from '../../contracts/limits';
 import type { FileAdapter, LocalFile } from '../platform/types';
 import { ClientError } from '../utils/clientError';
 import { getRecoveredPhotoPath } from './pendingCapture';
 
 const JPEG_QUALITY = 0.75;
-/** A small PNG is usually a screenshot or has transparency, which JPEG would turn black. */
+/** A small PNG is usually a screenshot, whose text JPEG would blur. */
 const MAX_LOSSLESS_BYTES = 500_000;
-const PDF_SIGNATURE = '%PDF';
+const ALPHA_MIME_TYPES = ['image/png', 'image/webp', 'image/gif'];
 const TABLE_MIME_TYPES = [
   'text/csv',
   'text/comma-separated-values',
@@ -23,24 +24,34 @@ const TABLE_MIME_TYPES = [
 async function reencodePhoto(
   {
     uri,
-    mimeType,
+    mimeType = '',
     fileSize = Infinity,
   }: Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType' | 'fileSize'>,
   rotationDegrees = 0,
 ): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
-  if (Math.max(original.width, original.height) > MAX_PHOTO_EDGE_PX) {
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(original.width, original.height));
+  if (scale < 1) {
     context.resize(
       original.width > original.height
         ? { width: MAX_PHOTO_EDGE_PX }
         : { height: MAX_PHOTO_EDGE_PX },
     );
   }
+  const size = {
+    width: Math.round(original.width * scale),
+    height: Math.round(original.height * scale),
+  };
+  // JPEG turns transparent pixels black. Only the browser implements `extent`, so on a phone an
+  // image that may have an alpha channel stays a PNG, which `FileViewer` draws on white.
+  const mayHaveAlpha = ALPHA_MIME_TYPES.includes(mimeType);
+  const canFlatten = typeof context.extent === 'function';
+  if (canFlatten) context.extent({ ...size, backgroundColor: 'white' });
   if (rotationDegrees) context.rotate(rotationDegrees);
   const resized = await context.renderAsync();
-  const format =
-    mimeType === 'image/png' && fileSize <= MAX_LOSSLESS_BYTES ? SaveFormat.PNG : SaveFormat.JPEG;
+  const isSmallPng = mimeType === 'image/png' && fileSize <= MAX_LOSSLESS_BYTES;
+  const format = isSmallPng || (mayHaveAlpha && !canFlatten) ? SaveFormat.PNG : SaveFormat.JPEG;
   const saved = await resized.saveAsync({ format, compress: JPEG_QUALITY });
   for (const nativeObject of [original, resized, context]) nativeObject.release();
   return { uri: saved.uri, name: `photo.${format}`, mimeType: `image/${format}` };
@@ -110,10 +121,7 @@ export async function pickPdf(files: FileAdapter): Promise<LocalFile | null> {
   const file = await pickDocument(files, ['application/pdf']);
   if (!file) return null;
   // A photo named .pdf would otherwise be uploaded with its EXIF.
-  if (
-    String.fromCharCode(...(await files.readBytes(file.uri)).subarray(0, PDF_SIGNATURE.length)) !==
-    PDF_SIGNATURE
-  ) {
+  if (!hasPdfHeader(await files.readBytes(file.uri))) {
     files.releaseUri(file.uri);
     throw new ClientError('FILE_TYPE_UNSUPPORTED');
   }

@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../contexts/AccountContext';
 import { useUploadProgress } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../services/outbox/outboxStorage';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { ConfirmButton } from '../ui/ConfirmDialog';
+import { DialogButton } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Layout';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
+import { DiscardDialog } from './DiscardDialog';
 
-interface OutboxRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'caption'> {
+interface OutboxChipProps {
   item: OutboxItem;
+}
+
+interface OutboxRowProps
+  extends OutboxChipProps, Pick<ListRowProps, 'icon' | 'title' | 'caption' | 'onPress'> {
   onEdit?(): void;
 }
 
-export function OutboxChip({ item }: { item: OutboxItem }): ReactNode {
+export function OutboxChip({ item }: OutboxChipProps): ReactNode {
   const { t } = useTranslation();
   const fraction = useUploadProgress(item.id);
   if (item.errorCode)
@@ -35,27 +39,27 @@ export function OutboxChip({ item }: { item: OutboxItem }): ReactNode {
 /** An item that the server has not accepted yet: queued, being uploaded, or refused. */
 export function OutboxRow({ item, onEdit, ...rowProps }: OutboxRowProps): ReactNode {
   const { t } = useTranslation();
-  const { outbox } = useAccount();
   const fraction = useUploadProgress(item.id);
+  const label = t(fraction ? 'outbox.cancelUpload' : 'common.discard');
+  // A pressable row cannot contain a button.
+  const isInline = !item.errorCode && !rowProps.onPress;
   const discardButton = (
-    <ConfirmButton
-      isIconOnly={!item.errorCode}
+    <DialogButton
+      isIconOnly={isInline}
       variant="dangerOutline"
       icon="trash-outline"
-      label={t('common.discard')}
-      message={t('outbox.discardQuestion')}
-      onConfirm={() => outbox.discardItem(item.id)}
+      label={label}
+      renderDialog={(closeDialog) => (
+        <DiscardDialog title={label} item={item} onClose={closeDialog} />
+      )}
     />
   );
   return (
-    <ListRow
-      {...rowProps}
-      chips={<OutboxChip item={item} />}
-      trailing={!item.errorCode && !fraction && discardButton}
-    >
-      {item.errorCode ? (
+    <ListRow {...rowProps} chips={<OutboxChip item={item} />} trailing={isInline && discardButton}>
+      {!isInline && (
         <>
-          <Notice tone="danger" message={t(`errors.${item.errorCode}`)} />
+          {item.errorCode && <Notice tone="danger" message={t(`errors.${item.errorCode}`)} />}
+          {fraction !== undefined && <ProgressBar label={rowProps.title} fraction={fraction} />}
           <Row wraps>
             {discardButton}
             {onEdit && (
@@ -68,8 +72,6 @@ export function OutboxRow({ item, onEdit, ...rowProps }: OutboxRowProps): ReactN
             )}
           </Row>
         </>
-      ) : (
-        fraction !== undefined && <ProgressBar label={rowProps.title} fraction={fraction} />
       )}
     </ListRow>
   );

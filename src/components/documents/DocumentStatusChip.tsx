@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentStatus } from '../../../contracts/enums';
+import type { KycDocument } from '../../../contracts/schemas/documents';
 import { Chip, type StatusAppearance } from '../ui/Chip';
 
 const STATUS_APPEARANCES: Record<DocumentStatus | 'missing', StatusAppearance> = {
@@ -11,12 +12,36 @@ const STATUS_APPEARANCES: Record<DocumentStatus | 'missing', StatusAppearance> =
   rejected: { tone: 'danger', icon: 'close-circle-outline' },
 };
 
-export function DocumentStatusChip({ status }: { status: DocumentStatus | null }): ReactNode {
+interface DocumentStatusChipProps {
+  status: DocumentStatus | null;
+}
+
+export function DocumentStatusChip({ status }: DocumentStatusChipProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Chip
       {...STATUS_APPEARANCES[status ?? 'missing']}
       label={t(`documents.status.${status ?? 'missing'}`)}
     />
+  );
+}
+
+interface DocumentChipsProps {
+  document: KycDocument;
+}
+
+/** The status of one file, and the flags that staff lists add. */
+export function DocumentChips({ document }: DocumentChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DocumentStatusChip status={document.status} />
+      {document.isSuperseded && (
+        <Chip tone="warning" icon="copy-outline" label={t('review.superseded')} />
+      )}
+      {document.isClaimedByColleague && (
+        <Chip tone="neutral" icon="people-outline" label={t('review.claimed')} />
+      )}
+    </>
   );
 }

@@ -1,11 +1,11 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import { Suspense, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useRemoteFile } from '../../hooks/useRemoteFile';
-import type { LocalFile, PdfFailure } from '../../platform/types';
-import type { RemoteFile } from '../../services/fileCache';
+import { useFileUri, type FileReference } from '../../hooks/useFileUri';
+import { RotatedFrame } from '../../platform/RotatedFrame';
+import type { DisplayStatus, LocalFile } from '../../platform/types';
 import { radii } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,59 +15,53 @@ import { PasswordPrompt } from './PasswordPrompt';
 
 const MAX_ZOOM = 4;
 
-function RotatedImage({
-  uri,
-  quarterTurns,
-  onError,
-}: {
-  uri: string;
-  quarterTurns: number;
-  onError(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const size = quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
-  return (
-    <View style={styles.imageFrame} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
-      <Image
-        source={{ uri }}
-        aria-label={t('viewer.image')}
-        resizeMode="contain"
-        // Android would otherwise decode a local file at screen size, too coarse to zoom into.
-        resizeMethod="scale"
-        onError={onError}
-        style={[styles.image, size, { transform: [{ rotate: `${quarterTurns * 90}deg` }] }]}
-      />
-    </View>
-  );
-}
-
 interface FileViewerProps {
   uri: string;
   mimeType: string;
   /** Replaces the rotation of the view, for a caller that rotates the file itself. */
   onRotate?(): void;
+  /** Must be a stable reference: react-native-web reloads an image when its handlers change. */
+  onStatusChange?(status: DisplayStatus): void;
 }
 
 /** Fills its parent with a local image or PDF. */
-export function FileViewer({ uri, mimeType, onRotate }: FileViewerProps): ReactNode {
+export function FileViewer({
+  uri,
+  mimeType,
+  onRotate,
+  onStatusChange,
+}: FileViewerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { PdfView, ZoomArea, hasPdfPinchZoom } = useDevice();
   const [zoom, setZoom] = useState(1);
   const [quarterTurns, setQuarterTurns] = useState(0);
   const [password, setPassword] = useState('');
-  const [failure, setFailure] = useState<PdfFailure>();
+  const [status, setStatus] = useState<DisplayStatus>();
   const isPdf = mimeType === 'application/pdf';
+
+  const updateStatus = useCallback(
+    (nextStatus: DisplayStatus) => {
+      setStatus(nextStatus);
+      onStatusChange?.(nextStatus);
+    },
+    [onStatusChange],
+  );
+  const handleImageLoad = useCallback(() => updateStatus('displayed'), [updateStatus]);
+  const handleImageError = useCallback(() => updateStatus('damaged'), [updateStatus]);
 
   function tryPassword(typedPassword: string): void {
     setPassword(typedPassword);
-    setFailure(undefined);
+    setStatus(undefined);
   }
 
-  if (failure === 'password')
+  if (status === 'locked')
     return <PasswordPrompt wasIncorrect={password !== ''} onSubmit={tryPassword} />;
-  if (failure)
+  if (status === 'unavailable')
+    return (
+      <EmptyState icon="cloud-offline-outline" tone="neutral" title={t('viewer.unavailable')} />
+    );
+  if (status === 'damaged')
     return (
       <EmptyState icon="alert-circle-outline" tone="danger" title={t('errors.FILE_DAMAGED')} />
     );
@@ -76,73 +70,93 @@ export function FileViewer({ uri, mimeType, onRotate }: FileViewerProps): ReactN
       <View style={[styles.canvas, { backgroundColor: colors.inset, borderColor: colors.divider }]}>
         <Suspense fallback={<Skeleton />}>
           {isPdf ? (
-            <PdfView uri={uri} password={password} zoom={zoom} onFailure={setFailure} />
+            <PdfView
+              uri={uri}
+              password={password}
+              zoom={zoom}
+              quarterTurns={quarterTurns}
+              onStatusChange={updateStatus}
+            />
           ) : (
             <ZoomArea zoom={zoom}>
-              <RotatedImage
-                uri={uri}
-                quarterTurns={quarterTurns}
-                onError={() => setFailure('damaged')}
-              />
+              <RotatedFrame quarterTurns={quarterTurns}>
+                <Image
+                  source={{ uri }}
+                  aria-label={t('viewer.image')}
+                  resizeMode="contain"
+                  // Android would otherwise decode a local file at screen size, too coarse to zoom into.
+                  resizeMethod="scale"
+                  onLoad={handleImageLoad}
+                  onError={handleImageError}
+                  style={[styles.image, mimeType === 'image/png' && styles.transparentImage]}
+                />
+              </RotatedFrame>
             </ZoomArea>
           )}
         </Suspense>
       </View>
-      {!(isPdf && hasPdfPinchZoom) && (
-        <Row style={styles.toolbar}>
-          <Button
-            isIconOnly
-            variant="secondary"
-            icon="remove"
-            label={t('viewer.zoomOut')}
-            isDisabled={zoom === 1}
-            onPress={() => setZoom(zoom - 1)}
-          />
-          <Button
-            isIconOnly
-            variant="secondary"
-            icon="add"
-            label={t('viewer.zoomIn')}
-            isDisabled={zoom === MAX_ZOOM}
-            onPress={() => setZoom(zoom + 1)}
-          />
-          {!isPdf && (
+      <Row style={styles.toolbar}>
+        {!(isPdf && hasPdfPinchZoom) && (
+          <>
             <Button
+              isIconOnly
               variant="secondary"
-              icon="reload-outline"
-              label={t('viewer.rotate')}
-              onPress={onRotate ?? (() => setQuarterTurns(quarterTurns + 1))}
+              icon="remove"
+              label={t('viewer.zoomOut')}
+              isDisabled={zoom === 1}
+              onPress={() => setZoom(zoom - 1)}
             />
-          )}
-        </Row>
-      )}
+            <Button
+              isIconOnly
+              variant="secondary"
+              icon="add"
+              label={t('viewer.zoomIn')}
+              isDisabled={zoom === MAX_ZOOM}
+              onPress={() => setZoom(zoom + 1)}
+            />
+          </>
+        )}
+        <Button
+          variant="secondary"
+          icon="reload-outline"
+          label={t('viewer.rotate')}
+          onPress={onRotate ?? (() => setQuarterTurns(quarterTurns + 1))}
+        />
+      </Row>
     </Column>
   );
 }
 
-export function FilePreview({ file, onRotate }: { file: LocalFile; onRotate?(): void }): ReactNode {
+interface FilePreviewProps extends Pick<FileViewerProps, 'onRotate' | 'onStatusChange'> {
+  file: LocalFile;
+}
+
+export function FilePreview({ file, ...viewerProps }: FilePreviewProps): ReactNode {
   return (
     <View style={styles.preview}>
-      <FileViewer {...file} onRotate={onRotate} />
+      <FileViewer {...file} {...viewerProps} />
     </View>
   );
 }
 
-export function RemoteFileViewer({
-  mimeType,
-  ...file
-}: RemoteFile & { mimeType: string }): ReactNode {
+type StoredFileViewerProps = FileReference & Omit<FileViewerProps, 'uri'>;
+
+export function StoredFileViewer({
+  resource,
+  id,
+  ...viewerProps
+}: StoredFileViewerProps): ReactNode {
   return (
-    <QueryView query={useRemoteFile(file)}>
-      {(uri) => <FileViewer uri={uri} mimeType={mimeType} />}
+    <QueryView query={useFileUri({ resource, id })}>
+      {(uri) => <FileViewer uri={uri} {...viewerProps} />}
     </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, borderRadius: radii.md, borderWidth: 1, overflow: 'hidden' },
-  imageFrame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  image: { position: 'absolute' },
+  image: { flex: 1 },
+  transparentImage: { backgroundColor: 'white' },
   preview: { minHeight: 270 },
   toolbar: { justifyContent: 'center' },
 });

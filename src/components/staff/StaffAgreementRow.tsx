@@ -1,38 +1,43 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCalendarDate } from '../../../contracts/calendar';
 import type { Agreement } from '../../../contracts/schemas/agreements';
+import { useAccount } from '../../contexts/AccountContext';
 import { useAgreementActions } from '../../hooks/useAgreements';
-import { usePickedFile } from '../../hooks/usePickedFile';
+import { useFileRelease, usePdfPicker } from '../../hooks/usePickedFile';
 import { useServerTime } from '../../hooks/useServerTime';
-import type { LocalFile } from '../../platform/types';
+import type { DisplayStatus, LocalFile } from '../../platform/types';
 import { formatPerson, joinCaption } from '../../utils/format';
 import { AgreementRow } from '../documents/AgreementRow';
 import { FilePreview } from '../documents/FileViewer';
 import { FormDialog } from '../forms/FormDialog';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/ConfirmDialog';
+import { useOpenDialog } from '../ui/DialogHost';
 import { Row } from '../ui/Layout';
-import { ErrorNotice } from '../ui/Notice';
+import { Notice } from '../ui/Notice';
 import { TaskButton } from '../ui/TaskButton';
 
-function SignatureDialog({
-  agreement,
-  file,
-  onClose,
-}: {
+interface StaffAgreementRowProps {
   agreement: Agreement;
+}
+
+interface SignatureDialogProps extends StaffAgreementRowProps {
   file: LocalFile;
   onClose(): void;
-}): ReactNode {
+}
+
+function SignatureDialog({ agreement, file, onClose }: SignatureDialogProps): ReactNode {
   const { t } = useTranslation();
   const { signAgreement } = useAgreementActions();
+  const [displayStatus, setDisplayStatus] = useState<DisplayStatus>();
+  useFileRelease(file);
   const today = getCalendarDate(useServerTime()).split('-').reverse().join('/');
   return (
     <FormDialog
       title={t('agreements.markSigned')}
       submitLabel={t('agreements.markSigned')}
+      isSubmitDisabled={displayStatus !== 'displayed'}
       fields={{ signedAt: { kind: 'date', label: t('fields.signedAt'), initialValue: today } }}
       onSubmit={({ signedAt }) => signAgreement(agreement.id, file, signedAt)}
       onClose={onClose}
@@ -40,16 +45,27 @@ function SignatureDialog({
       <AppText>
         {joinCaption(agreement.title, formatPerson(t, agreement.driverName, agreement.driverPhone))}
       </AppText>
-      <FilePreview file={file} />
+      <FilePreview file={file} onStatusChange={setDisplayStatus} />
     </FormDialog>
   );
 }
 
-export function StaffAgreementRow({ agreement }: { agreement: Agreement }): ReactNode {
+export function StaffAgreementRow({ agreement }: StaffAgreementRowProps): ReactNode {
   const { t } = useTranslation();
   const { sendAgreement, deleteAgreement } = useAgreementActions();
-  const { file, error, pickFile, clearFile } = usePickedFile();
+  const pickPdf = usePdfPicker();
+  const openDialog = useOpenDialog();
   const { id, status, title } = agreement;
+  const isOwn = useAccount().user.id === agreement.userId;
+
+  async function openSignatureDialog(): Promise<void> {
+    const file = await pickPdf();
+    if (file)
+      openDialog((closeDialog) => (
+        <SignatureDialog agreement={agreement} file={file} onClose={closeDialog} />
+      ));
+  }
+
   return (
     <AgreementRow
       agreement={agreement}
@@ -64,24 +80,25 @@ export function StaffAgreementRow({ agreement }: { agreement: Agreement }): Reac
             onPress={() => sendAgreement(id)}
           />
         )}
-        {status === 'sent' && (
-          <Button
+        {status === 'sent' && !isOwn && (
+          <TaskButton
             variant="secondary"
             label={t('agreements.uploadSigned')}
-            onPress={() => pickFile({ source: 'pdf' })}
+            onPress={openSignatureDialog}
           />
         )}
-        <ConfirmButton
-          isIconOnly
-          variant="dangerOutline"
-          icon="trash-outline"
-          label={t('agreements.delete')}
-          message={t('agreements.deleteQuestion', { title })}
-          onConfirm={() => deleteAgreement(id)}
-        />
+        {!isOwn && (
+          <ConfirmButton
+            isIconOnly
+            variant="dangerOutline"
+            icon="trash-outline"
+            label={t('agreements.delete')}
+            message={t('agreements.deleteQuestion', { title })}
+            onConfirm={() => deleteAgreement(agreement)}
+          />
+        )}
       </Row>
-      <ErrorNotice error={error} />
-      {file && <SignatureDialog agreement={agreement} file={file} onClose={clearFile} />}
+      {isOwn && status === 'sent' && <Notice message={t('errors.OWN_RECORD')} />}
     </AgreementRow>
   );
 }

@@ -4,24 +4,38 @@ import {
   type PDFDocumentProxy,
   type RenderTask,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../theme/tokens';
-import type { PdfViewProps } from '../types';
+import type { DisplayStatus, PdfViewProps } from '../types';
 
 const RUNTIME_URL = `${process.env.EXPO_BASE_URL ?? ''}/pdfjs/`;
 const CANVAS_WIDTH_PX = 1600;
+/** By error name. Any other error comes from loading the worker script. */
+const LOAD_ERROR_STATUSES: Record<string, DisplayStatus> = {
+  PasswordException: 'locked',
+  InvalidPDFException: 'damaged',
+  UnknownErrorException: 'damaged',
+};
 GlobalWorkerOptions.workerSrc = `${RUNTIME_URL}pdf.worker.min.mjs`;
 
-interface PdfPageProps extends Pick<PdfViewProps, 'zoom' | 'onFailure'> {
+interface PdfPageProps extends Omit<PdfViewProps, 'uri' | 'password'> {
   pdf: PDFDocumentProxy;
   pageNumber: number;
 }
 
 /** Draws its page once it is scrolled into view, so a long file does not exhaust a phone's memory. */
-function PdfPage({ pdf, pageNumber, zoom, onFailure }: PdfPageProps): ReactNode {
+function PdfPage({ pdf, pageNumber, zoom, quarterTurns, onStatusChange }: PdfPageProps): ReactNode {
   const { t } = useTranslation();
   const canvasRef = useRef<HTMLCanvasElement>(null);
+  const reportStatus = useEffectEvent(onStatusChange);
 
   useEffect(() => {
     const canvas = canvasRef.current;
@@ -30,17 +44,21 @@ function PdfPage({ pdf, pageNumber, zoom, onFailure }: PdfPageProps): ReactNode 
     let isCancelled = false;
     const renderPage = async (): Promise<void> => {
       const page = await pdf.getPage(pageNumber);
+      if (isCancelled) return;
+      const rotation = page.rotate + quarterTurns * 90;
       const viewport = page.getViewport({
-        scale: CANVAS_WIDTH_PX / page.getViewport({ scale: 1 }).width,
+        rotation,
+        scale: CANVAS_WIDTH_PX / page.getViewport({ scale: 1, rotation }).width,
       });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
       renderTask = page.render({ canvas, viewport });
       await renderTask.promise;
+      reportStatus('displayed');
     };
     const observer = new IntersectionObserver((entries) => {
       if (!entries.some((entry) => entry.isIntersecting)) return;
       observer.disconnect();
-      renderPage().catch(() => isCancelled || onFailure('damaged'));
+      renderPage().catch(() => isCancelled || reportStatus('damaged'));
     });
     observer.observe(canvas);
     return () => {
@@ -48,7 +66,7 @@ function PdfPage({ pdf, pageNumber, zoom, onFailure }: PdfPageProps): ReactNode 
       observer.disconnect();
       renderTask?.cancel();
     };
-  }, [pdf, pageNumber, onFailure]);
+  }, [pdf, pageNumber, quarterTurns]);
 
   return (
     <canvas
@@ -67,16 +85,17 @@ function PdfPage({ pdf, pageNumber, zoom, onFailure }: PdfPageProps): ReactNode 
   );
 }
 
-export function CanvasPdf({ uri, password, zoom, onFailure }: PdfViewProps): ReactNode {
+export function CanvasPdf({ uri, password, ...pageProps }: PdfViewProps): ReactNode {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
+  const reportStatus = useEffectEvent(pageProps.onStatusChange);
 
   useEffect(() => {
     const task = getDocument({ url: uri, password, wasmUrl: RUNTIME_URL, isEvalSupported: false });
     task.promise.then(setPdf, (error: Error) => {
-      if (!task.destroyed) onFailure(error.name === 'PasswordException' ? 'password' : 'damaged');
+      if (!task.destroyed) reportStatus(LOAD_ERROR_STATUSES[error.name] ?? 'unavailable');
     });
     return () => void task.destroy();
-  }, [uri, password, onFailure]);
+  }, [uri, password]);
 
   const viewportRef = useRef<HTMLDivElement>(null);
   const scrollFractionRef = useRef(0);
@@ -84,7 +103,7 @@ export function CanvasPdf({ uri, password, zoom, onFailure }: PdfViewProps): Rea
     viewportRef.current?.scrollTo({
       top: scrollFractionRef.current * viewportRef.current.scrollHeight,
     });
-  }, [zoom]);
+  }, [pageProps.zoom]);
 
   return (
     <div
@@ -97,7 +116,7 @@ export function CanvasPdf({ uri, password, zoom, onFailure }: PdfViewProps): Rea
     >
       {pdf &&
         Array.from({ length: pdf.numPages }, (_page, index) => (
-          <PdfPage key={index} pdf={pdf} pageNumber={index + 1} zoom={zoom} onFailure={onFailure} />
+          <PdfPage key={index} pdf={pdf} pageNumber={index + 1} {...pageProps} />
         ))}
     </div>
   );

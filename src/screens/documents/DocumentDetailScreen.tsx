@@ -1,9 +1,14 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCurrentDocuments, hasBackSide } from '../../../contracts/documentRules';
-import { DOCUMENT_SIDES, DOCUMENT_TYPES } from '../../../contracts/enums';
-import { OutboxRow } from '../../components/account/OutboxRow';
+import {
+  coversSide,
+  findSideDocument,
+  getCurrentDocuments,
+} from '../../../contracts/documentRules';
+import { DOCUMENT_SIDES, DOCUMENT_TYPES, type DocumentSide } from '../../../contracts/enums';
+import { OutboxChip, OutboxRow } from '../../components/account/OutboxRow';
+import { DocumentStatusChip } from '../../components/documents/DocumentStatusChip';
 import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -18,7 +23,11 @@ import { describeFile, describeRejection, describeSide } from './describeDocumen
 import { DocumentFileRow } from './DocumentFileRow';
 import { UploadPanel } from './UploadPanel';
 
-function OwnerRow({ userId }: { userId: string }): ReactNode {
+interface OwnerRowProps {
+  userId: string;
+}
+
+function OwnerRow({ userId }: OwnerRowProps): ReactNode {
   const { data: user } = useUser(userId);
   return user && <UserRow user={user} />;
 }
@@ -39,22 +48,25 @@ export function DocumentDetailScreen(): ReactNode {
     ({ fields }) => fields.userId === userId && fields.docType === docType,
   );
   if (!docType) return <Redirect href="/" />;
-  const currentDocuments = getCurrentDocuments(query.data ?? [], docType);
-  const rejections = currentDocuments.filter((document) => document.status === 'rejected');
-  const unsentFiles = unsentItems.map(({ fields, file }) => ({
-    documentSide: fields.documentSide,
-    mimeType: file?.mimeType,
+  const rejections = getCurrentDocuments(query.data ?? [], docType).filter(
+    (document) => document.status === 'rejected',
+  );
+  const unsentFiles = unsentItems.map((item) => ({
+    item,
+    docType,
+    documentSide: item.fields.documentSide,
+    mimeType: item.file?.mimeType,
   }));
-  const providedFiles = [
-    ...currentDocuments.filter((document) => document.status !== 'rejected'),
-    ...unsentFiles,
-  ];
-  const needsBackSide =
-    hasBackSide(docType) &&
-    providedFiles.length > 0 &&
-    providedFiles.every(
-      (file) => file.documentSide === 'front' && file.mimeType !== 'application/pdf',
+
+  const renderSideStatus = (side: DocumentSide): ReactNode => {
+    const unsentFile = unsentFiles.filter((file) => coversSide(file, side)).at(-1);
+    if (unsentFile) return <OutboxChip item={unsentFile.item} />;
+    return (
+      query.data && (
+        <DocumentStatusChip status={findSideDocument(query.data, docType, side)?.status ?? null} />
+      )
     );
+  };
 
   const header = (
     <>
@@ -73,18 +85,20 @@ export function DocumentDetailScreen(): ReactNode {
         userId={userId}
         docType={docType}
         recoveredSide={DOCUMENT_SIDES.find((side) => side === params.recoveredSide)}
-        suggestedSide={needsBackSide ? 'back' : 'front'}
+        renderSideStatus={renderSideStatus}
       />
-      {unsentItems.map((item) => (
+      {unsentFiles.map(({ item, ...file }) => (
         <OutboxRow
           key={item.id}
           item={item}
           icon="document-outline"
-          title={describeFile(t, {
-            docType,
-            documentSide: item.fields.documentSide,
-            mimeType: item.file?.mimeType,
-          })}
+          title={describeFile(t, file)}
+          onPress={() =>
+            router.navigate({
+              pathname: `/file/${item.id}`,
+              params: { resource: 'outbox', mimeType: file.mimeType },
+            })
+          }
         />
       ))}
     </>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAwaitingDecision } from '../../../contracts/documentRules';
 import type { KycDocument } from '../../../contracts/schemas/documents';
-import { DocumentStatusChip } from '../../components/documents/DocumentStatusChip';
+import { DocumentChips } from '../../components/documents/DocumentStatusChip';
 import { ConfirmButton } from '../../components/ui/ConfirmDialog';
 import { Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
@@ -12,7 +12,13 @@ import { useDocumentActions } from '../../hooks/useDocuments';
 import { formatDate, joinCaption } from '../../utils/format';
 import { describeFile, describeRejection } from './describeDocument';
 
-export function DocumentFileRow({ document }: { document: KycDocument }): ReactNode {
+interface DocumentFileRowProps {
+  document: KycDocument;
+  /** The row only opens the viewer: no review and no deletion. */
+  isReadOnly?: boolean;
+}
+
+export function DocumentFileRow({ document, isReadOnly }: DocumentFileRowProps): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { deleteDocument } = useDocumentActions();
@@ -23,23 +29,23 @@ export function DocumentFileRow({ document }: { document: KycDocument }): ReactN
       icon={mimeType === 'application/pdf' ? 'document-outline' : 'image-outline'}
       title={describeFile(t, document)}
       caption={joinCaption(formatDate(t, document.uploadedAt), describeRejection(t, document))}
-      chips={<DocumentStatusChip status={status} />}
+      chips={<DocumentChips document={document} />}
       onPress={() =>
         router.navigate(
-          !isOwn && isAwaitingDecision(status)
+          !isReadOnly && !isOwn && isAwaitingDecision(status)
             ? `/review/${id}?isSingle=true`
             : { pathname: `/file/${id}`, params: { resource: 'documents', mimeType } },
         )
       }
     >
-      {(status !== 'approved' || !isOwn) && (
+      {!isReadOnly && (status !== 'approved' || !isOwn) && (
         <Row>
           <ConfirmButton
             variant="dangerOutline"
             icon="trash-outline"
             label={t('documents.delete')}
             message={t('documents.deleteQuestion')}
-            onConfirm={() => deleteDocument(id)}
+            onConfirm={() => deleteDocument(document)}
           />
         </Row>
       )}

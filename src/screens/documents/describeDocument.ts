@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { hasBackSide } from '../../../contracts/documentRules';
-import type { DocumentType } from '../../../contracts/enums';
+import { coversSide, hasBackSide } from '../../../contracts/documentRules';
+import { DOCUMENT_SIDES, type DocumentType } from '../../../contracts/enums';
 import type { KycDocument } from '../../../contracts/schemas/documents';
 import { joinCaption } from '../../utils/format';
 
@@ -10,13 +10,12 @@ interface FileDescription {
   mimeType?: string;
 }
 
-export function describeSide(
-  t: TFunction,
-  { docType, documentSide }: FileDescription,
-): string | false {
+/** Returns false for a file that holds the whole document. */
+export function describeSide(t: TFunction, file: FileDescription): string | false {
   return (
-    hasBackSide(docType) &&
-    t(documentSide === 'back' ? 'documents.sides.back' : 'documents.sides.front')
+    hasBackSide(file.docType) &&
+    !DOCUMENT_SIDES.every((side) => coversSide(file, side)) &&
+    t(file.documentSide === 'back' ? 'documents.sides.back' : 'documents.sides.front')
   );
 }
 
@@ -27,7 +26,7 @@ export function describeFile(t: TFunction, file: FileDescription): string {
   );
 }
 
-export function describeDocument(t: TFunction, document: KycDocument): string {
+export function describeDocument(t: TFunction, document: FileDescription): string {
   return joinCaption(t(`documents.types.${document.docType}`), describeSide(t, document));
 }
 

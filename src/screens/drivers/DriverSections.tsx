@@ -13,7 +13,6 @@ import { DialogButton } from '../../components/ui/ConfirmDialog';
 import { InlineList } from '../../components/ui/InlineList';
 import { ListRow } from '../../components/ui/ListRow';
 import { useAgreementActions, useAgreements } from '../../hooks/useAgreements';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useLedger, useReferrals } from '../../hooks/useRewards';
 import { useVehicleActions } from '../../hooks/useVehicles';
 
@@ -52,7 +51,6 @@ export function VehicleLink({ user }: DriverSectionProps): ReactNode {
 export function AgreementSection({ user }: DriverSectionProps): ReactNode {
   const { t } = useTranslation();
   const { createAgreement } = useAgreementActions();
-  const sendOnce = useIdempotencyKey(`agreement:${user.id}`);
   return (
     <>
       <DialogButton
@@ -62,9 +60,7 @@ export function AgreementSection({ user }: DriverSectionProps): ReactNode {
           <FormDialog
             title={t('agreements.create')}
             fields={{ title: { kind: 'title', label: t('fields.title') } }}
-            onSubmit={({ title }) =>
-              sendOnce((key) => createAgreement({ userId: user.id, title }, key))
-            }
+            onSubmit={({ title }) => createAgreement({ userId: user.id, title })}
             onClose={closeDialog}
           />
         )}

@@ -1,15 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KycDocument } from '../../../contracts/schemas/documents';
 import { DOCUMENT_ICONS } from '../../components/documents/documentIcons';
-import { DocumentStatusChip } from '../../components/documents/DocumentStatusChip';
+import { DocumentChips } from '../../components/documents/DocumentStatusChip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { SplitView } from '../../components/ui/SplitView';
-import { useAccount } from '../../contexts/AccountContext';
 import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useDocuments } from '../../hooks/useDocuments';
 import { formatDate, formatPerson, joinCaption } from '../../utils/format';
@@ -18,29 +16,12 @@ import { describeDocument } from '../documents/describeDocument';
 import { useEmptyQueueState, type QueueProps } from './Queues';
 import { ReviewPanel } from './ReviewPanel';
 
-/** Returns the document after `decidedId`, or else the oldest. Reviewers skip their own. */
-function findNextDocumentId(
-  queue: KycDocument[],
-  decidedId: string,
-  reviewerId: string,
-): string | undefined {
-  const nextIndex = queue.findIndex((document) => document.id === decidedId) + 1;
-  return [...queue.slice(nextIndex), ...queue].find(
-    ({ id, userId }) => id !== decidedId && userId !== reviewerId,
-  )?.id;
-}
-
 export function DocumentQueue({ header }: QueueProps): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
   const query = useDocuments({ status: 'pending' });
   const { selectedId, selectItem } = useDetailSelection('/review');
   const detail = selectedId ? (
-    <ReviewPanel
-      key={selectedId}
-      documentId={selectedId}
-      onDecided={() => selectItem(findNextDocumentId(query.data ?? [], selectedId, user.id))}
-    />
+    <ReviewPanel key={selectedId} documentId={selectedId} onLeave={selectItem} />
   ) : (
     <EmptyState icon="document-text-outline" title={t('review.select')} />
   );
@@ -59,7 +40,7 @@ export function DocumentQueue({ header }: QueueProps): ReactNode {
               formatDate(t, document.uploadedAt, 'dayMonth'),
               formatDate(t, document.uploadedAt, 'time'),
             )}
-            chips={<DocumentStatusChip status={document.status} />}
+            chips={<DocumentChips document={document} />}
             isSelected={document.id === selectedId}
             onPress={() => selectItem(document.id)}
           />
@@ -72,16 +53,14 @@ export function DocumentQueue({ header }: QueueProps): ReactNode {
 /** After a decision the next document opens, unless the review was opened with `isSingle`. */
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
   const { id, isSingle } = useLocalSearchParams<{ id: string; isSingle?: string }>();
-  const { data: queue = [] } = useDocuments({ status: 'pending' });
-  const nextId = !isSingle && findNextDocumentId(queue, id, user.id);
   return (
     <Screen title={t('review.title')}>
       <ReviewPanel
         key={id}
         documentId={id}
-        onDecided={() => (nextId ? router.setParams({ id: nextId }) : goBack())}
+        isSingle={Boolean(isSingle)}
+        onLeave={(nextId) => (nextId ? router.setParams({ id: nextId }) : goBack())}
       />
     </Screen>
   );

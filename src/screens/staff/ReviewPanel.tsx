@@ -1,114 +1,127 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { isAwaitingDecision } from '../../../contracts/documentRules';
 import type { KycDocument } from '../../../contracts/schemas/documents';
-import { DocumentStatusChip } from '../../components/documents/DocumentStatusChip';
-import { FileViewer } from '../../components/documents/FileViewer';
+import { DocumentChips } from '../../components/documents/DocumentStatusChip';
+import { StoredFileViewer } from '../../components/documents/FileViewer';
 import { UserRow } from '../../components/staff/UserRow';
 import { AppText } from '../../components/ui/AppText';
 import { DialogButton } from '../../components/ui/ConfirmDialog';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { QueryView } from '../../components/ui/QueryView';
+import { Section } from '../../components/ui/Section';
 import { TaskButton } from '../../components/ui/TaskButton';
-import { useAccount } from '../../contexts/AccountContext';
-import { useDocument, useDocumentActions } from '../../hooks/useDocuments';
-import { useRemoteFile } from '../../hooks/useRemoteFile';
-import { useTask } from '../../hooks/useTask';
+import { useDocument, useDocuments } from '../../hooks/useDocuments';
+import { useReview, type ReviewOptions } from '../../hooks/useReview';
 import { useUser } from '../../hooks/useUsers';
+import type { DisplayStatus } from '../../platform/types';
 import { spacing } from '../../theme/tokens';
 import { describeDocument } from '../documents/describeDocument';
+import { DocumentFileRow } from '../documents/DocumentFileRow';
 import { RejectionDialog } from './RejectionDialog';
 
 /** Keeps the second half of a double tap from approving the next document unseen. */
 const MIN_VIEWING_MS = 800;
 
-function ReviewContent({
-  document,
-  onDecided,
-}: {
+interface ReviewContentProps extends ReviewOptions {
   document: KycDocument;
-  onDecided(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const isOwn = useAccount().user.id === document.userId;
-  const { data: driver } = useUser(document.userId);
-  const { startReview, reviewDocument } = useDocumentActions();
-  const { runTask: markUnderReview } = useTask(() => startReview(document.id));
-  const handleOpened = useEffectEvent(
-    () => document.status === 'uploaded' && !isOwn && markUnderReview(),
-  );
-  useEffect(() => void handleOpened(), []);
+}
 
-  const file = useRemoteFile({ resource: 'documents', id: document.id });
+function ReviewContent({ document, ...options }: ReviewContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { isOwn, isDecidable, submitDecision, openNextDocument } = useReview(document, options);
+  const { data: driver } = useUser(document.userId);
+  const { data: ownerDocuments = [] } = useDocuments({ userId: document.userId });
+  const listedDocument = ownerDocuments.find(({ id }) => id === document.id);
+  const otherFiles = ownerDocuments.filter(
+    ({ id, docType }) => docType === document.docType && id !== document.id,
+  );
+
+  const [displayStatus, setDisplayStatus] = useState<DisplayStatus>();
   const [hasBeenSeen, setHasBeenSeen] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setHasBeenSeen(file.data !== undefined), MIN_VIEWING_MS);
+    if (displayStatus !== 'displayed') return;
+    const timer = setTimeout(() => setHasBeenSeen(true), MIN_VIEWING_MS);
     return () => clearTimeout(timer);
-  }, [file.data]);
+  }, [displayStatus]);
 
   return (
     <View style={styles.columns}>
       <View style={styles.viewer}>
-        <QueryView query={file}>
-          {(uri) => <FileViewer uri={uri} mimeType={document.mimeType} />}
-        </QueryView>
+        <StoredFileViewer
+          resource="documents"
+          id={document.id}
+          mimeType={document.mimeType}
+          onStatusChange={setDisplayStatus}
+        />
       </View>
       <Column gap="sm" style={styles.details}>
-        <Row wraps>
-          <AppText variant="title" role="heading" aria-level={2}>
-            {describeDocument(t, document)}
-          </AppText>
-          <View>
-            <DocumentStatusChip status={document.status} />
-          </View>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {describeDocument(t, document)}
+        </AppText>
+        <Row wraps gap="xs">
+          <DocumentChips document={{ ...listedDocument, ...document }} />
         </Row>
         {driver && (
           <UserRow user={driver} onPress={() => router.navigate(`/driver/${driver.id}`)} />
         )}
         {isOwn && <Notice message={t('errors.OWN_RECORD')} />}
-        {driver && !isOwn && isAwaitingDecision(document.status) && (
-          <Row wraps>
-            <DialogButton
-              grows
-              variant="dangerOutline"
-              label={t('review.reject')}
-              renderDialog={(closeDialog) => (
-                <RejectionDialog
-                  onReject={(reasons) =>
-                    reviewDocument(document.id, { decision: 'reject', ...reasons }).then(onDecided)
-                  }
-                  onClose={closeDialog}
-                />
-              )}
-            />
+        <Row wraps>
+          {driver && isDecidable && (
+            <>
+              <DialogButton
+                grows
+                variant="dangerOutline"
+                label={t('review.reject')}
+                renderDialog={(closeDialog) => (
+                  <RejectionDialog
+                    onReject={(reasons) => submitDecision({ decision: 'reject', ...reasons })}
+                    onClose={closeDialog}
+                  />
+                )}
+              />
+              <TaskButton
+                grows
+                label={t('review.approve')}
+                isDisabled={!hasBeenSeen || displayStatus !== 'displayed'}
+                successMessage={t('review.approved')}
+                onPress={() => submitDecision({ decision: 'approve' })}
+              />
+            </>
+          )}
+          {driver && !options.isSingle && (
             <TaskButton
-              grows
-              label={t('review.approve')}
-              isDisabled={!hasBeenSeen}
-              successMessage={t('review.approved')}
-              onPress={() => reviewDocument(document.id, { decision: 'approve' }).then(onDecided)}
+              isIconOnly
+              variant="secondary"
+              icon="chevron-forward"
+              label={t('review.next')}
+              onPress={openNextDocument}
             />
-          </Row>
+          )}
+        </Row>
+        {otherFiles.length > 0 && (
+          <Section title={t('review.otherFiles')}>
+            {otherFiles.map((file) => (
+              <DocumentFileRow key={file.id} isReadOnly document={file} />
+            ))}
+          </Section>
         )}
       </Column>
     </View>
   );
 }
 
-export function ReviewPanel({
-  documentId,
-  onDecided,
-}: {
+interface ReviewPanelProps extends ReviewOptions {
   documentId: string;
-  onDecided(): void;
-}): ReactNode {
+}
+
+export function ReviewPanel({ documentId, ...options }: ReviewPanelProps): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <QueryView query={useDocument(documentId)}>
-        {(document) => <ReviewContent document={document} onDecided={onDecided} />}
+        {(document) => <ReviewContent document={document} {...options} />}
       </QueryView>
     </ScrollView>
   );

@@ -11,12 +11,8 @@ export function fetchAgreements(http: HttpClient, query: AgreementQuery): Promis
   return http.get('/agreements', query);
 }
 
-export function createAgreement(
-  http: HttpClient,
-  creation: AgreementCreation,
-  idempotencyKey: string,
-): Promise<Agreement> {
-  return http.post('/agreements', creation, { idempotencyKey });
+export function createAgreement(http: HttpClient, creation: AgreementCreation): Promise<Agreement> {
+  return http.post('/agreements', creation);
 }
 
 export function sendAgreement(http: HttpClient, agreementId: string): Promise<Agreement> {
@@ -32,6 +28,6 @@ export function signAgreement(
   return http.uploadFile(`/agreements/${agreementId}/signed`, file, { signedAt });
 }
 
-export function deleteAgreement(http: HttpClient, agreementId: string): Promise<void> {
-  return http.delete(`/agreements/${agreementId}`);
+export function deleteAgreement(http: HttpClient, { id, status }: Agreement): Promise<void> {
+  return http.delete(`/agreements/${id}?expectedStatus=${status}`);
 }

@@ -14,8 +14,8 @@ export function fetchDocument(http: HttpClient, documentId: string): Promise<Kyc
   return http.get(`/documents/${documentId}`);
 }
 
-export function deleteDocument(http: HttpClient, documentId: string): Promise<void> {
-  return http.delete(`/documents/${documentId}`);
+export function deleteDocument(http: HttpClient, { id, status }: KycDocument): Promise<void> {
+  return http.delete(`/documents/${id}?expectedStatus=${status}`);
 }
 
 export function startReview(http: HttpClient, documentId: string): Promise<KycDocument> {

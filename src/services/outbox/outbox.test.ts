@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { useConnection } from '../../stores/connectionStore';
 import { ClientError } from '../../utils/clientError';
 import { Outbox } from './outbox';
-import { OutboxStorage } from './outboxStorage';
+import { mayHaveArrived, OutboxStorage } from './outboxStorage';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -81,6 +82,7 @@ it('sends an item stored in format 1, from its own account only', async () => {
     new Map([['tipahiya.outbox.account-1.a', storedItem]]),
     vi.fn().mockResolvedValue({ id: 'record' }),
   ];
+  expect(mayHaveArrived(JSON.parse(storedItem))).toBe(true);
   await startOutbox(entries, post, 'account-2').waitForFlush();
   expect(post).not.toHaveBeenCalled();
   await startOutbox(entries, post).waitForFlush();
@@ -96,4 +98,38 @@ it('does not report an item as queued when storage is full', async () => {
   const outbox = startOutbox(entries, vi.fn());
   await expect(enqueueItems(outbox, ['a'])).rejects.toMatchObject({ code: 'STORAGE_FAILED' });
   expect(outbox.store.getState().items).toEqual([]);
+});
+
+it('treats an item as unsent only until an attempt has had a network, also after a restart', async () => {
+  const [entries, post] = [new Map(), vi.fn().mockRejectedValue(new ClientError('UNREACHABLE'))];
+  for (const [hasNetwork, expected] of [
+    [false, false],
+    [false, false],
+    [true, true],
+    [false, true],
+    [true, true],
+  ]) {
+    useConnection.setState({ hasNetwork });
+    const outbox = startOutbox(entries, post);
+    if (entries.size === 0) await enqueueItems(outbox, ['a']);
+    await outbox.waitForFlush();
+    outbox.stopSending();
+    expect(outbox.store.getState().items.map(mayHaveArrived)).toEqual([expected]);
+  }
+});
+
+it('aborts the request of a discarded item and sends the next', async () => {
+  const post = vi
+    .fn()
+    .mockImplementationOnce(
+      (_url, _fields, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    )
+    .mockResolvedValue({ id: 'record' });
+  const outbox = startOutbox(new Map(), post);
+  await enqueueItems(outbox, ['a', 'b']);
+  await vi.runAllTimersAsync();
+  expect(mayHaveArrived(await outbox.discardItem('a'))).toBe(true);
+  await outbox.waitForFlush();
+  expect([post.mock.calls.length, await outbox.discardItem('b')]).toEqual([2, undefined]);
 });

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { LocalFile } from '../../platform/types';
+import { useConnection } from '../../stores/connectionStore';
 import { ClientError } from '../../utils/clientError';
 import type { HttpClient } from '../api/httpClient';
 import type { OutboxItem, OutboxStorage } from './outboxStorage';
@@ -20,6 +21,7 @@ export class Outbox {
   private isRunning = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private activeRequest: { itemId: string; controller: AbortController } | undefined;
   private lastWrite: Promise<unknown> = Promise.resolve();
   private lastFlush: Promise<void> = Promise.resolve();
 
@@ -48,6 +50,7 @@ export class Outbox {
           ...request,
           formatVersion: 1,
           sequenceNo,
+          isUnsent: true,
           file: file && { name: file.name, mimeType: file.mimeType },
         },
         file?.uri,
@@ -56,8 +59,21 @@ export class Outbox {
     void this.flushItems();
   }
 
-  async discardItem(itemId: string): Promise<void> {
-    await this.changeStorage(() => this.storage.deleteItem(itemId));
+  /** Aborts the item's upload. Resolves with its last state, or undefined if it has left the outbox. */
+  async discardItem(itemId: string): Promise<OutboxItem | undefined> {
+    let discardedItem: OutboxItem | undefined;
+    await this.changeStorage((items) => {
+      discardedItem = items.find(({ id }) => id === itemId);
+      if (this.activeRequest?.itemId === itemId) this.activeRequest.controller.abort();
+      return this.storage.deleteItem(itemId);
+    });
+    return discardedItem;
+  }
+
+  async copyItemFile(itemId: string): Promise<string> {
+    const item = (await this.reloadItems()).find(({ id }) => id === itemId);
+    if (!item) throw new ClientError('NOT_FOUND');
+    return this.storage.copyFile(item);
   }
 
   async discardAllItems(): Promise<void> {
@@ -104,13 +120,28 @@ export class Outbox {
     }
   }
 
+  /** Resolves with false, and stores nothing, when the item has been discarded. */
+  private async updateItem(itemId: string, changes: Partial<OutboxItem>): Promise<boolean> {
+    const items = await this.changeStorage((storedItems) => {
+      const item = storedItems.find(({ id }) => id === itemId);
+      return item && this.storage.saveItem({ ...item, ...changes });
+    });
+    return items.some(({ id }) => id === itemId);
+  }
+
   private async sendItem(item: OutboxItem): Promise<void> {
     const url = `/${item.resource}`;
+    const controller = new AbortController();
     const options = {
       idempotencyKey: item.id,
+      signal: controller.signal,
       onProgress: (fraction: number) =>
         this.store.setState({ upload: { itemId: item.id, fraction } }),
     };
+    const hadNetwork = useConnection.getState().hasNetwork;
+    this.activeRequest = { itemId: item.id, controller };
+    // Stored before the request, since the app may be killed while it runs.
+    if (item.isUnsent && !(await this.updateItem(item.id, { isUnsent: undefined }))) return;
     try {
       const record = await this.storage.withFile<{ id: string }>(item, (file) =>
         file
@@ -119,15 +150,14 @@ export class Outbox {
       );
       // A proxy's maintenance page can arrive with status 200.
       if (!record.id) throw new ClientError('UNREACHABLE');
-      await this.discardItem(item.id);
+      await this.changeStorage(() => this.storage.deleteItem(item.id));
       this.onSent(item, record);
     } catch (error) {
+      if (controller.signal.aborted) return;
+      if (item.isUnsent && !hadNetwork && !useConnection.getState().hasNetwork)
+        await this.updateItem(item.id, { isUnsent: true });
       if (!(error instanceof ClientError) || error.isTransient || error.status === 401) throw error;
-      await this.changeStorage(
-        (items) =>
-          items.some(({ id }) => id === item.id) &&
-          this.storage.saveItem({ ...item, errorCode: error.code }),
-      );
+      await this.updateItem(item.id, { errorCode: error.code });
     } finally {
       this.store.setState({ upload: undefined });
     }

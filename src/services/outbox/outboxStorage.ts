@@ -14,6 +14,13 @@ export interface OutboxItem {
   createdAt: string;
   /** Set once the server has refused the item. */
   errorCode?: ClientErrorCode;
+  /** True while no request for the item can have left the device. Release 1.0 did not record it. */
+  isUnsent?: boolean;
+}
+
+/** A request without an answer may have been stored. A refusal shows that none was. */
+export function mayHaveArrived({ isUnsent, errorCode }: OutboxItem): boolean {
+  return !isUnsent && (!errorCode || errorCode === 'LOCAL_FILE_MISSING');
 }
 
 export interface KeyValueStorage {
@@ -65,6 +72,14 @@ export class OutboxStorage {
 
   async deleteAllItems(): Promise<void> {
     for (const item of await this.loadItems()) await this.deleteItem(item.id);
+  }
+
+  /** Returns the URI of a temporary copy, which outlives the item and which the caller releases. */
+  copyFile(item: OutboxItem): Promise<string> {
+    return this.withFile(item, async (file) => {
+      if (!file) throw new ClientError('LOCAL_FILE_MISSING');
+      return this.files.createTemporaryUri(await this.files.readBytes(file.uri), item.id);
+    });
   }
 
   /** Runs `consumeFile` with the item's file, or with undefined when it has none. */

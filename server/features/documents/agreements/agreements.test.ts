@@ -44,3 +44,23 @@ it('keeps staff from signing or deleting their own agreement', async () => {
   expect(responses.map(({ body }) => body.code)).toEqual(['OWN_RECORD', 'OWN_RECORD']);
   expect(await listFilePaths()).toEqual([]);
 });
+
+it('repeats a signature under its key, and refuses a deletion that expects the earlier status', async () => {
+  const [driver, pdf] = [await createUser(), await createSpecimenPdf('Loan')];
+  const { id } = (await staff.post('/agreements', { userId: driver.id, title: 'Loan' })).body;
+  await staff.post(`/agreements/${id}/send`);
+  const signAgreement = (key) =>
+    staff.uploadFile(`/agreements/${id}/signed`, pdf, {}, { 'idempotency-key': key });
+  const { body: signed } = await signAgreement('first-key');
+  expect((await signAgreement('first-key')).body).toEqual(signed);
+  for (const response of [
+    await signAgreement('second-key'),
+    await staff.delete(`/agreements/${id}?expectedStatus=sent`),
+  ])
+    expect(response).toMatchObject({
+      status: 409,
+      body: { conflictingChange: { action: 'agreement_signed' } },
+    });
+  expect(await listFilePaths()).toHaveLength(1);
+  expect((await staff.delete(`/agreements/${id}?expectedStatus=signed`)).status).toBe(204);
+});

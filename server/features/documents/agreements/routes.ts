@@ -1,15 +1,11 @@
 import {
   Agreement,
   AgreementCreation,
+  AgreementPrecondition,
   AgreementQuery,
   SignatureFields,
 } from '../../../../contracts/schemas/agreements';
-import {
-  IdempotencyHeaders,
-  IdParams,
-  NoContent,
-  PageOf,
-} from '../../../../contracts/schemas/common';
+import { IdParams, NoContent, PageOf } from '../../../../contracts/schemas/common';
 import { scopeQuery } from '../../../utils/authorization';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
@@ -57,15 +53,12 @@ export function registerAgreementRoutes(api: Api, dependencies: Dependencies): v
       config: { access: 'staff' },
       schema: {
         summary: 'Create an agreement',
-        headers: IdempotencyHeaders,
         body: AgreementCreation,
         response: { 201: Agreement },
       },
     },
-    async ({ actor, body, headers }, reply) =>
-      reply
-        .code(201)
-        .send(await createAgreement(dependencies, actor, body, headers['idempotency-key'])),
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await createAgreement(dependencies, actor, body)),
   );
 
   api.post(
@@ -104,10 +97,15 @@ export function registerAgreementRoutes(api: Api, dependencies: Dependencies): v
     '/agreements/:id',
     {
       config: { access: 'staff' },
-      schema: { summary: 'Delete an agreement', params: IdParams, response: { 204: NoContent } },
+      schema: {
+        summary: 'Delete an agreement',
+        params: IdParams,
+        querystring: AgreementPrecondition,
+        response: { 204: NoContent },
+      },
     },
-    async ({ actor, params }, reply) => {
-      await deleteAgreement(dependencies, actor, params.id);
+    async ({ actor, params, query }, reply) => {
+      await deleteAgreement(dependencies, actor, params.id, query);
       return reply.code(204).send(null);
     },
   );

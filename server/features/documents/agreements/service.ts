@@ -1,14 +1,23 @@
 import { getDayStartMs, MINUTE_MS, toTimestamp } from '../../../../contracts/calendar';
 import type { AuditAction } from '../../../../contracts/enums';
 import { parseCalendarDate, parseTitle } from '../../../../contracts/fields';
-import type { Agreement, AgreementCreation } from '../../../../contracts/schemas/agreements';
+import type {
+  Agreement,
+  AgreementCreation,
+  AgreementPrecondition,
+} from '../../../../contracts/schemas/agreements';
 import { assertNotOwnRecord, assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, createValidationError, requireValid } from '../../../utils/errors';
+import {
+  AppError,
+  assertPrecondition,
+  createValidationError,
+  requireValid,
+} from '../../../utils/errors';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { deleteFiles, type StoredFile } from '../../../common/files/service';
-import { runIdempotentTransaction } from '../../../common/idempotency/repository';
+import { runChange } from '../../../common/idempotency/runChange';
 import { lockUser } from '../../registry/users/repository';
 import {
   deleteAgreementRow,
@@ -50,43 +59,49 @@ export function createAgreement(
   dependencies: Dependencies,
   actor: Actor,
   creation: AgreementCreation,
-  key?: string,
 ): Promise<Agreement> {
   const input = {
     userId: creation.userId,
     title: requireValid('title', parseTitle(creation.title)),
   };
-  return runIdempotentTransaction(
+  return runChange(
     dependencies,
-    { userId: actor.id, scope: 'agreements', key, input },
+    actor,
     async (transaction) => {
       await lockUser(transaction, input.userId);
       const agreement = await getAgreement(transaction, await insertAgreement(transaction, input));
       await recordChange(transaction, actor, 'agreement_created', agreement);
       return agreement;
     },
+    { input },
   );
 }
 
 type StatusChange =
   { status: 'sent' } | { status: 'signed'; fileKey: string; sizeBytes: number; signedAt: string };
 
-/** Moves an agreement one step along pending, sent, signed. */
+/** Moves an agreement one step along pending, sent, signed. `input` is passed to `runChange`. */
 export function advanceAgreement(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   agreementId: string,
   change: StatusChange,
+  input?: object,
 ): Promise<Agreement> {
-  return database.transaction().execute(async (transaction) => {
-    const agreement = await lockAgreement(transaction, agreementId);
-    if (change.status === 'signed') assertNotOwnRecord(actor, agreement.userId);
-    if (agreement.status !== (change.status === 'sent' ? 'pending' : 'sent'))
-      throw new AppError('STATUS_CONFLICT');
-    await updateAgreement(transaction, agreementId, change);
-    await recordChange(transaction, actor, `agreement_${change.status}`, agreement);
-    return { ...agreement, ...change };
-  });
+  return runChange(
+    dependencies,
+    actor,
+    async (transaction) => {
+      const agreement = await lockAgreement(transaction, agreementId);
+      if (change.status === 'signed') assertNotOwnRecord(actor, agreement.userId);
+      if (agreement.status !== (change.status === 'sent' ? 'pending' : 'sent'))
+        throw new AppError('STATUS_CONFLICT');
+      await updateAgreement(transaction, agreementId, change);
+      await recordChange(transaction, actor, `agreement_${change.status}`, agreement);
+      return { ...agreement, ...change };
+    },
+    { input },
+  );
 }
 
 export function signAgreement(
@@ -97,22 +112,30 @@ export function signAgreement(
   signedAtInput?: string,
 ): Promise<Agreement> {
   const signedAt = parseSignedAt(signedAtInput, dependencies.clock.now());
-  return advanceAgreement(dependencies, actor, agreementId, {
-    status: 'signed',
-    fileKey,
-    sizeBytes,
-    signedAt,
-  });
+  return advanceAgreement(
+    dependencies,
+    actor,
+    agreementId,
+    {
+      status: 'signed',
+      fileKey,
+      sizeBytes,
+      signedAt,
+    },
+    { sizeBytes, signedAtInput },
+  );
 }
 
 export async function deleteAgreement(
   dependencies: Dependencies,
   actor: Actor,
   agreementId: string,
+  { expectedStatus }: AgreementPrecondition,
 ): Promise<void> {
-  const { fileKey } = await dependencies.database.transaction().execute(async (transaction) => {
+  const { fileKey } = await runChange(dependencies, actor, async (transaction) => {
     const agreement = await lockAgreement(transaction, agreementId);
     assertNotOwnRecord(actor, agreement.userId);
+    assertPrecondition(expectedStatus, agreement.status, ['agreement_sent', 'agreement_signed']);
     await deleteAgreementRow(transaction, agreementId);
     await recordChange(transaction, actor, 'agreement_deleted', agreement);
     return agreement;

@@ -189,6 +189,15 @@ describe('review', () => {
     expect((await listDocuments(staff))[0].isClaimedByColleague).toBe(false);
   });
 
+  it.each([
+    ['start-review', 204],
+    ['review', 409],
+  ])('answers a deletion that expects uploaded after %s with %d', async (path, status) => {
+    const { id } = (await uploadDocument()).body;
+    await staff.post(`/documents/${id}/${path}`, { decision: 'approve' });
+    expect((await staff.delete(`/documents/${id}?expectedStatus=uploaded`)).status).toBe(status);
+  });
+
   it('keeps staff from deciding their own document', async () => {
     const {
       body: { id },

@@ -1,11 +1,7 @@
 import { DOCUMENT_MIME_TYPES } from '../../../../contracts/enums';
+import { IdParams, NoContent, PageOf } from '../../../../contracts/schemas/common';
 import {
-  IdempotencyHeaders,
-  IdParams,
-  NoContent,
-  PageOf,
-} from '../../../../contracts/schemas/common';
-import {
+  DocumentPrecondition,
   DocumentQuery,
   DocumentReview,
   DocumentUploadFields,
@@ -36,7 +32,6 @@ export function registerDocumentRoutes(api: Api, dependencies: Dependencies): vo
       },
       schema: {
         summary: 'Upload a JPG, PNG or PDF of at most 10 MB',
-        headers: IdempotencyHeaders,
         response: { 201: KycDocument },
       },
     },
@@ -44,14 +39,7 @@ export function registerDocumentRoutes(api: Api, dependencies: Dependencies): vo
       const document = await receiveUpload(dependencies, request, {
         fieldsSchema: DocumentUploadFields,
         mimeTypes: DOCUMENT_MIME_TYPES,
-        saveRecord: (fields, file) =>
-          createDocument(
-            dependencies,
-            request.actor,
-            fields,
-            file,
-            request.headers['idempotency-key'],
-          ),
+        saveRecord: (fields, file) => createDocument(dependencies, request.actor, fields, file),
       });
       return reply.code(201).send(document);
     },
@@ -101,10 +89,15 @@ export function registerDocumentRoutes(api: Api, dependencies: Dependencies): vo
     '/documents/:id',
     {
       config: { access: 'user' },
-      schema: { summary: 'Delete a document', params: IdParams, response: { 204: NoContent } },
+      schema: {
+        summary: 'Delete a document',
+        params: IdParams,
+        querystring: DocumentPrecondition,
+        response: { 204: NoContent },
+      },
     },
-    async ({ actor, params }, reply) => {
-      await deleteDocument(dependencies, actor, params.id);
+    async ({ actor, params, query }, reply) => {
+      await deleteDocument(dependencies, actor, params.id, query);
       return reply.code(204).send(null);
     },
   );

@@ -7,6 +7,7 @@ import type { AuditAction } from '../../../../contracts/enums';
 import { parseNote } from '../../../../contracts/fields';
 import { MAX_DOCUMENTS_PER_USER } from '../../../../contracts/limits';
 import type {
+  DocumentPrecondition,
   DocumentReview,
   DocumentUploadFields,
   KycDocument,
@@ -14,10 +15,15 @@ import type {
 import { assertNotOwnRecord, assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, createValidationError, requireValid } from '../../../utils/errors';
+import {
+  AppError,
+  assertPrecondition,
+  createValidationError,
+  requireValid,
+} from '../../../utils/errors';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { deleteFiles, type StoredFile } from '../../../common/files/service';
-import { runIdempotentTransaction } from '../../../common/idempotency/repository';
+import { runChange } from '../../../common/idempotency/runChange';
 import { lockUser, updateUser } from '../../registry/users/repository';
 import {
   deleteDocumentRow,
@@ -54,12 +60,12 @@ async function reconcileUserDocuments(transaction: Executor, userId: string): Pr
 
 /** Runs `applyChange` on the current state of a document, under its owner's lock. */
 function changeDocument<Result>(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   documentId: string,
   applyChange: (transaction: Executor, document: KycDocument) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     const { userId } = await getDocument(transaction, documentId);
     assertOwnerOrStaff(actor, userId);
     await lockUser(transaction, userId);
@@ -74,7 +80,6 @@ export function createDocument(
   actor: Actor,
   fields: DocumentUploadFields,
   file: StoredFile,
-  key?: string,
 ): Promise<KycDocument> {
   const { docType, documentSide = 'front', userId = actor.id } = fields;
   assertOwnerOrStaff(actor, userId);
@@ -87,9 +92,9 @@ export function createDocument(
     mimeType: file.mimeType,
     sizeBytes: file.sizeBytes,
   };
-  return runIdempotentTransaction(
+  return runChange(
     dependencies,
-    { userId: actor.id, scope: 'documents', key, input },
+    actor,
     async (transaction) => {
       await lockUser(transaction, userId);
       const document = await getDocument(
@@ -100,6 +105,7 @@ export function createDocument(
       await auditStaffAction(transaction, actor, 'document_uploaded', document);
       return document;
     },
+    { input },
   );
 }
 
@@ -162,12 +168,19 @@ export async function deleteDocument(
   dependencies: Dependencies,
   actor: Actor,
   documentId: string,
+  { expectedStatus }: DocumentPrecondition,
 ): Promise<void> {
   const fileKey = await changeDocument(
     dependencies,
     actor,
     documentId,
     async (transaction, document) => {
+      // Opening a document for review decides nothing, so it does not fail the precondition.
+      if (!(expectedStatus === 'uploaded' && document.status === 'under_review'))
+        assertPrecondition(expectedStatus, document.status, [
+          'document_approved',
+          'document_rejected',
+        ]);
       if (document.status === 'approved' && document.userId === actor.id)
         throw new AppError('STATUS_CONFLICT');
       await deleteDocumentRow(transaction, documentId);

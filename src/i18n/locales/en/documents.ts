@@ -34,7 +34,7 @@ export const documents = {
       pdf_locked: 'PDF is locked',
     },
     rejection: 'Rejected: {{reason}}. Upload it again.',
-    side: 'Side of the card',
+    bothSides: 'Or both sides in one PDF',
     sides: {
       front: 'Front',
       back: 'Back',
@@ -46,6 +46,8 @@ export const documents = {
     photoFile: 'Photo',
     pdfFile: 'PDF file',
     previewQuestion: 'Is everything readable?',
+    lockedWarning:
+      'The office must be able to open this PDF. Tell them the password, or send a photo instead.',
     send: 'Send',
     delete: 'Delete file',
     deleteQuestion: 'This file will be deleted for good.',
@@ -54,6 +56,7 @@ export const documents = {
     titles: {
       documents: 'Document',
       agreements: 'Agreement',
+      outbox: 'Queued file',
     },
     image: 'Photo of the document',
     page: 'Page {{pageNumber}}',
@@ -64,6 +67,7 @@ export const documents = {
       'This PDF has a password. For an e-Aadhaar it is the first 4 letters of the name in capitals, then the year of birth.',
     password: 'Password',
     passwordIncorrect: 'Password incorrect',
+    unavailable: 'The PDF cannot be shown right now. Reopen the app when you are online.',
     unlock: 'Open PDF',
   },
   agreements: {
@@ -91,6 +95,10 @@ export const documents = {
     approve: 'Approve',
     approved: 'Document approved',
     reject: 'Reject',
+    next: 'Next',
+    otherFiles: 'Other files of this document',
+    superseded: 'Newer file uploaded',
+    claimed: 'A colleague has it open',
     rejectTitle: 'Why is it rejected?',
   },
 };

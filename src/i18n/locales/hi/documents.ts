@@ -36,7 +36,7 @@ export const documents: typeof english.documents = {
       pdf_locked: 'PDF पर पासवर्ड लगा है',
     },
     rejection: 'पास नहीं हुआ: {{reason}}। दोबारा जमा करें।',
-    side: 'कार्ड का हिस्सा',
+    bothSides: 'या दोनों हिस्से एक PDF में',
     sides: {
       front: 'आगे का हिस्सा',
       back: 'पीछे का हिस्सा',
@@ -48,6 +48,7 @@ export const documents: typeof english.documents = {
     photoFile: 'फ़ोटो',
     pdfFile: 'PDF फ़ाइल',
     previewQuestion: 'क्या सब साफ़ दिख रहा है?',
+    lockedWarning: 'यह PDF ऑफ़िस में भी खुलनी चाहिए। उन्हें पासवर्ड बताएँ, या इसकी जगह फ़ोटो भेजें।',
     send: 'भेजें',
     delete: 'फ़ाइल मिटाएँ',
     deleteQuestion: 'यह फ़ाइल हमेशा के लिए मिट जाएगी।',
@@ -56,6 +57,7 @@ export const documents: typeof english.documents = {
     titles: {
       documents: 'कागज़',
       agreements: 'एग्रीमेंट',
+      outbox: 'जाने वाली फ़ाइल',
     },
     image: 'कागज़ की फ़ोटो',
     page: 'पन्ना {{pageNumber}}',
@@ -66,6 +68,7 @@ export const documents: typeof english.documents = {
       'इस PDF पर पासवर्ड है। ई-आधार में यह नाम के पहले 4 अक्षर (अंग्रेज़ी के बड़े अक्षर) और जन्म का साल होता है।',
     password: 'पासवर्ड',
     passwordIncorrect: 'पासवर्ड गलत है',
+    unavailable: 'PDF अभी दिख नहीं सकती। नेट आने पर ऐप दोबारा खोलें।',
     unlock: 'PDF खोलें',
   },
   agreements: {
@@ -93,6 +96,10 @@ export const documents: typeof english.documents = {
     approve: 'पास करें',
     approved: 'कागज़ पास हो गया',
     reject: 'रिजेक्ट करें',
+    next: 'अगला',
+    otherFiles: 'इस कागज़ की बाकी फ़ाइलें',
+    superseded: 'नई फ़ाइल आ चुकी है',
+    claimed: 'साथी ने खोल रखा है',
     rejectTitle: 'पास क्यों नहीं हुआ?',
   },
 };
