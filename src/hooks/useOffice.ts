@@ -11,6 +11,10 @@ export function useQueueCounts({ isPolled = false } = {}): UseQueryResult<QueueC
   });
 }
 
+/** Not polled, since a poll fetches every loaded page of a long log. */
 export function useAuditEvents(filter: AuditQuery): PagedQuery<AuditEvent> {
-  return usePagedQuery('auditEvents', fetchAuditEvents, filter, { isPersisted: false });
+  return usePagedQuery('auditEvents', fetchAuditEvents, filter, {
+    isPersisted: false,
+    isPolled: false,
+  });
 }

@@ -14,8 +14,8 @@ export function describeError(t: TFunction, error: Error): string {
         // A newer server may know actions that this app does not.
         t(`audit.actions.${action}`, { defaultValue: '' }),
         actorName && t('audit.actor', { actor: actorName }),
-        formatDate(t, createdAt, 'dateTime'),
       ),
+      time: formatDate(t, createdAt, 'dateTime'),
     });
   }
   const message = t([`errors.${code}`, 'errors.INTERNAL_ERROR']);

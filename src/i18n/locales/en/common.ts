@@ -10,7 +10,7 @@ export const common = {
     saved: 'Saved',
     unknownOutcome:
       'It is not known whether this was saved. Trying again here will not save it twice.',
-    conflict: 'Not saved, because this was done first:\n{{change}}',
+    conflict: 'Not saved, because this was done first:\n{{change}}\n{{time}}',
     edit: 'Edit',
     discard: 'Discard',
     discardQuestion: 'Your changes are not saved. Discard them?',

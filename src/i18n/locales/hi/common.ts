@@ -11,7 +11,7 @@ export const common: typeof english.common = {
     save: 'सेव करें',
     saved: 'सेव हो गया',
     unknownOutcome: 'पता नहीं चला कि यह सेव हुआ या नहीं। यहीं दोबारा भेजने से यह दो बार सेव नहीं होगा।',
-    conflict: 'सेव नहीं हुआ, क्योंकि उससे पहले यह हो चुका था:\n{{change}}',
+    conflict: 'सेव नहीं हुआ। पहले ही यह हो चुका है:\n{{change}}\n{{time}}',
     edit: 'बदलें',
     discard: 'हटा दें',
     discardQuestion: 'आपका लिखा हुआ सेव नहीं हुआ है। इसे हटा दें?',
