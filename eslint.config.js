@@ -74,7 +74,7 @@ export default defineConfig([
             'selectVehicles',
             'selectAlerts',
             'selectReferrals',
-            'selectRedemptions',
+            'selectRedemptions', 'selectExports',
             'selectDocuments',
             'selectAgreements',
           ],

@@ -3,4 +3,7 @@ export const REWARD_ERRORS = {
   SELF_REFERRAL: [422, 'You cannot refer your own number'],
   REFEREE_IS_USER: [422, 'This number already has an account'],
   INSUFFICIENT_COINS: [422, 'Insufficient coins'],
+  ALREADY_EXPORTED: [409, 'The entry is in an export; reverse it instead'],
+  ENTRY_REVERSED: [409, 'The entry has been reversed'],
+  NOTHING_TO_EXPORT: [409, 'The month has no unexported entry or reversal'],
 } as const;

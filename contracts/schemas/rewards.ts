@@ -8,10 +8,12 @@ export const Referral = Type.Object({
   referrerId: Id,
   referrerName: Type.String(),
   referrerPhone: Nullable(Type.String()),
+  referrerRegistrationNo: Nullable(Type.String()),
   refereeName: Type.String(),
   refereePhone: Nullable(Type.String()),
   city: Type.String(),
   status: StringEnum(REFERRAL_STATUSES),
+  rejectReason: Nullable(Type.String()),
   hasRefereeSignedUp: Type.Boolean(),
   createdAt: Timestamp,
   decidedAt: Nullable(Timestamp),
@@ -24,6 +26,13 @@ export const ReferralCreation = Type.Object({
   city: RawText,
 });
 export type ReferralCreation = Static<typeof ReferralCreation>;
+
+/** `reason` is stored with a rejection. `expectedStatus` is the status that the client displayed. */
+export const ReferralDecision = Type.Object({
+  reason: Type.Optional(RawText),
+  expectedStatus: Type.Optional(StringEnum(REFERRAL_STATUSES)),
+});
+export type ReferralDecision = Static<typeof ReferralDecision>;
 
 export const ReferralQuery = Type.Object({
   ...PageQuery.properties,
@@ -43,8 +52,15 @@ export const CoinEntry = Type.Object({
   note: Type.String(),
   createdAt: Timestamp,
   createdBy: Id,
+  exportId: Nullable(Id),
+  /** A reversed entry keeps its `status` and counts in no total. */
+  reversedAt: Nullable(Timestamp),
+  reversalReason: Nullable(Type.String()),
 });
 export type CoinEntry = Static<typeof CoinEntry>;
+
+export const Reversal = Type.Object({ reason: RawText, expectedStatus: Type.Optional(StringEnum(COIN_ENTRY_STATUSES)) });
+export type Reversal = Static<typeof Reversal>;
 
 const LedgerEntry = Type.Object({ ...CoinEntry.properties, refereeName: Nullable(Type.String()) });
 export type LedgerEntry = Static<typeof LedgerEntry>;
@@ -98,13 +114,51 @@ export const BulkConversion = Type.Object({
 export const BulkConversionResult = Type.Object({ convertedCount: Type.Integer() });
 export type BulkConversionResult = Static<typeof BulkConversionResult>;
 
+export const ExportCreation = Type.Object({ emiMonth: RawText });
+
+export const ExportQuery = Type.Object({
+  ...PageQuery.properties,
+  emiMonth: Type.Optional(RawText),
+  includeClosed: Type.Optional(Type.Boolean()),
+});
+export type ExportQuery = Static<typeof ExportQuery>;
+
+/** `expectedCount` is the `convertibleCount` that the user confirmed. */
+export const ExportConversion = Type.Object({
+  expectedCount: Type.Optional(Type.Integer({ minimum: 0 })),
+});
+
 export const RedemptionExport = Type.Object({
   id: Id,
+  emiMonth: Type.String(),
+  /** `entryCount` and `totalCoins` cover the file's rows, negative ones included, and never change. */
   entryCount: Type.Integer(),
-  pendingCount: Type.Integer(),
-  cancelledCount: Type.Integer(),
   totalCoins: Type.Integer(),
+  negativeRowCount: Type.Integer(),
+  pendingCount: Type.Integer(),
+  /** The pending entries other than the caller's own. */
+  convertibleCount: Type.Integer(),
+  convertibleCoins: Type.Integer(),
+  /** Entries reversed after this export. A later export holds their negative rows. */
+  reversedCount: Type.Integer(),
+  /** Entries that release 1.0 deleted after this export. No file holds them. */
+  cancelledCount: Type.Integer(),
   exporterName: Type.String(),
   createdAt: Timestamp,
 });
 export type RedemptionExport = Static<typeof RedemptionExport>;
+
+const RedemptionMonth = Type.Object({
+  emiMonth: Type.String(),
+  /** True while the month has a pending entry or a row to export. */
+  isOpen: Type.Boolean(),
+  entryCount: Type.Integer(),
+  totalCoins: Type.Integer(),
+  pendingCount: Type.Integer(),
+  pendingCoins: Type.Integer(),
+  unexportedCount: Type.Integer(),
+});
+export type RedemptionMonth = Static<typeof RedemptionMonth>;
+
+export const RedemptionMonthList = Type.Object({ items: Type.Array(RedemptionMonth) });
+export type RedemptionMonthList = Static<typeof RedemptionMonthList>;

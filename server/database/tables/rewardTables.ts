@@ -13,6 +13,7 @@ export interface RewardTables {
     status: Generated<ReferralStatus>;
     createdAt: Generated<string>;
     decidedAt: string | null;
+    rejectReason: string | null;
   };
   coinEntries: SequencedRow & {
     userId: string;
@@ -24,13 +25,27 @@ export interface RewardTables {
     note: Generated<string>;
     createdAt: Generated<string>;
     createdBy: string;
+    reversedAt: string | null;
+    reversalReason: string | null;
+    exportId: string | null;
+    reversalExportId: string | null;
   };
   redemptionExports: SequencedRow & {
+    /** Null only in an export of release 1.0 that has no entries. */
     emiMonth: string | null;
-    entryIds: string[];
+    entryCount: number;
+    cancelledCount: Generated<number>;
     totalCoins: number;
     createdAt: Generated<string>;
     createdBy: string;
+  };
+  redemptionMonths: {
+    emiMonth: string;
+    entryCount: number;
+    totalCoins: number;
+    pendingCount: number;
+    pendingCoins: number;
+    unexportedCount: number;
   };
   coinBalances: { userId: string; totalEarned: number; totalRedeemed: number };
 }

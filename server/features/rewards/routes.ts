@@ -1,5 +1,11 @@
 import { registerCoinRoutes } from './coins/routes';
 import { registerMonthEndRoutes } from './monthEnd/routes';
 import { registerReferralRoutes } from './referrals/routes';
+import { registerReversalRoutes } from './reversals/routes';
 
-export const REWARD_ROUTES = [registerCoinRoutes, registerMonthEndRoutes, registerReferralRoutes];
+export const REWARD_ROUTES = [
+  registerCoinRoutes,
+  registerMonthEndRoutes,
+  registerReferralRoutes,
+  registerReversalRoutes,
+];

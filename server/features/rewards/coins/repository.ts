@@ -11,6 +11,7 @@ import type { Database, Executor } from '../../../database/database';
 import { fetchSequencePage } from '../../../database/pagination';
 import { matchAnyId } from '../../../database/queryHelpers';
 import type { Tables } from '../../../database/tables';
+import { requireFound } from '../../../utils/errors';
 
 /** An overdraft violates `coin_balance_not_negative`, which maps to INSUFFICIENT_COINS. */
 export function insertCoinEntry(
@@ -18,6 +19,16 @@ export function insertCoinEntry(
   entry: Insertable<Tables['coinEntries']>,
 ): Promise<CoinEntry> {
   return executor.insertInto('coinEntries').values(entry).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function getCoinEntry(executor: Executor, entryId: string): Promise<CoinEntry> {
+  return requireFound(
+    await executor
+      .selectFrom('coinEntries')
+      .selectAll()
+      .where('id', '=', entryId)
+      .executeTakeFirst(),
+  );
 }
 
 export function lockCoinEntries(transaction: Executor, entryIds: string[]): Promise<CoinEntry[]> {
@@ -41,8 +52,18 @@ export async function markEntriesConverted(
     .execute();
 }
 
-export async function deleteCoinEntry(transaction: Executor, entryId: string): Promise<void> {
-  await transaction.deleteFrom('coinEntries').where('id', '=', entryId).execute();
+/** Reversing a credit whose coins are spent violates `coin_balance_not_negative`. */
+export function markEntryReversed(
+  transaction: Executor,
+  entryId: string,
+  reversalReason: string | null,
+): Promise<CoinEntry> {
+  return transaction
+    .updateTable('coinEntries')
+    .set({ reversedAt: sql`now()`, reversalReason })
+    .where('id', '=', entryId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /** Reads totals and entries from one snapshot, so that they always agree. */
@@ -66,6 +87,7 @@ export function getLedger(database: Database, userId: string, page: PageQuery): 
         ])
         .where('userId', '=', userId)
         .where('type', '=', 'redeem')
+        .where('reversedAt', 'is', null)
         .groupBy('emiMonth')
         .orderBy('emiMonth', 'desc')
         .$narrowType<{ emiMonth: NotNull }>()
@@ -101,6 +123,7 @@ function selectRedemptions(executor: Executor, { userId, emiMonth, status }: Red
     .leftJoin('vehicles', 'vehicles.id', 'users.vehicleId')
     .selectAll('coinEntries')
     .select(['users.name as driverName', 'users.phone as driverPhone', 'vehicles.registrationNo'])
+    .where('reversedAt', 'is', null)
     .where((builder) => builder.and({ type: 'redeem', userId, emiMonth, status }));
 }
 
@@ -127,7 +150,7 @@ export function listAllRedemptions(
 export async function eraseLedgerNotes(transaction: Executor, userId: string): Promise<void> {
   await transaction
     .updateTable('coinEntries')
-    .set({ note: '' })
+    .set({ note: '', reversalReason: null })
     .where('userId', '=', userId)
     .execute();
 }

@@ -1,9 +1,4 @@
-import {
-  IdempotencyHeaders,
-  IdParams,
-  NoContent,
-  PageOf,
-} from '../../../../contracts/schemas/common';
+import { IdParams, PageOf } from '../../../../contracts/schemas/common';
 import {
   BulkConversion,
   BulkConversionResult,
@@ -20,7 +15,7 @@ import type { Dependencies } from '../../../config/dependencies';
 import { requireFound } from '../../../utils/errors';
 import type { Api } from '../../../http/api';
 import { getLedger, listRedemptions } from './repository';
-import { cancelRedemption, convertRedemptions, createRedemption, normaliseFilter } from './service';
+import { convertRedemptions, createRedemption, normaliseFilter } from './service';
 
 export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -44,15 +39,12 @@ export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
       config: { access: 'staff' },
       schema: {
         summary: 'Redeem coins against an EMI month',
-        headers: IdempotencyHeaders,
         body: RedemptionCreation,
         response: { 201: CoinEntry },
       },
     },
-    async ({ actor, body, headers }, reply) =>
-      reply
-        .code(201)
-        .send(await createRedemption(dependencies, actor, body, headers['idempotency-key'])),
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await createRedemption(dependencies, actor, body)),
   );
 
   api.get(
@@ -66,22 +58,6 @@ export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
       },
     },
     ({ query }) => listRedemptions(database, normaliseFilter(query)),
-  );
-
-  api.delete(
-    '/redemptions/:id',
-    {
-      config: { access: 'staff' },
-      schema: {
-        summary: 'Cancel a pending redemption',
-        params: IdParams,
-        response: { 204: NoContent },
-      },
-    },
-    async ({ actor, params }, reply) => {
-      await cancelRedemption(dependencies, actor, params.id);
-      return reply.code(204).send(null);
-    },
   );
 
   api.post(

@@ -7,18 +7,13 @@ import type {
 import { assertNotOwnRecord, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, parseOptionalField, requireFound, requireValid } from '../../../utils/errors';
+import { AppError, parseOptionalField, requireValid } from '../../../utils/errors';
 import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
-import { runIdempotentTransaction } from '../../../common/idempotency/repository';
+import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { lockUser } from '../../registry/users/repository';
-import {
-  deleteCoinEntry,
-  insertCoinEntry,
-  lockCoinEntries,
-  markEntriesConverted,
-} from './repository';
+import { insertCoinEntry, lockCoinEntries, markEntriesConverted } from './repository';
 
-function toAuditSubject({ id, userId, coins, emiMonth }: CoinEntry): AuditSubject {
+export function toAuditSubject({ id, userId, coins, emiMonth }: CoinEntry): AuditSubject {
   return { userId, recordId: id, details: { coins, emiMonth: emiMonth ?? undefined } };
 }
 
@@ -30,7 +25,6 @@ export function createRedemption(
   dependencies: Dependencies,
   actor: Actor,
   creation: RedemptionCreation,
-  key?: string,
 ): Promise<CoinEntry> {
   const input = {
     userId: creation.userId,
@@ -39,9 +33,9 @@ export function createRedemption(
     note: requireValid('note', parseNote(creation.note ?? '')),
   };
   assertNotOwnRecord(actor, input.userId);
-  return runIdempotentTransaction(
+  return runChange(
     dependencies,
-    { userId: actor.id, scope: 'redemptions', key, input },
+    actor,
     async (transaction) => {
       await lockUser(transaction, input.userId);
       const entry = await insertCoinEntry(transaction, {
@@ -53,6 +47,7 @@ export function createRedemption(
       await recordAuditEvents(transaction, actor.id, 'redemption_created', toAuditSubject(entry));
       return entry;
     },
+    { input },
   );
 }
 
@@ -75,36 +70,30 @@ export async function convertLockedEntries(
 
 /** Converts all of `entryIds` or none. Repeating a completed conversion converts 0 entries. */
 export function convertRedemptions(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   entryIds: string[],
 ): Promise<{ entries: CoinEntry[]; convertedCount: number }> {
-  return database.transaction().execute(async (transaction) => {
+  return runChange(dependencies, actor, async (transaction) => {
     const entries = await lockCoinEntries(transaction, entryIds);
     if (entries.length < new Set(entryIds).size) throw new AppError('NOT_FOUND');
     for (const entry of entries) assertNotOwnRecord(actor, entry.userId);
-    if (entries.some((entry) => entry.type !== 'redeem' || entry.status !== entries[0]?.status))
+    if (
+      entries.some(
+        (entry) =>
+          entry.type !== 'redeem' || entry.reversedAt || entry.status !== entries[0]?.status,
+      )
+    )
       throw new AppError('STATUS_CONFLICT');
-    if (entries[0]?.status === 'converted') return { entries, convertedCount: 0 };
+    if (entries[0]?.status === 'converted') {
+      assertRepeatAllowed(actor);
+      return { entries, convertedCount: 0 };
+    }
 
     await convertLockedEntries(transaction, actor, entries);
     return {
       entries: entries.map((entry) => ({ ...entry, status: 'converted' })),
       convertedCount: entries.length,
     };
-  });
-}
-
-export function cancelRedemption(
-  { database }: Dependencies,
-  actor: Actor,
-  entryId: string,
-): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const entry = requireFound((await lockCoinEntries(transaction, [entryId]))[0]);
-    assertNotOwnRecord(actor, entry.userId);
-    if (entry.status !== 'pending') throw new AppError('STATUS_CONFLICT');
-    await deleteCoinEntry(transaction, entryId);
-    await recordAuditEvents(transaction, actor.id, 'redemption_cancelled', toAuditSubject(entry));
   });
 }

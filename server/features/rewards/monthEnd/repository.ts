@@ -1,53 +1,171 @@
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
 import type { Page } from '../../../../contracts/schemas/common';
-import type { RedemptionExport, RedemptionQuery } from '../../../../contracts/schemas/rewards';
+import type {
+  CoinEntry,
+  ExportQuery,
+  RedemptionExport,
+  RedemptionMonth,
+} from '../../../../contracts/schemas/rewards';
 import type { Executor } from '../../../database/database';
 import { fetchSequencePage } from '../../../database/pagination';
+import { matchAnyId } from '../../../database/queryHelpers';
 import type { Tables } from '../../../database/tables';
 import { requireFound } from '../../../utils/errors';
+import type { RedemptionCsvRow } from './redemptionCsv';
 
-export async function insertExport(
-  executor: Executor,
-  record: Insertable<Tables['redemptionExports']>,
-): Promise<void> {
-  await executor.insertInto('redemptionExports').values(record).execute();
+type ExportRow = Selectable<Tables['redemptionExports']>;
+
+/**
+ * Locks the entries of the month's next export; `coins` is negative for a reversal. A concurrent
+ * call waits for the row locks and then skips the entries that the first one exported.
+ */
+export function lockUnexportedEntries(
+  transaction: Executor,
+  emiMonth: string,
+): Promise<{ id: string; coins: number }[]> {
+  return transaction
+    .selectFrom('coinEntries')
+    .select([
+      'id',
+      sql<number>`case when reversed_at is null then coins else -coins end`.as('coins'),
+    ])
+    .where('emiMonth', '=', emiMonth)
+    .where(
+      sql<boolean>`(type = 'redeem' and reversed_at is null and status = 'pending' and export_id is null
+        or reversed_at is not null and export_id is not null and reversal_export_id is null)`,
+    )
+    .orderBy('id')
+    .forUpdate()
+    .execute();
 }
 
-export async function getExportedEntryIds(executor: Executor, exportId: string): Promise<string[]> {
+/** Stores an export of `entryIds`, as locked by `lockUnexportedEntries`, and returns its id. */
+export async function insertExport(
+  transaction: Executor,
+  record: Insertable<Tables['redemptionExports']>,
+  entryIds: string[],
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto('redemptionExports')
+    .values(record)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await transaction
+    .updateTable('coinEntries')
+    .set({
+      exportId: sql`coalesce(export_id, ${id})`,
+      reversalExportId: sql`case when reversed_at is not null then ${id}::uuid end`,
+    })
+    .where(matchAnyId('id', entryIds))
+    .execute();
+  return id;
+}
+
+export async function getExportRow(executor: Executor, exportId: string): Promise<ExportRow> {
   return requireFound(
     await executor
       .selectFrom('redemptionExports')
-      .select('entryIds')
+      .selectAll()
       .where('id', '=', exportId)
       .executeTakeFirst(),
-  ).entryIds;
+  );
 }
 
-/** Lists the exports that still hold a pending entry, newest first. */
-export function listOpenExports(
+export function lockExportedEntries(transaction: Executor, exportId: string): Promise<CoinEntry[]> {
+  return transaction
+    .selectFrom('coinEntries')
+    .selectAll()
+    .where('exportId', '=', exportId)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+/** Amounts and statuses are those at the time of the export; names are current. */
+export function listExportedRows(
   executor: Executor,
-  { emiMonth, ...page }: RedemptionQuery,
-): Promise<Page<RedemptionExport>> {
-  const counts = sql<{ pendingCount: number; cancelledCount: number }>`lateral (
-    select count(*) filter (where status = 'pending') as pending_count, cardinality(entry_ids) - count(*) as cancelled_count
-    from coin_entries where id = any(entry_ids))`;
-  const query = executor
+  { id, emiMonth }: ExportRow,
+): Promise<RedemptionCsvRow[]> {
+  const isNegative = sql<boolean>`reversal_export_id = ${id}`;
+  return executor
+    .selectFrom('coinEntries')
+    .innerJoin('users', 'users.id', 'coinEntries.userId')
+    .leftJoin('vehicles', 'vehicles.id', 'users.vehicleId')
+    .select([
+      'coinEntries.id',
+      'users.name as driverName',
+      'users.phone as driverPhone',
+      'vehicles.registrationNo',
+      'emiMonth',
+      sql<number>`case when ${isNegative} then -coins else coins end`.as('coins'),
+      sql<'reversed' | 'pending'>`case when ${isNegative} then 'reversed' else 'pending' end`.as(
+        'status',
+      ),
+      sql<string>`case when ${isNegative} then coalesce(reversal_reason, '') else coin_entries.note end`.as(
+        'note',
+      ),
+    ])
+    .where(
+      sql<boolean>`export_id = ${id}
+        or emi_month = ${emiMonth} and export_id is not null and reversed_at is not null and ${isNegative}`,
+    )
+    .orderBy('coinEntries.sequenceNo')
+    .execute();
+}
+
+function selectExports(executor: Executor, actorId: string) {
+  const pending = sql<
+    Pick<RedemptionExport, 'pendingCount' | 'convertibleCount' | 'convertibleCoins'>
+  >`lateral (
+    select count(*) as pending_count,
+      count(*) filter (where user_id <> ${actorId}) as convertible_count,
+      coalesce(sum(coins) filter (where user_id <> ${actorId}), 0) as convertible_coins
+    from coin_entries where export_id = redemption_exports.id and status = 'pending' and reversed_at is null)`;
+  const reversals = sql<Pick<RedemptionExport, 'reversedCount' | 'negativeRowCount'>>`lateral (
+    select count(*) filter (where export_id = redemption_exports.id) as reversed_count,
+      count(*) filter (where reversal_export_id = redemption_exports.id) as negative_row_count
+    from coin_entries
+    where emi_month = redemption_exports.emi_month and export_id is not null and reversed_at is not null)`;
+  return executor
     .selectFrom('redemptionExports')
     .innerJoin('users', 'users.id', 'redemptionExports.createdBy')
-    .innerJoin(counts.as('counts'), (join) => join.on('pendingCount', '>', 0))
-    .select([
-      'redemptionExports.id',
-      'sequenceNo',
-      'redemptionExports.createdAt',
-      'totalCoins',
-      'pendingCount',
-      'cancelledCount',
-      'users.name as exporterName',
-    ])
-    .select(sql<number>`cardinality(entry_ids)`.as('entryCount'));
-  return fetchSequencePage(
-    emiMonth ? query.where('emiMonth', '=', emiMonth) : query,
-    'redemptionExports',
-    page,
-  );
+    .innerJoin(pending.as('pending'), (join) => join.onTrue())
+    .innerJoin(reversals.as('reversals'), (join) => join.onTrue())
+    .selectAll(['redemptionExports', 'pending', 'reversals'])
+    .select('users.name as exporterName')
+    .where(sql<boolean>`entry_count + cancelled_count > 0`)
+    .where('emiMonth', 'is not', null)
+    .$narrowType<{ emiMonth: NotNull }>();
+}
+
+export function getExport(
+  executor: Executor,
+  actorId: string,
+  exportId: string,
+): Promise<RedemptionExport> {
+  return selectExports(executor, actorId)
+    .where('redemptionExports.id', '=', exportId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Lists exports newest first: those that hold a pending entry, or all with `includeClosed`. */
+export function listExports(
+  executor: Executor,
+  actorId: string,
+  { emiMonth, includeClosed, ...page }: ExportQuery,
+): Promise<Page<RedemptionExport>> {
+  let query = selectExports(executor, actorId);
+  if (emiMonth) query = query.where('emiMonth', '=', emiMonth);
+  if (!includeClosed) query = query.where('pendingCount', '>', 0);
+  return fetchSequencePage(query, 'redemptionExports', page);
+}
+
+/** Lists every month that has had a redemption, newest first. */
+export function listRedemptionMonths(executor: Executor): Promise<RedemptionMonth[]> {
+  return executor
+    .selectFrom('redemptionMonths')
+    .selectAll()
+    .select(sql<boolean>`pending_count + unexported_count > 0`.as('isOpen'))
+    .orderBy('emiMonth', 'desc')
+    .execute();
 }

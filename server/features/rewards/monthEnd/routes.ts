@@ -1,38 +1,74 @@
-import Type from 'typebox';
-import { IdParams, PageOf } from '../../../../contracts/schemas/common';
+import type { FastifyReply } from 'fastify';
+import { IdParams, Nullable, PageOf } from '../../../../contracts/schemas/common';
 import {
   BulkConversionResult,
+  ExportConversion,
+  ExportCreation,
+  ExportQuery,
   RedemptionExport,
   RedemptionFilter,
-  RedemptionQuery,
+  RedemptionMonthList,
 } from '../../../../contracts/schemas/rewards';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
 import { normaliseFilter } from '../coins/service';
-import { listOpenExports } from './repository';
-import { convertExport, exportRedemptions } from './service';
+import { listExports, listRedemptionMonths } from './repository';
+import {
+  buildExportFile,
+  buildRedemptionReport,
+  convertExport,
+  createExport,
+  type CsvFile,
+} from './service';
 
-const ExportQuery = Type.Omit(RedemptionQuery, ['userId', 'status']);
+function sendCsvFile(reply: FastifyReply, { name, content }: CsvFile): FastifyReply {
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${name}"`)
+    .header('x-content-type-options', 'nosniff')
+    .send(content);
+}
 
 export function registerMonthEndRoutes(api: Api, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
   api.get(
     '/exports/redemptions',
     {
       config: { access: 'staff', maxConcurrency: 4 },
-      schema: { summary: 'Export redemptions as CSV', querystring: RedemptionFilter },
+      schema: {
+        summary: 'Report redemptions as CSV, without creating an export',
+        querystring: RedemptionFilter,
+      },
     },
-    async ({ actor, query }, reply) => {
-      const filter = normaliseFilter(query);
-      const csv = await exportRedemptions(dependencies, actor, filter);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header(
-          'content-disposition',
-          `attachment; filename="redemptions-${filter.emiMonth ?? 'all'}.csv"`,
-        )
-        .header('x-content-type-options', 'nosniff')
-        .send(csv);
+    async ({ actor, query }, reply) =>
+      sendCsvFile(reply, await buildRedemptionReport(dependencies, actor, normaliseFilter(query))),
+  );
+
+  api.get(
+    '/redemption-months',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'List the EMI months with their totals',
+        response: { 200: RedemptionMonthList },
+      },
     },
+    async () => ({ items: await listRedemptionMonths(database) }),
+  );
+
+  api.post(
+    '/redemption-exports',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Export a month's unexported pending entries and reversals",
+        body: ExportCreation,
+        response: { 201: RedemptionExport },
+      },
+    },
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await createExport(dependencies, actor, body.emiMonth)),
   );
 
   api.get(
@@ -40,12 +76,21 @@ export function registerMonthEndRoutes(api: Api, dependencies: Dependencies): vo
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'List the exports that hold pending entries',
+        summary: 'List the exports that hold pending entries, or all with includeClosed',
         querystring: ExportQuery,
         response: { 200: PageOf(RedemptionExport) },
       },
     },
-    ({ query }) => listOpenExports(dependencies.database, normaliseFilter(query)),
+    ({ actor, query }) => listExports(database, actor.id, normaliseFilter(query)),
+  );
+
+  api.get(
+    '/redemption-exports/:id/file',
+    {
+      config: { access: 'staff', maxConcurrency: 4 },
+      schema: { summary: "Download an export's CSV", params: IdParams },
+    },
+    async ({ params }, reply) => sendCsvFile(reply, await buildExportFile(dependencies, params.id)),
   );
 
   api.post(
@@ -55,9 +100,10 @@ export function registerMonthEndRoutes(api: Api, dependencies: Dependencies): vo
       schema: {
         summary: "Mark an export's entries converted",
         params: IdParams,
+        body: Nullable(ExportConversion),
         response: { 200: BulkConversionResult },
       },
     },
-    ({ actor, params }) => convertExport(dependencies, actor, params.id),
+    ({ actor, params, body }) => convertExport(dependencies, actor, params.id, body?.expectedCount),
   );
 }

@@ -4,6 +4,7 @@ import type { Page } from '../../../../contracts/schemas/common';
 import type { Referral, ReferralQuery } from '../../../../contracts/schemas/rewards';
 import type { Executor } from '../../../database/database';
 import { fetchSequencePage } from '../../../database/pagination';
+import { matchAnyId } from '../../../database/queryHelpers';
 import type { Tables } from '../../../database/tables';
 import { requireFound } from '../../../utils/errors';
 import type { UserRow } from '../../registry/users/repository';
@@ -12,20 +13,23 @@ function selectReferrals(executor: Executor) {
   return executor
     .selectFrom('referrals')
     .innerJoin('users as referrer', 'referrer.id', 'referrals.referrerId')
+    .leftJoin('vehicles', 'vehicles.id', 'referrer.vehicleId')
     .select([
       'referrals.id',
-      'sequenceNo',
+      'referrals.sequenceNo',
       'referrerId',
       'refereeName',
       'refereePhone',
       'city',
       'status',
+      'rejectReason',
       'referrals.createdAt',
       'decidedAt',
     ])
     .select([
       'referrer.name as referrerName',
       'referrer.phone as referrerPhone',
+      'vehicles.registrationNo as referrerRegistrationNo',
       sql<boolean>`coalesce(referee_user_id, (select id from users where phone = referee_phone)) is not null`.as(
         'hasRefereeSignedUp',
       ),
@@ -72,10 +76,11 @@ export async function setReferralStatus(
   executor: Executor,
   referralId: string,
   status: ReferralStatus,
+  rejectReason: string | null = null,
 ): Promise<void> {
   await executor
     .updateTable('referrals')
-    .set({ status, decidedAt: sql`now()` })
+    .set({ status, rejectReason, decidedAt: status === 'submitted' ? null : sql`now()` })
     .where('id', '=', referralId)
     .execute();
 }
@@ -92,7 +97,7 @@ export async function linkRefereeAccount(
     .execute();
 }
 
-/** Anonymises the referrals by and of a user, and returns their ids. */
+/** Anonymises the referrals by and of a user, and returns the ids of the changed records. */
 export async function eraseReferrals(
   transaction: Executor,
   { id: userId, phone }: UserRow,
@@ -107,11 +112,26 @@ export async function eraseReferrals(
     .execute();
   const referrals = await transaction
     .updateTable('referrals')
-    .set({ refereeName: '', refereePhone: null, refereeUserId: null, city: '' })
+    .set({ refereeName: '', refereePhone: null, refereeUserId: null, city: '', rejectReason: null })
     .where((builder) =>
       builder.or({ referrerId: userId, refereeUserId: userId, refereePhone: phone }),
     )
+    .returning(['id', 'referrerId'])
+    .execute();
+  const referralIds = referrals.map((referral) => referral.id);
+  // The reason for reversing a join can name the referee.
+  const reversedCredits = await transaction
+    .updateTable('coinEntries')
+    .set({ reversalReason: null })
+    .where(
+      matchAnyId(
+        'userId',
+        referrals.map((referral) => referral.referrerId),
+      ),
+    )
+    .where(matchAnyId('referralId', referralIds))
+    .where('reversalReason', 'is not', null)
     .returning('id')
     .execute();
-  return referrals.map((referral) => referral.id);
+  return [...referralIds, ...reversedCredits.map((entry) => entry.id)];
 }

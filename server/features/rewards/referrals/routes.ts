@@ -1,5 +1,10 @@
-import { IdempotencyHeaders, IdParams, PageOf } from '../../../../contracts/schemas/common';
-import { Referral, ReferralCreation, ReferralQuery } from '../../../../contracts/schemas/rewards';
+import { IdParams, Nullable, PageOf } from '../../../../contracts/schemas/common';
+import {
+  Referral,
+  ReferralCreation,
+  ReferralDecision,
+  ReferralQuery,
+} from '../../../../contracts/schemas/rewards';
 import { scopeQuery } from '../../../utils/authorization';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
@@ -13,15 +18,12 @@ export function registerReferralRoutes(api: Api, dependencies: Dependencies): vo
       config: { access: 'user' },
       schema: {
         summary: 'Refer a driver',
-        headers: IdempotencyHeaders,
         body: ReferralCreation,
         response: { 201: Referral },
       },
     },
-    async ({ actor, body, headers }, reply) =>
-      reply
-        .code(201)
-        .send(await createReferral(dependencies, actor, body, headers['idempotency-key'])),
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await createReferral(dependencies, actor, body)),
   );
 
   api.get(
@@ -48,10 +50,12 @@ export function registerReferralRoutes(api: Api, dependencies: Dependencies): vo
         schema: {
           summary: `Mark a referral ${status}`,
           params: IdParams,
+          body: Nullable(ReferralDecision),
           response: { 200: Referral },
         },
       },
-      ({ actor, params }) => decideReferral(dependencies, actor, params.id, status),
+      ({ actor, params, body }) =>
+        decideReferral(dependencies, actor, params.id, status, body ?? {}),
     );
   }
 }

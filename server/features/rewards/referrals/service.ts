@@ -1,13 +1,17 @@
-import { parseName, parsePhone } from '../../../../contracts/fields';
+import { parseName, parseNote, parsePhone } from '../../../../contracts/fields';
 import { REFERRAL_REWARD_COINS } from '../../../../contracts/limits';
-import type { Referral, ReferralCreation } from '../../../../contracts/schemas/rewards';
+import type {
+  Referral,
+  ReferralCreation,
+  ReferralDecision,
+} from '../../../../contracts/schemas/rewards';
 import { assertNotOwnRecord, type Actor } from '../../../utils/authorization';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, requireValid } from '../../../utils/errors';
+import { AppError, assertPrecondition, ConflictError, requireValid } from '../../../utils/errors';
 import { computeKeyedHash } from '../../../utils/secrets';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { insertCoinEntry } from '../coins/repository';
-import { runIdempotentTransaction } from '../../../common/idempotency/repository';
+import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { findUserByPhone, lockUser } from '../../registry/users/repository';
 import { getReferral, insertReferral, setReferralStatus } from './repository';
 
@@ -15,7 +19,6 @@ export function createReferral(
   dependencies: Dependencies,
   actor: Actor,
   creation: ReferralCreation,
-  key?: string,
 ): Promise<Referral> {
   const input = {
     refereeName: requireValid('refereeName', parseName(creation.refereeName)),
@@ -27,42 +30,50 @@ export function createReferral(
     'referee',
     input.refereePhone,
   );
-  return runIdempotentTransaction(
+  return runChange(
     dependencies,
-    { userId: actor.id, scope: 'referrals', key, input },
+    actor,
     async (transaction) => {
-      await lockUser(transaction, actor.id);
+      const referrer = await lockUser(transaction, actor.id);
+      if (referrer.phone === input.refereePhone) throw new AppError('SELF_REFERRAL');
       const referralId = await insertReferral(transaction, {
         ...input,
         refereePhoneHash,
         referrerId: actor.id,
       });
       if (!referralId) throw new AppError('ALREADY_REFERRED');
-      const referee = await findUserByPhone(transaction, input.refereePhone);
-      if (referee)
-        throw new AppError(referee.id === actor.id ? 'SELF_REFERRAL' : 'REFEREE_IS_USER');
+      if (await findUserByPhone(transaction, input.refereePhone))
+        throw new AppError('REFEREE_IS_USER');
       return getReferral(transaction, referralId);
     },
+    { input },
   );
 }
 
-/** Repeating a decision changes nothing. `joined` is final and credits the referrer once. */
+/** Repeating a decision changes nothing. Only a reversal of its credit ends `joined`. */
 export function decideReferral(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   referralId: string,
   status: 'joined' | 'rejected',
+  { reason = '', expectedStatus }: ReferralDecision,
 ): Promise<Referral> {
-  return database.transaction().execute(async (transaction) => {
+  const rejectReason =
+    status === 'rejected' ? requireValid('reason', parseNote(reason)) || null : null;
+  return runChange(dependencies, actor, async (transaction) => {
     const { referrerId: userId, referrerPhone } = await getReferral(transaction, referralId);
     assertNotOwnRecord(actor, userId);
-    if (referrerPhone === null) throw new AppError('STATUS_CONFLICT');
+    if (referrerPhone === null) throw new ConflictError({ subjectIds: [userId] });
     await lockUser(transaction, userId);
     const referral = await getReferral(transaction, referralId);
-    if (referral.status === status) return referral;
+    assertPrecondition(expectedStatus, referral.status, ['referral_joined', 'referral_rejected']);
+    if (referral.status === status) {
+      assertRepeatAllowed(actor);
+      return referral;
+    }
     if (referral.status === 'joined') throw new AppError('STATUS_CONFLICT');
 
-    await setReferralStatus(transaction, referralId, status);
+    await setReferralStatus(transaction, referralId, status, rejectReason);
     if (status === 'joined') {
       await insertCoinEntry(transaction, {
         userId,
