@@ -11,6 +11,7 @@ import {
   waitForServiceWorker,
 } from './support/actions';
 import { test } from './support/fixtures';
+import { dropFirstReply } from './support/networkFaults';
 
 let driver;
 test.beforeEach(async ({ server }) => {
@@ -26,17 +27,6 @@ async function submitReferral(page, phone) {
 const listReferredPhones = async (user) =>
   (await user.get('/referrals')).body.items.map((referral) => referral.refereePhone).reverse();
 const findTotal = (page, label) => findText(page, label).locator('+ *');
-
-/** Lets the first POST reach the server and then drops its reply. */
-async function dropFirstReply(page, path) {
-  let hasDropped = false;
-  await page.context().route(`**${path}`, async (route) => {
-    if (hasDropped || route.request().method() !== 'POST') return route.continue();
-    hasDropped = true;
-    await route.fetch();
-    await route.abort();
-  });
-}
 
 test('a referral that staff mark joined credits 500 coins', async ({ server, openApp }) => {
   const page = await openApp(driver, 'rewards');

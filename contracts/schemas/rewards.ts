@@ -59,7 +59,10 @@ export const CoinEntry = Type.Object({
 });
 export type CoinEntry = Static<typeof CoinEntry>;
 
-export const Reversal = Type.Object({ reason: RawText, expectedStatus: Type.Optional(StringEnum(COIN_ENTRY_STATUSES)) });
+export const Reversal = Type.Object({
+  reason: RawText,
+  expectedStatus: Type.Optional(StringEnum(COIN_ENTRY_STATUSES)),
+});
 export type Reversal = Static<typeof Reversal>;
 
 const LedgerEntry = Type.Object({ ...CoinEntry.properties, refereeName: Nullable(Type.String()) });

@@ -1,27 +1,45 @@
-import type { RedemptionExport } from '../../contracts/schemas/rewards';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getExportFileName } from '../../contracts/exportFileName';
+import type { RedemptionExport, RedemptionMonthList } from '../../contracts/schemas/rewards';
+import { useAccount } from '../contexts/AccountContext';
 import { useDevice } from '../contexts/DeviceContext';
-import { convertExport, downloadRedemptionCsv, fetchOpenExports } from '../services/api/rewards';
-import { useAction, usePagedQuery, type PagedQuery } from './useApi';
+import * as api from '../services/api/rewards';
+import { useApiQuery, usePagedQuery, type PagedQuery } from './useApi';
+import { useChange, type Changes } from './useChange';
+import { REDEMPTION_RESOURCES } from './useRewards';
 
-interface MonthEnd {
-  openExports: PagedQuery<RedemptionExport>;
-  exportMonth(): Promise<void>;
-  convertExport(exportId: string): Promise<unknown>;
+declare module '../services/queryKeys' {
+  interface ResourceKeys {
+    redemptionMonths: [];
+  }
 }
 
-export function useMonthEnd(emiMonth: string): MonthEnd {
+interface ExportActions extends Changes<typeof api, 'createExport' | 'convertExport'> {
+  downloadExport(record: RedemptionExport): Promise<void>;
+}
+
+export function useRedemptionMonths(): UseQueryResult<RedemptionMonthList> {
+  return useApiQuery(['redemptionMonths'], api.fetchRedemptionMonths);
+}
+
+export function useRedemptionExports(emiMonth: string): PagedQuery<RedemptionExport> {
+  return usePagedQuery('redemptionExports', api.fetchExports, {
+    emiMonth,
+    includeClosed: true,
+    limit: 5,
+  });
+}
+
+export function useExportActions(): ExportActions {
+  const { http } = useAccount();
   const { files } = useDevice();
-  const downloadCsv = useAction(downloadRedemptionCsv);
   return {
-    openExports: usePagedQuery('redemptionExports', fetchOpenExports, { emiMonth, limit: 3 }),
-    convertExport: useAction(convertExport),
-    async exportMonth() {
-      const name = `redemptions-${emiMonth}.csv`;
-      await files.exportFile({
-        uri: await files.createTemporaryUri(await downloadCsv(emiMonth), name),
-        name,
-        mimeType: 'text/csv',
-      });
+    createExport: useChange(api.createExport, REDEMPTION_RESOURCES),
+    convertExport: useChange(api.convertExport, REDEMPTION_RESOURCES),
+    async downloadExport(record) {
+      const name = getExportFileName(record);
+      const uri = await files.createTemporaryUri(await api.fetchExportFile(http, record.id), name);
+      await files.exportFile({ uri, name, mimeType: 'text/csv' });
     },
   };
 }

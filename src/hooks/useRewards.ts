@@ -7,7 +7,16 @@ import type {
   ReferralQuery,
 } from '../../contracts/schemas/rewards';
 import * as api from '../services/api/rewards';
-import { useAction, usePagedQuery, type Actions, type PagedQuery } from './useApi';
+import type { Resource } from '../services/queryKeys';
+import { usePagedQuery, type PagedQuery } from './useApi';
+import { useChange, type Changes } from './useChange';
+
+export const REDEMPTION_RESOURCES: Resource[] = [
+  'ledger',
+  'redemptions',
+  'redemptionExports',
+  'redemptionMonths',
+];
 
 export function useLedger(userId: string): PagedQuery<LedgerEntry, Ledger> {
   return usePagedQuery('ledger', api.fetchLedger, { userId });
@@ -21,14 +30,21 @@ export function useRedemptions(filter: RedemptionQuery): PagedQuery<Redemption> 
   return usePagedQuery('redemptions', api.fetchRedemptions, filter);
 }
 
-export function useRewardActions(): Actions<
+export function useRewardActions(): Changes<
   typeof api,
-  'decideReferral' | 'createRedemption' | 'cancelRedemption' | 'convertRedemptions'
+  | 'joinReferral'
+  | 'rejectReferral'
+  | 'createRedemption'
+  | 'cancelRedemption'
+  | 'convertRedemption'
+  | 'reverseCoinEntry'
 > {
   return {
-    decideReferral: useAction(api.decideReferral),
-    createRedemption: useAction(api.createRedemption),
-    cancelRedemption: useAction(api.cancelRedemption),
-    convertRedemptions: useAction(api.convertRedemptions),
+    joinReferral: useChange(api.joinReferral, ['referrals', 'ledger']),
+    rejectReferral: useChange(api.rejectReferral, ['referrals']),
+    createRedemption: useChange(api.createRedemption, REDEMPTION_RESOURCES),
+    cancelRedemption: useChange(api.cancelRedemption, REDEMPTION_RESOURCES),
+    convertRedemption: useChange(api.convertRedemption, REDEMPTION_RESOURCES),
+    reverseCoinEntry: useChange(api.reverseCoinEntry, [...REDEMPTION_RESOURCES, 'referrals']),
   };
 }

@@ -8,7 +8,11 @@ import { Chip } from '../ui/Chip';
 import { IconTile } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 
-export function BalanceCard({ ledger }: { ledger: Ledger }): ReactNode {
+interface BalanceCardProps {
+  ledger: Ledger;
+}
+
+export function BalanceCard({ ledger }: BalanceCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>

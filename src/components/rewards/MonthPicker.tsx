@@ -6,13 +6,12 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 
-export function MonthPicker({
-  emiMonth,
-  onChange,
-}: {
+interface MonthPickerProps {
   emiMonth: string;
   onChange(emiMonth: string): void;
-}): ReactNode {
+}
+
+export function MonthPicker({ emiMonth, onChange }: MonthPickerProps): ReactNode {
   const { t } = useTranslation();
   const moveMonth = (offset: number): void =>
     onChange(getCalendarMonth(Date.parse(emiMonth), offset));

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCalendarMonth } from '../../../contracts/calendar';
 import type { User } from '../../../contracts/schemas/users';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useLedger, useRewardActions } from '../../hooks/useRewards';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatNumber, formatPhone, joinCaption } from '../../utils/format';
@@ -11,18 +10,16 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { MonthPicker } from './MonthPicker';
 
-export function RedemptionDialog({
-  driver,
-  onClose,
-}: {
+interface RedemptionDialogProps {
   driver: User;
   onClose(): void;
-}): ReactNode {
+}
+
+export function RedemptionDialog({ driver, onClose }: RedemptionDialogProps): ReactNode {
   const { t } = useTranslation();
   const ledger = useLedger(driver.id).firstPage;
   const { createRedemption } = useRewardActions();
   const [emiMonth, setEmiMonth] = useState(getCalendarMonth(useServerTime()));
-  const sendOnce = useIdempotencyKey(`redemption:${driver.id}`);
   const redeemedCoins = ledger?.emiMonths.find((month) => month.emiMonth === emiMonth)?.coins;
   return (
     <FormDialog
@@ -33,9 +30,7 @@ export function RedemptionDialog({
         note: { kind: 'note', label: t('fields.note') },
       }}
       onSubmit={({ coins, note }) =>
-        sendOnce((key) =>
-          createRedemption({ userId: driver.id, emiMonth, coins: Number(coins), note }, key),
-        )
+        createRedemption({ userId: driver.id, emiMonth, coins: Number(coins), note })
       }
       onClose={onClose}
     >

@@ -11,15 +11,18 @@ import {
   joinCaption,
 } from '../../utils/format';
 import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
 import { ConfirmButton } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { formatRupees } from './formatRupees';
+import { ReverseEntryButton } from './ReverseEntryButton';
 
 /** A pending redemption with its two decisions. */
 export function RedemptionRow({ redemption }: { redemption: Redemption }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { cancelRedemption, convertRedemptions } = useRewardActions();
+  const { cancelRedemption, convertRedemption } = useRewardActions();
   const details = {
     name: formatPerson(t, redemption.driverName, redemption.driverPhone),
     coins: formatNumber(redemption.coins),
@@ -34,27 +37,36 @@ export function RedemptionRow({ redemption }: { redemption: Redemption }): React
         redemption.registrationNo ?? formatPhone(redemption.driverPhone),
         redemption.note,
       )}
-      trailing={<AppText variant="title">{`₹${details.coins}`}</AppText>}
+      chips={
+        redemption.exportId && (
+          <Chip tone="neutral" icon="document-text-outline" label={t('redemptions.exported')} />
+        )
+      }
+      trailing={<AppText variant="title">{formatRupees(redemption.coins)}</AppText>}
     >
       {redemption.userId === user.id ? (
         <AppText variant="small">{t('errors.OWN_RECORD')}</AppText>
       ) : (
         <Row wraps>
-          <ConfirmButton
-            grows
-            variant="dangerOutline"
-            label={t('redemptions.cancel')}
-            message={t('redemptions.cancelQuestion', details)}
-            successMessage={t('common.saved')}
-            onConfirm={() => cancelRedemption(redemption.id)}
-          />
+          {redemption.exportId ? (
+            <ReverseEntryButton entry={redemption} driverName={details.name} />
+          ) : (
+            <ConfirmButton
+              grows
+              variant="dangerOutline"
+              label={t('redemptions.cancel')}
+              message={t('redemptions.cancelQuestion', details)}
+              successMessage={t('common.saved')}
+              onConfirm={() => cancelRedemption(redemption.id)}
+            />
+          )}
           <ConfirmButton
             grows
             variant="secondary"
             label={t('redemptions.convert')}
             message={t('redemptions.convertQuestion', details)}
             successMessage={t('common.saved')}
-            onConfirm={() => convertRedemptions([redemption.id])}
+            onConfirm={() => convertRedemption(redemption.id)}
           />
         </Row>
       )}

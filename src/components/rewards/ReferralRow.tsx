@@ -6,9 +6,10 @@ import type { Referral } from '../../../contracts/schemas/rewards';
 import { useAccount } from '../../contexts/AccountContext';
 import { useRewardActions } from '../../hooks/useRewards';
 import { formatDate, formatPerson, formatPhone, joinCaption } from '../../utils/format';
+import { FormDialog } from '../forms/FormDialog';
 import { AppText } from '../ui/AppText';
 import { Chip, type StatusAppearance } from '../ui/Chip';
-import { ConfirmButton } from '../ui/ConfirmDialog';
+import { ConfirmButton, DialogButton } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 
@@ -18,50 +19,63 @@ const STATUS_APPEARANCES: Record<ReferralStatus, StatusAppearance> = {
   rejected: { tone: 'danger', icon: 'close-circle-outline' },
 };
 
-function ReferralDecision({ referral }: { referral: Referral }): ReactNode {
+interface ReferralDecisionProps {
+  referral: Referral;
+}
+
+function ReferralDecision({ referral }: ReferralDecisionProps): ReactNode {
   const { t } = useTranslation();
-  const { decideReferral } = useRewardActions();
+  const { joinReferral, rejectReferral } = useRewardActions();
   const names = {
     referrer: formatPerson(t, referral.referrerName, referral.referrerPhone),
     referee: formatPerson(t, referral.refereeName, null),
   };
   return (
-    <>
-      <AppText variant="small">{t('referrals.referredBy', names)}</AppText>
-      <Row wraps>
-        {referral.status === 'submitted' && (
-          <ConfirmButton
-            grows
-            variant="dangerOutline"
-            label={t('referrals.reject')}
-            message={t('referrals.rejectQuestion', names)}
-            successMessage={t('common.saved')}
-            onConfirm={() => decideReferral(referral.id, 'reject')}
-          />
-        )}
-        <ConfirmButton
+    <Row wraps>
+      {referral.status === 'submitted' && (
+        <DialogButton
           grows
-          label={t('referrals.markJoined')}
-          message={t('referrals.joinQuestion', { ...names, coins: REFERRAL_REWARD_COINS })}
-          successMessage={t('common.saved')}
-          onConfirm={() => decideReferral(referral.id, 'join')}
+          variant="dangerOutline"
+          label={t('referrals.reject')}
+          renderDialog={(closeDialog) => (
+            <FormDialog
+              title={t('referrals.reject')}
+              submitLabel={t('referrals.reject')}
+              fields={{ reason: { kind: 'reason', label: t('rewards.reasonLabel') } }}
+              onSubmit={({ reason }) => rejectReferral(referral, reason)}
+              onClose={closeDialog}
+            >
+              <AppText>{t('referrals.rejectQuestion', names)}</AppText>
+            </FormDialog>
+          )}
         />
-      </Row>
-    </>
+      )}
+      <ConfirmButton
+        grows
+        label={t('referrals.markJoined')}
+        message={t('referrals.joinQuestion', { ...names, coins: REFERRAL_REWARD_COINS })}
+        successMessage={t('common.saved')}
+        onConfirm={() => joinReferral(referral)}
+      />
+    </Row>
   );
 }
 
-/** `isForStaff` adds the sign-up state and the decision buttons. */
-export function ReferralRow({
-  referral,
-  isForStaff = false,
-}: {
-  referral: Referral;
+interface ReferralRowProps extends ReferralDecisionProps {
+  /** Adds the referrer, the sign-up state and the decision buttons. */
   isForStaff?: boolean;
-}): ReactNode {
+}
+
+export function ReferralRow({ referral, isForStaff = false }: ReferralRowProps): ReactNode {
   const { t } = useTranslation();
   const isOwn = useAccount().user.id === referral.referrerId;
-  const { hasRefereeSignedUp, status } = referral;
+  const { hasRefereeSignedUp, status, rejectReason } = referral;
+  const isDecidable = isForStaff && status !== 'joined';
+  const referrer = joinCaption(
+    referral.referrerName,
+    formatPhone(referral.referrerPhone),
+    referral.referrerRegistrationNo,
+  );
   return (
     <ListRow
       icon="person-add-outline"
@@ -84,13 +98,24 @@ export function ReferralRow({
         </>
       }
     >
-      {isForStaff &&
-        status !== 'joined' &&
-        (isOwn ? (
-          <AppText variant="small">{t('errors.OWN_RECORD')}</AppText>
-        ) : (
-          <ReferralDecision referral={referral} />
-        ))}
+      {(isDecidable || rejectReason) && (
+        <>
+          {rejectReason && (
+            <AppText variant="small">
+              {t('referrals.rejectReason', { reason: rejectReason })}
+            </AppText>
+          )}
+          {isDecidable && (
+            <AppText variant="small">{t('referrals.referredBy', { referrer })}</AppText>
+          )}
+          {isDecidable &&
+            (isOwn ? (
+              <AppText variant="small">{t('errors.OWN_RECORD')}</AppText>
+            ) : (
+              <ReferralDecision referral={referral} />
+            ))}
+        </>
+      )}
     </ListRow>
   );
 }

@@ -7,14 +7,18 @@ import { BalanceCard } from '../../components/rewards/BalanceCard';
 import { LedgerRow } from '../../components/rewards/LedgerRow';
 import { RedemptionDialog } from '../../components/rewards/RedemptionDialog';
 import { ReferralRow } from '../../components/rewards/ReferralRow';
+import { ReverseEntryButton } from '../../components/rewards/ReverseEntryButton';
 import { VehiclePickerDialog } from '../../components/staff/PickerDialogs';
 import { StaffAgreementRow } from '../../components/staff/StaffAgreementRow';
 import { DialogButton } from '../../components/ui/ConfirmDialog';
 import { InlineList } from '../../components/ui/InlineList';
+import { Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
+import { useAccount } from '../../contexts/AccountContext';
 import { useAgreementActions, useAgreements } from '../../hooks/useAgreements';
 import { useLedger, useReferrals } from '../../hooks/useRewards';
 import { useVehicleActions } from '../../hooks/useVehicles';
+import { formatPerson } from '../../utils/format';
 
 interface DriverSectionProps {
   user: User;
@@ -40,7 +44,9 @@ export function VehicleLink({ user }: DriverSectionProps): ReactNode {
         <VehiclePickerDialog
           title={t('driver.linkVehicle')}
           vehicleStatus="unassigned"
-          onPick={({ id }) => updateVehicle(id, { assignedUserId: user.id })}
+          onPick={({ id }) =>
+            updateVehicle(id, { assignedUserId: user.id, expectedAssignedUserId: null })
+          }
           onClose={closeDialog}
         />
       )}
@@ -77,6 +83,7 @@ export function AgreementSection({ user }: DriverSectionProps): ReactNode {
 export function CoinSection({ user }: DriverSectionProps): ReactNode {
   const { t } = useTranslation();
   const ledger = useLedger(user.id);
+  const isOwnAccount = useAccount().user.id === user.id;
   return (
     <>
       {ledger.firstPage && <BalanceCard ledger={ledger.firstPage} />}
@@ -87,7 +94,18 @@ export function CoinSection({ user }: DriverSectionProps): ReactNode {
       <InlineList
         query={ledger}
         emptyText={t('rewards.emptyLedger')}
-        renderItem={(entry) => <LedgerRow entry={entry} />}
+        renderItem={(entry) => (
+          <LedgerRow entry={entry}>
+            {!isOwnAccount && (
+              <Row>
+                <ReverseEntryButton
+                  entry={entry}
+                  driverName={formatPerson(t, user.name, user.phone)}
+                />
+              </Row>
+            )}
+          </LedgerRow>
+        )}
       />
     </>
   );

@@ -15,7 +15,7 @@ import { ClientError } from '../../utils/clientError';
 /** With `itemId` the form edits a refused item of the outbox. */
 export function ReferralScreen(): ReactNode {
   const { t } = useTranslation();
-  const { drafts, outbox } = useAccount();
+  const { drafts, outbox, user } = useAccount();
   const { itemId = 'new' } = useLocalSearchParams<{ itemId?: string }>();
   const unsentItems = useOutboxItems('referrals');
   const refusedItem = unsentItems.find((item) => item.id === itemId);
@@ -40,6 +40,7 @@ export function ReferralScreen(): ReactNode {
     },
     onChange: (typedValues) => drafts.set(draftName, typedValues),
     async onSubmit(values) {
+      if (values.refereePhone === user.phone) throw new ClientError('SELF_REFERRAL');
       const isQueued = unsentItems.some(
         (item) => !item.errorCode && item.fields.refereePhone === values.refereePhone,
       );

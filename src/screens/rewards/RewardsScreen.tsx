@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { REFERRAL_REWARD_COINS } from '../../../contracts/limits';
 import { OutboxRow } from '../../components/account/OutboxRow';
 import { BalanceCard } from '../../components/rewards/BalanceCard';
+import { formatRupees } from '../../components/rewards/formatRupees';
 import { LedgerRow } from '../../components/rewards/LedgerRow';
 import { ReferralRow } from '../../components/rewards/ReferralRow';
 import { AppText } from '../../components/ui/AppText';
@@ -15,7 +16,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useAccount } from '../../contexts/AccountContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useLedger, useReferrals } from '../../hooks/useRewards';
-import { formatDate, formatNumber, formatPhone, joinCaption } from '../../utils/format';
+import { formatDate, formatPhone, joinCaption } from '../../utils/format';
 
 const SEGMENTS = ['ledger', 'emiMonths', 'referrals'] as const;
 
@@ -87,7 +88,7 @@ export function RewardsScreen(): ReactNode {
           <ListRow
             icon="calendar-outline"
             title={formatDate(t, emiMonth, 'month')}
-            trailing={<AppText variant="title">{`₹${formatNumber(coins)}`}</AppText>}
+            trailing={<AppText variant="title">{formatRupees(coins)}</AppText>}
           />
         )}
       />

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { User } from '../../../contracts/schemas/users';
 import { RedemptionDialog } from '../../components/rewards/RedemptionDialog';
 import { RedemptionRow } from '../../components/rewards/RedemptionRow';
 import { ReferralRow } from '../../components/rewards/ReferralRow';
 import { CompleteDeletionButton, DeletionDueChip } from '../../components/staff/DeletionControls';
 import { StaffAgreementRow } from '../../components/staff/StaffAgreementRow';
 import { UserRow } from '../../components/staff/UserRow';
+import { useOpenDialog } from '../../components/ui/DialogHost';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
@@ -84,21 +84,25 @@ export function DeletionQueue({ header }: QueueProps): ReactNode {
 export function RedemptionEntry({ header }: QueueProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const [driver, setDriver] = useState<User>();
+  const openDialog = useOpenDialog();
   return (
-    <>
-      <PagedList
-        header={
-          <>
-            {header}
-            <SearchField label={t('drivers.search')} onSearch={setQuery} />
-          </>
-        }
-        query={useUsers({ query, role: query ? undefined : 'driver' })}
-        emptyState={{ icon: 'search-outline', title: t('drivers.empty') }}
-        renderItem={(user) => <UserRow user={user} onPress={() => setDriver(user)} />}
-      />
-      {driver && <RedemptionDialog driver={driver} onClose={() => setDriver(undefined)} />}
-    </>
+    <PagedList
+      header={
+        <>
+          {header}
+          <SearchField label={t('drivers.search')} onSearch={setQuery} />
+        </>
+      }
+      query={useUsers({ query, role: query ? undefined : 'driver' })}
+      emptyState={{ icon: 'search-outline', title: t('drivers.empty') }}
+      renderItem={(user) => (
+        <UserRow
+          user={user}
+          onPress={() =>
+            openDialog((closeDialog) => <RedemptionDialog driver={user} onClose={closeDialog} />)
+          }
+        />
+      )}
+    />
   );
 }

@@ -2,16 +2,19 @@ import type { Page, PageQuery } from '../../../contracts/schemas/common';
 import type {
   BulkConversionResult,
   CoinEntry,
+  ExportQuery,
   Ledger,
   LedgerEntry,
   Redemption,
   RedemptionCreation,
   RedemptionExport,
+  RedemptionMonthList,
   RedemptionQuery,
   Referral,
   ReferralQuery,
 } from '../../../contracts/schemas/rewards';
 import type { Bytes } from '../../platform/types';
+import { ClientError } from '../../utils/clientError';
 import type { HttpClient } from './httpClient';
 
 export function fetchLedger(
@@ -25,12 +28,16 @@ export function fetchReferrals(http: HttpClient, query: ReferralQuery): Promise<
   return http.get('/referrals', query);
 }
 
-export function decideReferral(
+export function joinReferral(http: HttpClient, { id, status }: Referral): Promise<Referral> {
+  return http.post(`/referrals/${id}/join`, { expectedStatus: status });
+}
+
+export function rejectReferral(
   http: HttpClient,
-  referralId: string,
-  decision: 'join' | 'reject',
+  { id, status }: Referral,
+  reason: string,
 ): Promise<Referral> {
-  return http.post(`/referrals/${referralId}/${decision}`);
+  return http.post(`/referrals/${id}/reject`, { reason, expectedStatus: status });
 }
 
 export function fetchRedemptions(
@@ -40,36 +47,56 @@ export function fetchRedemptions(
   return http.get('/redemptions', query);
 }
 
-export function createRedemption(
+/** A retry gets the first answer even if its entry has been reversed since, so the ledger is checked. */
+export async function createRedemption(
   http: HttpClient,
   creation: RedemptionCreation,
-  idempotencyKey: string,
+): Promise<void> {
+  const { id, userId } = await http.post<CoinEntry>('/redemptions', creation);
+  // The redemption is stored, so a failure of this read must not be reported as its failure.
+  const ledger = await fetchLedger(http, { userId }).catch(() => undefined);
+  if (ledger?.entries.some((entry) => entry.id === id && entry.reversedAt))
+    throw new ClientError('ENTRY_REVERSED');
+}
+
+export function reverseCoinEntry(
+  http: HttpClient,
+  { id, status }: CoinEntry,
+  reason: string,
 ): Promise<CoinEntry> {
-  return http.post('/redemptions', creation, { idempotencyKey });
+  return http.post(`/coins/${id}/reverse`, { reason, expectedStatus: status });
 }
 
 export function cancelRedemption(http: HttpClient, entryId: string): Promise<void> {
   return http.delete(`/redemptions/${entryId}`);
 }
 
-export function convertRedemptions(
-  http: HttpClient,
-  entryIds: string[],
-): Promise<BulkConversionResult> {
-  return http.post('/coins/convert', { entryIds });
+export function convertRedemption(http: HttpClient, entryId: string): Promise<CoinEntry> {
+  return http.post(`/coins/${entryId}/convert`);
 }
 
-export function downloadRedemptionCsv(http: HttpClient, emiMonth: string): Promise<Bytes> {
-  return http.downloadFile('/exports/redemptions', { emiMonth });
+export function fetchRedemptionMonths(http: HttpClient): Promise<RedemptionMonthList> {
+  return http.get('/redemption-months');
 }
 
-export function fetchOpenExports(
+export function fetchExports(
   http: HttpClient,
-  query: RedemptionQuery,
+  query: ExportQuery,
 ): Promise<Page<RedemptionExport>> {
   return http.get('/redemption-exports', query);
 }
 
-export function convertExport(http: HttpClient, exportId: string): Promise<BulkConversionResult> {
-  return http.post(`/redemption-exports/${exportId}/convert`);
+export function createExport(http: HttpClient, emiMonth: string): Promise<RedemptionExport> {
+  return http.post('/redemption-exports', { emiMonth });
+}
+
+export function fetchExportFile(http: HttpClient, exportId: string): Promise<Bytes> {
+  return http.downloadFile(`/redemption-exports/${exportId}/file`);
+}
+
+export function convertExport(
+  http: HttpClient,
+  { id, convertibleCount }: RedemptionExport,
+): Promise<BulkConversionResult> {
+  return http.post(`/redemption-exports/${id}/convert`, { expectedCount: convertibleCount });
 }

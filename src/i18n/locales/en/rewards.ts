@@ -17,7 +17,9 @@ export const rewards = {
       credited: 'Credited',
       pending: 'Pending',
       converted: 'Converted',
+      reversed: 'Reversed',
     },
+    reasonLabel: 'Reason (the driver sees it)',
     emptyLedger: 'No coins yet',
     emptyMonths: 'No coins used for an EMI yet',
     emptyMonthsHint: 'The office applies your coins: 1 coin is ₹1 off.',
@@ -41,8 +43,8 @@ export const rewards = {
     notSignedUp: 'Not signed up',
     markJoined: 'Mark joined',
     reject: 'Reject',
-    joinQuestion:
-      'Has {{referee}} joined? {{referrer}} gets {{coins}} coins. This cannot be undone.',
+    rejectReason: 'Reason: {{reason}}',
+    joinQuestion: 'Has {{referee}} joined? {{referrer}} gets {{coins}} coins.',
     rejectQuestion:
       "{{referrer}} gets no coins for {{referee}}. You can still mark it joined later, on the driver's page.",
   },
@@ -54,25 +56,48 @@ export const rewards = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     convert: 'Mark converted',
+    exported: 'Exported',
     cancel: 'Undo entry',
-    convertQuestion:
-      'Has ₹{{coins}} been taken off the {{month}} EMI of {{name}}? This cannot be undone.',
+    convertQuestion: 'Has ₹{{coins}} been taken off the {{month}} EMI of {{name}}?',
     cancelQuestion: '{{coins}} coins for {{month}} go back to {{name}}.',
+  },
+  reversals: {
+    reverse: 'Reverse entry',
+    creditQuestion: '{{name}} loses {{coins}} coins, and the referral returns to the queue.',
+    spent: 'These coins are already spent. Reverse a redemption first.',
+    exported:
+      "This entry is in an exported file. The month's next export takes it back with a negative row.",
+    unexported: 'This discount was given without an export, so correct your loan records yourself.',
+    reversedOn: 'Reversed on {{date}}',
   },
   monthEnd: {
     title: 'Month end',
     steps:
       "Export the month's pending redemptions, take them off the EMIs in your loan records, then mark them converted here.",
     export: 'Export CSV',
-    contents_one: 'File with {{count}} entry, ₹{{rupees}}',
-    contents_other: 'File with {{count}} entries, ₹{{rupees}}',
+    open: 'Open',
+    closed: 'Closed',
+    showAllMonths: 'Show all months',
+    total_one: '{{count}} entry, {{amount}}',
+    total_other: '{{count}} entries, {{amount}}',
+    pendingAmount: '{{amount}} pending',
+    unexported: 'Entries not yet in a file: {{count}}',
+    download: 'Download again',
+    downloadFailed: 'Exported, but not downloaded',
+    contents_one: 'File with {{count}} entry, {{amount}}',
+    contents_other: 'File with {{count}} entries, {{amount}}',
+    nonePending: 'Nothing pending',
+    negativeRows: '{{count}} to take back',
+    reversed:
+      'Reversed since this export: {{count}}. Use this file as it is; a later one takes those back.',
+    ownEntries: 'Your own entries, left for a colleague: {{count}}',
     stillPending: '{{count}} still pending',
     cancelled:
       'Undone since this export: {{count}}. Give no discount for those; the audit log lists them.',
-    repeatQuestion:
-      'Entries of an earlier export are still pending, so the new file repeats them. Do not give a discount twice.',
     convert: 'Mark exported as converted',
-    convertQuestion: 'Have the discounts in this file been given? This cannot be undone.',
+    convertQuestion_one: 'This converts {{count}} entry, {{amount}}. Has the discount been given?',
+    convertQuestion_other:
+      'This converts {{count}} entries, {{amount}}. Have the discounts been given?',
     empty: 'No pending redemptions for this month',
   },
 };
@@ -82,4 +107,8 @@ export const rewardErrors = {
   SELF_REFERRAL: 'You cannot refer your own number.',
   REFEREE_IS_USER: 'This number already has an account.',
   INSUFFICIENT_COINS: 'Insufficient coins',
+  ALREADY_EXPORTED: 'Not undone: this entry has been exported. Close this and use “Reverse entry”.',
+  ENTRY_REVERSED:
+    'This entry arrived earlier and has since been reversed. To redeem the coins, close this and start again.',
+  NOTHING_TO_EXPORT: 'No file was made: nothing is left to export for this month.',
 };
