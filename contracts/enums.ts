@@ -102,6 +102,7 @@ export const IMPORT_ERROR_CODES = [
   'COLUMN_MISSING',
   'COLUMN_AMBIGUOUS',
   'SHEET_AMBIGUOUS',
+  'SHEET_MISSING',
   'QUOTE_UNCLOSED',
   'VALUE_MISSING',
   'VALUE_REPEATED',
@@ -112,11 +113,15 @@ export const IMPORT_ERROR_CODES = [
   'LEADING_ZERO_LOST',
   'PHONE_INVALID',
   'PHONE_RETIRED',
+  'PHONE_CHANGED',
+  'STAFF_ACCOUNT',
   'NAME_INVALID',
   'TRACKER_IN_USE',
   'DRIVER_HAS_VEHICLE',
 ] as const;
 export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
+
+export const IMPORT_WARNING_CODES = ['IMEI_SUSPECT', 'STAFF_LINKED'] as const;
 
 export const AUDIT_ACTIONS = [
   'user_created',

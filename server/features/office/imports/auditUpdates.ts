@@ -1,7 +1,8 @@
 import type { Executor } from '../../../database/database';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { auditVehicleEdits } from '../../registry/vehicles/auditVehicleEdits';
-import type { FleetState, ImportPlan } from './planImport';
+import type { FleetState } from './fleetState';
+import type { ImportPlan } from './planImport';
 
 /** Records each change to an existing driver or vehicle, as an edit on its own page would. */
 export async function auditUpdates(

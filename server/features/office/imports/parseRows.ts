@@ -11,11 +11,11 @@ import {
   parseRegistrationNo,
 } from '../../../../contracts/fields';
 import { MAX_IMPORT_ROWS } from '../../../../contracts/limits';
-import type { ImportError } from '../../../../contracts/schemas/vehicles';
+import type { ImportError, SheetSelection } from '../../../../contracts/schemas/imports';
 import { AppError } from '../../../utils/errors';
 import { findHeaderRow, identifyColumns } from './headers';
 import { createImportFailure } from './importErrors';
-import { readTables, type Table } from './readTables';
+import { readTables, type Sheet, type Table } from './readTables';
 
 /** The normalised cells of one row. An empty cell is undefined. */
 export interface ImportRow extends Partial<Record<ImportColumn, string>> {
@@ -28,6 +28,7 @@ export interface ParsedImport {
   errors: ImportError[];
   header: { rowNumber: number; columns: (ImportColumn | undefined)[] };
   ignoredHeaders: string[];
+  sheetSelection: SheetSelection;
 }
 
 const CELL_RULES: Record<
@@ -61,39 +62,51 @@ function cleanCell(cell: string): string {
     : text;
 }
 
-function selectTable(tables: Table[]): Table {
-  const candidates = tables.filter((table) => {
-    const { rowIndex, columnCount } = findHeaderRow(table);
-    return columnCount >= 2 && table.length > rowIndex + 1;
-  });
-  if (candidates.length > 1)
-    throw createImportFailure([{ rowNumber: 1, columnName: null, code: 'SHEET_AMBIGUOUS' }]);
-  return candidates[0] ?? tables[0] ?? [];
+function containsList({ table }: Sheet): boolean {
+  const { rowIndex, columnCount } = findHeaderRow(table);
+  return columnCount >= 2 && table.length > rowIndex + 1;
 }
 
-function assertUsableHeader(columns: (ImportColumn | undefined)[], rowNumber: number): void {
+/** Selects the sheet named `sheetName`, or without that name the only sheet that holds a list. */
+function selectSheet(sheets: Sheet[], sheetName: string | undefined): [Table, SheetSelection] {
+  const candidates = sheets.filter(containsList);
+  const sheetNames = candidates.flatMap(({ name }) => name ?? []);
+  const isAmbiguous = sheetName === undefined && candidates.length > 1;
+  const sheet =
+    sheetName === undefined ? (candidates[0] ?? sheets[0]) : sheets.find(({ name }) => name === sheetName);
+  if (sheet && !isAmbiguous) return [sheet.table, { sheetName: sheet.name, sheetNames }];
+  const code = isAmbiguous ? 'SHEET_AMBIGUOUS' : 'SHEET_MISSING';
+  throw createImportFailure(
+    [{ rowNumber: 1, columnName: null, code, value: sheetName ?? sheetNames.join(', ') }],
+    { sheetName: null, sheetNames },
+  );
+}
+
+function findHeaderErrors(headers: string[], { rowNumber, columns }: ParsedImport['header']): ImportError[] {
   const hasKeyColumn =
     columns.includes('registrationNo') ||
     (columns.includes('driverPhone') && !columns.includes('trackerDeviceId'));
   const isUsable = hasKeyColumn && new Set(columns.filter(Boolean)).size >= 2;
-  const errors = IMPORT_COLUMNS.flatMap((columnName): ImportError[] => {
-    if (columns.indexOf(columnName) !== columns.lastIndexOf(columnName))
-      return [{ rowNumber, columnName, code: 'COLUMN_AMBIGUOUS' }];
+  return IMPORT_COLUMNS.flatMap((columnName): ImportError[] => {
+    const matchingHeaders = headers.filter((_header, index) => columns[index] === columnName);
+    if (matchingHeaders.length > 1)
+      return [{ rowNumber, columnName, code: 'COLUMN_AMBIGUOUS', value: matchingHeaders.join(', ') }];
     const isRequired = columnName === 'registrationNo' || columnName === 'trackerDeviceId';
     return !isUsable && isRequired && !columns.includes(columnName)
       ? [{ rowNumber, columnName, code: 'COLUMN_MISSING' }]
       : [];
   });
-  if (errors.length > 0) throw createImportFailure(errors);
 }
 
-function parseTable(table: Table): ParsedImport {
+function parseTable(table: Table, sheetSelection: SheetSelection): ParsedImport {
   const { rowIndex: headerIndex } = findHeaderRow(table);
   const headers = table[headerIndex] ?? [];
   const columns = identifyColumns(headers);
-  assertUsableHeader(columns, headerIndex + 1);
+  const header = { rowNumber: headerIndex + 1, columns };
+  const headerErrors = findHeaderErrors(headers, header);
+  if (headerErrors.length > 0) throw createImportFailure(headerErrors, sheetSelection);
   const usedColumns = columns.flatMap((columnName, index) =>
-    columnName ? { columnName, index, seenValues: new Set<string>() } : [],
+    columnName ? { columnName, index, rowNumbersByValue: new Map<string, number>() } : [],
   );
 
   const rows: ImportRow[] = [];
@@ -115,34 +128,37 @@ function parseTable(table: Table): ParsedImport {
     const row: ImportRow = { rowNumber: rowIndex + 1 };
     const previousErrorCount = errors.length;
     let hasContent = false;
-    for (const { columnName, index, seenValues } of usedColumns) {
+    for (const { columnName, index, rowNumbersByValue } of usedColumns) {
       const text = cells[index] ? cleanCell(cells[index]) : '';
       if (!text) continue;
       hasContent = true;
       // An identifier without a digit is a remark, such as "applied" or "pending".
       const isUsable = columnName === 'driverName' ? !LOST_TEXT.test(text) : /\p{Nd}/u.test(text);
       const value = isUsable ? CELL_RULES[columnName].parseValue(text) : null;
-      if (value !== null && !seenValues.has(value)) {
+      const otherRowNumber = rowNumbersByValue.get(value ?? '');
+      if (value !== null && otherRowNumber === undefined) {
         row[columnName] = value;
-        if (columnName !== 'driverName') seenValues.add(value);
+        if (columnName !== 'driverName') rowNumbersByValue.set(value, row.rowNumber);
       } else {
         errors.push({
           rowNumber: row.rowNumber,
           columnName,
           code: value === null ? explainInvalidCell(columnName, text) : 'VALUE_REPEATED',
           value: text,
+ otherRowNumber,
         });
       }
     }
     if (hasContent && ++dataRowCount > MAX_IMPORT_ROWS) throw new AppError('IMPORT_TOO_LARGE');
     if (hasContent && errors.length === previousErrorCount) rows.push(row);
   });
-  const ignoredHeaders = headers.filter((header, index) => header.trim() && !columns[index]);
+  const ignoredHeaders = headers.filter((text, index) => text.trim() && !columns[index]);
   return {
     rows,
     errors,
-    header: { rowNumber: headerIndex + 1, columns },
-    ignoredHeaders: ignoredHeaders.slice(0, 50).map((header) => header.trim().slice(0, 60)),
+    header,
+ sheetSelection,
+    ignoredHeaders: ignoredHeaders.slice(0, 50).map((text) => text.trim().slice(0, 60)),
   };
 }
 
@@ -151,8 +167,7 @@ function explainInvalidCell(columnName: ImportColumn, text: string): ImportError
   return isScientificNotation(text) ? 'NUMBER_ROUNDED' : CELL_RULES[columnName].errorCode;
 }
 
-export async function parseImportFile(content: Buffer): Promise<ParsedImport> {
-  return parseTable(
-    selectTable(await readTables(content, (table) => findHeaderRow(table).columnCount)),
-  );
+export async function parseImportFile(content: Buffer, sheetName?: string): Promise<ParsedImport> {
+  const sheets = await readTables(content, (table) => findHeaderRow(table).columnCount);
+  return parseTable(...selectSheet(sheets, sheetName));
 }

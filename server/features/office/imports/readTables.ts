@@ -7,12 +7,18 @@ import { createImportFailure } from './importErrors';
 /** Rows of cell texts. Row index 0 is row 1 of the spreadsheet. */
 export type Table = string[][];
 
+export interface Sheet {
+  /** Null for a CSV file. */
+  name: string | null;
+  table: Table;
+}
+
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 export const MAX_HEADER_ROW = 30;
 
-async function readWorkbook(content: Buffer): Promise<Table[]> {
+async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   let uncompressedBytes = 0;
   unzipSync(content, {
     filter(entry) {
@@ -24,13 +30,13 @@ async function readWorkbook(content: Buffer): Promise<Table[]> {
   const { default: readXlsxFile } = await import('read-excel-file/node');
   const sheets = await readXlsxFile(content);
   // Excel keeps 15 significant digits, so a longer number is reported as rounded.
-  return sheets.map(({ data }) =>
-    data.map((row) =>
+  return sheets.map(({ sheet, data }) => ({
+ name: sheet, table: data.map((row) =>
       row.map((cell) =>
         typeof cell === 'number' && cell >= 1e15 ? cell.toExponential() : String(cell ?? ''),
       ),
     ),
-  );
+  }));
 }
 
 /** The delimiter is the one under which `scoreTable` rates the first rows highest. */
@@ -54,9 +60,9 @@ function readDelimitedText(content: Buffer, scoreTable: (table: Table) => number
 export async function readTables(
   content: Buffer,
   scoreTable: (table: Table) => number,
-): Promise<Table[]> {
+): Promise<Sheet[]> {
   if (!content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE))
-    return [readDelimitedText(content, scoreTable)];
+    return [{ name: null, table: readDelimitedText(content, scoreTable) }];
   return readWorkbook(content).catch((error: unknown) => {
     throw error instanceof AppError
       ? error

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { ImportColumn } from '../../../../contracts/enums';
 import type { Executor } from '../../../database/database';
+import type { FleetState, StoredDriver, VehicleRecord } from './fleetState';
 import type { ImportRow } from './parseRows';
-import type { DriverRecord, FleetState, ImportPlan, VehicleRecord } from './planImport';
+import type { ImportPlan } from './planImport';
 
 /** Above this many changed rows the planner's statistics are refreshed at once. */
 const ANALYZE_THRESHOLD_ROWS = 1000;
@@ -17,17 +18,14 @@ export async function loadFleetState(executor: Executor, rows: ImportRow[]): Pro
       join users on phone = input join vehicles on vehicles.id = users.vehicle_id`.execute(
     executor,
   );
-  const { rows: drivers } = await sql<DriverRecord>`
-    select id, phone, name, vehicle_id from unnest(${phones}::text[]) as input join users on phone = input
-    union select id, phone, name, vehicle_id
-    from unnest(${vehicles.map((vehicle) => vehicle.assignedUserId)}::uuid[]) as input join users on id = input`.execute(
-    executor,
-  );
-  const { rows: retired } = await sql<{ phone: string }>`
-    select unnest(previous_phones) as phone from users where previous_phones is not null`.execute(
-    executor,
-  );
-  return { drivers, vehicles, retiredPhones: new Set(retired.map((row) => row.phone)) };
+  const { rows: drivers } = await sql<StoredDriver>`
+    select id, phone, name, vehicle_id, role, previous_phones
+      from unnest(${phones}::text[]) as input join users on phone = input
+    union select id, phone, name, vehicle_id, role, previous_phones
+      from unnest(${vehicles.map((vehicle) => vehicle.assignedUserId)}::uuid[]) as input join users on id = input
+    union select id, phone, name, vehicle_id, role, previous_phones
+      from users where previous_phones is not null`.execute(executor);
+  return { drivers, vehicles };
 }
 
 export async function applyImportPlan(

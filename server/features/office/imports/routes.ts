@@ -1,15 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import Type from 'typebox';
-import { ImportResult } from '../../../../contracts/schemas/vehicles';
+import { ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
 import { readMultipart } from '../../../http/multipart';
 import { importFleet } from './service';
-
-const ImportQuery = Type.Object(
-  { dryRun: Type.Optional(Type.Boolean()) },
-  { additionalProperties: false },
-);
 
 export function registerImportRoutes(api: Api, dependencies: Dependencies): void {
   api.post(
@@ -24,7 +19,7 @@ export function registerImportRoutes(api: Api, dependencies: Dependencies): void
     },
     async (request) => {
       const { file } = await readMultipart(request, buffer);
-      return importFleet(dependencies, request.actor.id, file, request.query.dryRun ?? false);
+      return importFleet(dependencies, request.actor.id, file, request.query);
     },
   );
 }

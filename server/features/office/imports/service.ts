@@ -1,6 +1,7 @@
-import type { ImportError, ImportResult } from '../../../../contracts/schemas/vehicles';
+import type { ImportError, ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
 import type { Dependencies } from '../../../config/dependencies';
 import { recordAuditEvents } from '../../../common/audit/repository';
+import { AppError } from '../../../utils/errors';
 import { lockFleet } from '../../registry/vehicles/repository';
 import { auditUpdates } from './auditUpdates';
 import { createImportFailure } from './importErrors';
@@ -17,21 +18,23 @@ function explainAbsentColumns(
   return error ? [{ rowNumber, columnName: error.columnName, code: 'COLUMN_MISSING' }] : errors;
 }
 
-/** Applies every row of `content` or none. With `isDryRun` it only reports the changes. */
+/** Applies every row of `content` or none. With `dryRun` it only reports the changes. */
 export async function importFleet(
   { database }: Dependencies,
   actorId: string,
   content: Buffer,
-  isDryRun: boolean,
+  query: ImportQuery,
 ): Promise<ImportResult> {
-  const { rows, errors, header, ignoredHeaders } = await parseImportFile(content);
-  const { changes } = await database.transaction().execute(async (transaction) => {
+  const { rows, errors, header, ignoredHeaders, sheetSelection } = await parseImportFile(content, query.sheetName);
+  const { changes, warnings, planHash } = await database.transaction().execute(async (transaction) => {
     await lockFleet(transaction);
     const state = await loadFleetState(transaction, rows);
     const plan = planImport(rows, state);
+    if (query.planHash !== undefined && query.planHash !== plan.planHash)
+ throw new AppError('STATUS_CONFLICT', { field: 'planHash' }, { message: 'planHash differs from the current plan; nothing was imported' });
     if (errors.length + plan.errors.length > 0)
-      throw createImportFailure([...errors, ...explainAbsentColumns(plan.errors, header)]);
-    if (!isDryRun && plan.changes.length > 0) {
+      throw createImportFailure([...errors, ...explainAbsentColumns(plan.errors, header)], sheetSelection);
+    if (!query.dryRun && plan.changes.length > 0) {
       await applyImportPlan(transaction, plan);
       await auditUpdates(transaction, actorId, state, plan);
       await recordAuditEvents(transaction, actorId, 'vehicles_imported', {
@@ -42,10 +45,12 @@ export async function importFleet(
   });
   const createdCount = changes.filter((change) => change.action === 'create').length;
   return {
+ ...sheetSelection, planHash,
     createdCount,
     updatedCount: changes.length - createdCount,
     unchangedCount: rows.length - changes.length,
     ignoredHeaders,
-    changes,
+    warnings,
+ changes,
   };
 }

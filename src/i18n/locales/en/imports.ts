@@ -17,6 +17,16 @@ export const imports = {
     failed_one: 'Nothing was imported. Fix {{count}} problem and choose the file again.',
     failed_other: 'Nothing was imported. Fix {{count}} problems and choose the file again.',
     unreadable: 'This file cannot be read. Save it as .xlsx without a password, or as CSV UTF-8.',
+    planChanged: 'Nothing was imported: a vehicle or driver in this list was changed after your preview. Check the new preview.',
+    sheet: 'Sheet',
+    sheetName: 'Sheet “{{sheetName}}”',
+    openAccount: 'Open this account',
+    warningCount_one: 'Check {{count}} doubtful value, listed first below.',
+    warningCount_other: 'Check {{count}} doubtful values, listed first below.',
+    warnings: {
+      IMEI_SUSPECT: 'This IMEI looks mistyped. Compare its 15 digits with the label on the tracker.',
+      STAFF_LINKED: 'This is the number of a staff account. The vehicle is linked to it.',
+    },
     row: 'Row {{rowNumber}}',
     actions: {
       create: 'New',
@@ -25,10 +35,11 @@ export const imports = {
     errors: {
       COLUMN_MISSING: "No column with this heading was found. Use the template's headings.",
       COLUMN_AMBIGUOUS: 'Two columns could be this one. Rename or remove one of them.',
-      SHEET_AMBIGUOUS: 'More than one sheet holds a list. Keep one sheet per file.',
+      SHEET_AMBIGUOUS: 'More than one sheet holds a list. Choose the one to import.',
+      SHEET_MISSING: 'The file has no sheet with this name.',
       QUOTE_UNCLOSED: 'A quotation mark is not closed. Remove it.',
       VALUE_MISSING: 'This row needs a value here.',
-      VALUE_REPEATED: 'This is already in an earlier row.',
+      VALUE_REPEATED: 'This is already in row {{otherRowNumber}}.',
       NUMBER_ROUNDED: 'Excel has rounded this number. Format the column as Text and type it again.',
       TEXT_ENCODING_LOST:
         'These letters were lost in saving. Save the original as .xlsx or CSV UTF-8.',
@@ -37,10 +48,12 @@ export const imports = {
       LEADING_ZERO_LOST:
         'The saved ID starts with 0, which Excel has dropped. Format the column as Text.',
       PHONE_INVALID: 'This is not a 10-digit mobile number.',
-      PHONE_RETIRED: 'This driver has moved to a new number. Put the new one in your list.',
+      PHONE_RETIRED: 'This is an old number of {{person}}. Put the new one in your list. If someone else has it now, make this change on their page.',
+      PHONE_CHANGED: 'This vehicle’s driver is saved as {{person}}. Use “Move to a new number” on their account, so that coins and documents go with them. If this is another person, unlink the vehicle first.',
+      STAFF_ACCOUNT: '{{person}} is a staff account, which a list cannot rename. Correct the number or the name.',
       NAME_INVALID: 'A name needs 2 to 60 characters.',
-      TRACKER_IN_USE: 'Another vehicle uses this tracker.',
-      DRIVER_HAS_VEHICLE: 'This driver has another vehicle. Unlink it first.',
+      TRACKER_IN_USE: 'Vehicle {{otherRegistrationNo}} uses this tracker.',
+      DRIVER_HAS_VEHICLE: 'This driver has vehicle {{otherRegistrationNo}}. Unlink it first.',
     },
   },
 };

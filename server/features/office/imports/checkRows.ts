@@ -1,0 +1,139 @@
+import type { ImportChange, ImportError, ImportWarning } from '../../../../contracts/schemas/imports';
+import type { DriverRecord, RowMatch, VehicleRecord } from './fleetState';
+import type { ImportRow } from './parseRows';
+
+type RowFault = Pick<ImportError, 'code' | 'account'> & Pick<ImportWarning, 'columnName'>;
+
+const IMEI_LENGTH = 15;
+
+/** Ignores case, spacing, punctuation and nukta. An empty name equals no name. */
+function isSameName(firstName = '', secondName = ''): boolean {
+  const [firstKey, secondKey] = [firstName, secondName].map((name) =>
+    name.normalize('NFKD').toLowerCase().replace(/\u093c|[^\p{L}\p{M}\p{N}]/gu, ''),
+  );
+  return firstKey !== '' && firstKey === secondKey;
+}
+
+function isRoundedFrom(storedId: string, importedId: string): boolean {
+  const zeroCount = /0{5,}$/.exec(importedId)?.[0].length ?? 0;
+  return (
+    zeroCount > 0 &&
+    importedId !== storedId &&
+    Math.abs(Number(importedId) - Number(storedId)) < 10 ** zeroCount
+  );
+}
+
+/** True for 15 digits with a wrong Luhn check digit, and for one digit too few or too many. */
+function isSuspectImei(deviceId: string): boolean {
+  if (!/^\d+$/.test(deviceId) || Math.abs(deviceId.length - IMEI_LENGTH) > 1) return false;
+  const checksum = Array.from(deviceId, (digit, index) => Number(digit) * (1 + (index % 2))).reduce(
+    (sum, product) => sum + (product > 9 ? product - 9 : product),
+    0,
+  );
+  return deviceId.length !== IMEI_LENGTH || checksum % 10 !== 0;
+}
+
+function toAccount({ id, name, phone }: DriverRecord): ImportError['account'] {
+  return { id, name, phone };
+}
+
+function findAccountFault(
+  { driverPhone, driverName, registrationNo }: ImportRow,
+  { linkedDriver, namedDriver, formerPhoneOwner, isLinkedDriverListed }: RowMatch,
+): RowFault | undefined {
+  if (!driverPhone) return undefined;
+  const changesName = driverName !== undefined && driverName !== namedDriver?.name;
+  const changesLink = registrationNo !== undefined && driverPhone !== linkedDriver?.phone;
+
+  if (formerPhoneOwner && (!namedDriver || changesName || changesLink)) {
+    // Whoever holds a lost SIM can create its account. Only staff can give that account a vehicle.
+    const isPhoneReassigned =
+      Boolean(namedDriver?.vehicleId) &&
+      linkedDriver?.id !== formerPhoneOwner.id &&
+      !isSameName(driverName, formerPhoneOwner.name);
+    if (!isPhoneReassigned)
+      return { columnName: 'driverPhone', code: 'PHONE_RETIRED', account: toAccount(formerPhoneOwner) };
+  }
+  if (namedDriver?.role === 'staff' && changesName)
+    return { columnName: 'driverName', code: 'STAFF_ACCOUNT', account: toAccount(namedDriver) };
+  // A file that lists both numbers describes two drivers with the same name.
+  if (
+    linkedDriver &&
+    changesLink &&
+    !isLinkedDriverListed &&
+    isSameName(driverName ?? namedDriver?.name, linkedDriver.name)
+  ) {
+    return { columnName: 'driverPhone', code: 'PHONE_CHANGED', account: toAccount(linkedDriver) };
+  }
+  return undefined;
+}
+
+function findValueFault(row: ImportRow, { vehicle, linkedDriver }: RowMatch): RowFault | undefined {
+  if (row.trackerDeviceId && !row.registrationNo)
+    return { columnName: 'registrationNo', code: 'VALUE_MISSING' };
+  if (row.registrationNo && !vehicle && !row.trackerDeviceId)
+    return { columnName: 'trackerDeviceId', code: 'VALUE_MISSING' };
+  if (row.driverName && !row.driverPhone && row.driverName !== linkedDriver?.name)
+    return { columnName: 'driverPhone', code: 'VALUE_MISSING' };
+  if (
+    vehicle?.trackerDeviceId.startsWith('0') &&
+    row.trackerDeviceId === vehicle.trackerDeviceId.replace(/^0+/, '')
+  ) {
+    return { columnName: 'trackerDeviceId', code: 'LEADING_ZERO_LOST' };
+  }
+  if (vehicle && isRoundedFrom(vehicle.trackerDeviceId, row.trackerDeviceId ?? ''))
+    return { columnName: 'trackerDeviceId', code: 'NUMBER_ROUNDED' };
+  return undefined;
+}
+
+/** Returns the error that keeps `row` from being applied to the stored records in `match`. */
+export function findRowError(row: ImportRow, match: RowMatch): ImportError | undefined {
+  const fault = findAccountFault(row, match) ?? findValueFault(row, match);
+  return fault && { ...fault, rowNumber: row.rowNumber, value: row[fault.columnName] };
+}
+
+export function findWarnings({ rowNumber, fields }: ImportChange, { namedDriver }: RowMatch): ImportWarning[] {
+  return fields.flatMap(({ columnName, newValue: value }): ImportWarning[] => {
+    if (columnName === 'trackerDeviceId' && isSuspectImei(value))
+      return [{ rowNumber, columnName, code: 'IMEI_SUSPECT', value }];
+    if (columnName === 'driverPhone' && namedDriver?.role === 'staff')
+      return [{ rowNumber, columnName, code: 'STAFF_LINKED', value }];
+    return [];
+  });
+}
+
+/** Reports each tracker and driver that two vehicles would share once `plannedRows` are applied. */
+export function findConflicts(
+  storedVehicles: VehicleRecord[],
+  plannedRows: Map<VehicleRecord, ImportRow>,
+): ImportError[] {
+  const plannedIds = new Set(Array.from(plannedRows.keys(), (vehicle) => vehicle.id));
+  const finalVehicles = [
+    ...storedVehicles.filter((vehicle) => !plannedIds.has(vehicle.id)),
+    ...plannedRows.keys(),
+  ];
+  const checks = [
+    ['trackerDeviceId', 'trackerDeviceId', 'TRACKER_IN_USE'],
+    ['assignedUserId', 'driverPhone', 'DRIVER_HAS_VEHICLE'],
+  ] as const;
+  return checks.flatMap(([field, columnName, code]) => {
+    // The parser refuses repeated cells, so a conflict is with a vehicle that keeps a stored value.
+    const vehiclesByKeptValue = new Map(
+      finalVehicles
+        .filter((vehicle) => !plannedRows.get(vehicle)?.[columnName])
+        .map((vehicle) => [vehicle[field], vehicle]),
+    );
+    return [...plannedRows].flatMap(([vehicle, row]) => {
+      const value = row[columnName];
+      const otherVehicle = value && vehiclesByKeptValue.get(vehicle[field]);
+      if (!otherVehicle) return [];
+      return {
+        rowNumber: row.rowNumber,
+        columnName,
+        code,
+        value,
+        otherRegistrationNo: otherVehicle.registrationNo,
+      };
+    });
+  });
+}
