@@ -1,4 +1,8 @@
-import type { ImportChange, ImportError, ImportWarning } from '../../../../contracts/schemas/imports';
+import type {
+  ImportChange,
+  ImportError,
+  ImportWarning,
+} from '../../../../contracts/schemas/imports';
 import type { DriverRecord, RowMatch, VehicleRecord } from './fleetState';
 import type { ImportRow } from './parseRows';
 
@@ -9,7 +13,10 @@ const IMEI_LENGTH = 15;
 /** Ignores case, spacing, punctuation and nukta. An empty name equals no name. */
 function isSameName(firstName = '', secondName = ''): boolean {
   const [firstKey, secondKey] = [firstName, secondName].map((name) =>
-    name.normalize('NFKD').toLowerCase().replace(/\u093c|[^\p{L}\p{M}\p{N}]/gu, ''),
+    name
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/\u093c|[^\p{L}\p{M}\p{N}]/gu, ''),
   );
   return firstKey !== '' && firstKey === secondKey;
 }
@@ -52,7 +59,11 @@ function findAccountFault(
       linkedDriver?.id !== formerPhoneOwner.id &&
       !isSameName(driverName, formerPhoneOwner.name);
     if (!isPhoneReassigned)
-      return { columnName: 'driverPhone', code: 'PHONE_RETIRED', account: toAccount(formerPhoneOwner) };
+      return {
+        columnName: 'driverPhone',
+        code: 'PHONE_RETIRED',
+        account: toAccount(formerPhoneOwner),
+      };
   }
   if (namedDriver?.role === 'staff' && changesName)
     return { columnName: 'driverName', code: 'STAFF_ACCOUNT', account: toAccount(namedDriver) };
@@ -92,7 +103,10 @@ export function findRowError(row: ImportRow, match: RowMatch): ImportError | und
   return fault && { ...fault, rowNumber: row.rowNumber, value: row[fault.columnName] };
 }
 
-export function findWarnings({ rowNumber, fields }: ImportChange, { namedDriver }: RowMatch): ImportWarning[] {
+export function findWarnings(
+  { rowNumber, fields }: ImportChange,
+  { namedDriver }: RowMatch,
+): ImportWarning[] {
   return fields.flatMap(({ columnName, newValue: value }): ImportWarning[] => {
     if (columnName === 'trackerDeviceId' && isSuspectImei(value))
       return [{ rowNumber, columnName, code: 'IMEI_SUSPECT', value }];

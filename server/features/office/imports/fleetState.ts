@@ -45,7 +45,9 @@ export function createRowMatcher(
   { drivers, vehicles }: FleetState,
 ): (row: ImportRow) => RowMatch {
   const listedPhones = new Set(rows.map((row) => row.driverPhone));
-  const vehiclesByRegistration = new Map(vehicles.map((vehicle) => [vehicle.registrationNo, vehicle]));
+  const vehiclesByRegistration = new Map(
+    vehicles.map((vehicle) => [vehicle.registrationNo, vehicle]),
+  );
   const driversById = new Map(drivers.map((driver) => [driver.id, driver]));
   const driversByPhone = new Map(drivers.map((driver) => [driver.phone, driver]));
   const driversByPreviousPhone = new Map(

@@ -73,7 +73,9 @@ function selectSheet(sheets: Sheet[], sheetName: string | undefined): [Table, Sh
   const sheetNames = candidates.flatMap(({ name }) => name ?? []);
   const isAmbiguous = sheetName === undefined && candidates.length > 1;
   const sheet =
-    sheetName === undefined ? (candidates[0] ?? sheets[0]) : sheets.find(({ name }) => name === sheetName);
+    sheetName === undefined
+      ? (candidates[0] ?? sheets[0])
+      : sheets.find(({ name }) => name === sheetName);
   if (sheet && !isAmbiguous) return [sheet.table, { sheetName: sheet.name, sheetNames }];
   const code = isAmbiguous ? 'SHEET_AMBIGUOUS' : 'SHEET_MISSING';
   throw createImportFailure(
@@ -82,7 +84,10 @@ function selectSheet(sheets: Sheet[], sheetName: string | undefined): [Table, Sh
   );
 }
 
-function findHeaderErrors(headers: string[], { rowNumber, columns }: ParsedImport['header']): ImportError[] {
+function findHeaderErrors(
+  headers: string[],
+  { rowNumber, columns }: ParsedImport['header'],
+): ImportError[] {
   const hasKeyColumn =
     columns.includes('registrationNo') ||
     (columns.includes('driverPhone') && !columns.includes('trackerDeviceId'));
@@ -90,7 +95,9 @@ function findHeaderErrors(headers: string[], { rowNumber, columns }: ParsedImpor
   return IMPORT_COLUMNS.flatMap((columnName): ImportError[] => {
     const matchingHeaders = headers.filter((_header, index) => columns[index] === columnName);
     if (matchingHeaders.length > 1)
-      return [{ rowNumber, columnName, code: 'COLUMN_AMBIGUOUS', value: matchingHeaders.join(', ') }];
+      return [
+        { rowNumber, columnName, code: 'COLUMN_AMBIGUOUS', value: matchingHeaders.join(', ') },
+      ];
     const isRequired = columnName === 'registrationNo' || columnName === 'trackerDeviceId';
     return !isUsable && isRequired && !columns.includes(columnName)
       ? [{ rowNumber, columnName, code: 'COLUMN_MISSING' }]
@@ -145,7 +152,7 @@ function parseTable(table: Table, sheetSelection: SheetSelection): ParsedImport 
           columnName,
           code: value === null ? explainInvalidCell(columnName, text) : 'VALUE_REPEATED',
           value: text,
- otherRowNumber,
+          otherRowNumber,
         });
       }
     }
@@ -157,7 +164,7 @@ function parseTable(table: Table, sheetSelection: SheetSelection): ParsedImport 
     rows,
     errors,
     header,
- sheetSelection,
+    sheetSelection,
     ignoredHeaders: ignoredHeaders.slice(0, 50).map((text) => text.trim().slice(0, 60)),
   };
 }

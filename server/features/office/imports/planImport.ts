@@ -1,8 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { ImportColumn } from '../../../../contracts/enums';
-import type { ImportChange, ImportError, ImportWarning } from '../../../../contracts/schemas/imports';
+import type {
+  ImportChange,
+  ImportError,
+  ImportWarning,
+} from '../../../../contracts/schemas/imports';
 import { findConflicts, findRowError, findWarnings } from './checkRows';
-import { createRowMatcher, type DriverRecord, type FleetState, type VehicleRecord } from './fleetState';
+import {
+  createRowMatcher,
+  type DriverRecord,
+  type FleetState,
+  type VehicleRecord,
+} from './fleetState';
 import type { ImportRow } from './parseRows';
 
 export interface ImportPlan {
@@ -80,8 +89,9 @@ export function planImport(rows: ImportRow[], state: FleetState): ImportPlan {
   }
   const errors = [...rowErrors, ...findConflicts(state.vehicles, plannedRows)];
   return {
- planHash: hash.update(JSON.stringify(errors)).digest('hex'),
- errors, warnings,
+    planHash: hash.update(JSON.stringify(errors)).digest('hex'),
+    errors,
+    warnings,
     changes,
     drivers,
     vehicles: [...plannedRows.keys()],

@@ -31,7 +31,8 @@ async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   const sheets = await readXlsxFile(content);
   // Excel keeps 15 significant digits, so a longer number is reported as rounded.
   return sheets.map(({ sheet, data }) => ({
- name: sheet, table: data.map((row) =>
+    name: sheet,
+    table: data.map((row) =>
       row.map((cell) =>
         typeof cell === 'number' && cell >= 1e15 ? cell.toExponential() : String(cell ?? ''),
       ),

@@ -28,6 +28,18 @@ export async function loadFleetState(executor: Executor, rows: ImportRow[]): Pro
   return { drivers, vehicles };
 }
 
+/** Locks those of `drivers` whose name and role are still as given, and returns their count. */
+export async function lockUnchangedDrivers(
+  transaction: Executor,
+  drivers: StoredDriver[],
+): Promise<number> {
+  const { rows } = await sql`
+    select id from json_to_recordset(${JSON.stringify(drivers)}) as input(id uuid, name text, role text)
+    join users using (id) where users.name = input.name and users.role::text = input.role
+    for no key update of users`.execute(transaction);
+  return rows.length;
+}
+
 export async function applyImportPlan(
   transaction: Executor,
   { drivers, vehicles }: ImportPlan,

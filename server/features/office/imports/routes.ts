@@ -19,7 +19,7 @@ export function registerImportRoutes(api: Api, dependencies: Dependencies): void
     },
     async (request) => {
       const { file } = await readMultipart(request, buffer);
-      return importFleet(dependencies, request.actor.id, file, request.query);
+      return importFleet(dependencies, request.actor, file, request.query);
     },
   );
 }

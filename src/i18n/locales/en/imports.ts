@@ -17,14 +17,16 @@ export const imports = {
     failed_one: 'Nothing was imported. Fix {{count}} problem and choose the file again.',
     failed_other: 'Nothing was imported. Fix {{count}} problems and choose the file again.',
     unreadable: 'This file cannot be read. Save it as .xlsx without a password, or as CSV UTF-8.',
-    planChanged: 'Nothing was imported: a vehicle or driver in this list was changed after your preview. Check the new preview.',
+    planChanged:
+      'Nothing was imported: a vehicle or driver in this list was changed after your preview. Check the new preview.',
     sheet: 'Sheet',
     sheetName: 'Sheet “{{sheetName}}”',
     openAccount: 'Open this account',
     warningCount_one: 'Check {{count}} doubtful value, listed first below.',
     warningCount_other: 'Check {{count}} doubtful values, listed first below.',
     warnings: {
-      IMEI_SUSPECT: 'This IMEI looks mistyped. Compare its 15 digits with the label on the tracker.',
+      IMEI_SUSPECT:
+        'This IMEI looks mistyped. Compare its 15 digits with the label on the tracker.',
       STAFF_LINKED: 'This is the number of a staff account. The vehicle is linked to it.',
     },
     row: 'Row {{rowNumber}}',
@@ -48,9 +50,12 @@ export const imports = {
       LEADING_ZERO_LOST:
         'The saved ID starts with 0, which Excel has dropped. Format the column as Text.',
       PHONE_INVALID: 'This is not a 10-digit mobile number.',
-      PHONE_RETIRED: 'This is an old number of {{person}}. Put the new one in your list. If someone else has it now, make this change on their page.',
-      PHONE_CHANGED: 'This vehicle’s driver is saved as {{person}}. Use “Move to a new number” on their account, so that coins and documents go with them. If this is another person, unlink the vehicle first.',
-      STAFF_ACCOUNT: '{{person}} is a staff account, which a list cannot rename. Correct the number or the name.',
+      PHONE_RETIRED:
+        'This is an old number of {{person}}. Put the new one in your list. If someone else has it now, make this change on their page.',
+      PHONE_CHANGED:
+        'This vehicle’s driver is saved as {{person}}. Use “Move to a new number” on their account, so that coins and documents go with them. If this is another person, unlink the vehicle first.',
+      STAFF_ACCOUNT:
+        '{{person}} is a staff account, which a list cannot rename. Correct the number or the name.',
       NAME_INVALID: 'A name needs 2 to 60 characters.',
       TRACKER_IN_USE: 'Vehicle {{otherRegistrationNo}} uses this tracker.',
       DRIVER_HAS_VEHICLE: 'This driver has vehicle {{otherRegistrationNo}}. Unlink it first.',
