@@ -25,7 +25,8 @@ export function registerAccessControl(
   { loadSession, loadIngestKey, metricsToken }: AccessControlOptions,
 ): void {
   async function authenticateUser(request: FastifyRequest): Promise<void> {
-    const actor = await loadSession(requireTokenHash(getBearerToken(request)));
+    const loadActor = request.routeOptions.config.loadActor ?? loadSession;
+    const actor = await loadActor(requireTokenHash(getBearerToken(request)), request);
     if (!actor) throw new AppError('UNAUTHENTICATED');
     request.actor = actor;
   }

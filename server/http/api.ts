@@ -15,6 +15,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. A route without it fails at start-up. */
     access?: Access;
+    /** Replaces the session lookup, for a route that loads its data in the same query. */
+    loadActor?(tokenHash: string, request: FastifyRequest): Promise<Actor | undefined>;
     /** Requests that the handler may process at once before the route answers 503. */
     maxConcurrency?: number;
     /** Successful requests are counted in the metrics but not logged. */

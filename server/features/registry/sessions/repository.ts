@@ -8,14 +8,17 @@ import type { Database, Executor } from '../../../database/database';
 import type { Clock } from '../../../config/dependencies';
 import { generateToken, hashToken } from '../../../utils/secrets';
 
-const selectActors = prepareStatement<Actor & { ordinality: number }>(
-  'load_actors',
-  `
+/** Selects the user of each valid session. `$1` is the token hashes and `$2` the current time. */
+export const SELECT_ACTORS_SQL = `
   select input.ordinality, users.id, users.role
   from unnest((select $1::bytea[])) with ordinality as input(token_hash)
   join sessions using (token_hash)
   join users on users.id = sessions.user_id
-  where sessions.expires_at > (select $2::timestamptz)`,
+  where sessions.expires_at > (select $2::timestamptz)`;
+
+const selectActors = prepareStatement<Actor & { ordinality: number }>(
+  'load_actors',
+  SELECT_ACTORS_SQL,
 );
 
 export function createSessionLoader(

@@ -17,12 +17,11 @@ function getTodayDistance(snapshot: Snapshot, isForDriver: boolean, nowMs: numbe
 }
 
 export function presentSnapshot(
-  vehicleId: string,
   snapshot: Snapshot,
   isForDriver: boolean,
   nowMs: number,
 ): Telemetry {
-  const { socPct, kmPerPct, chargePctPerMinute, isCharging } = snapshot;
+  const { vehicleId, socPct, kmPerPct, chargePctPerMinute, isCharging } = snapshot;
 
   // Most times in a snapshot are equal, and formatting them dominates the cost of a poll.
   let lastTimeMs: number | null = null;

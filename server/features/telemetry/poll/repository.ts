@@ -1,10 +1,15 @@
 import { sql, type Selectable } from 'kysely';
+import { toTimestamp } from '../../../../contracts/calendar';
+import type { Clock } from '../../../config/dependencies';
 import { createBatchLoader } from '../../../database/batchLoader';
 import type { Database } from '../../../database/database';
 import { prepareStatement } from '../../../database/preparedStatements';
 import type { Tables } from '../../../database/tables';
+import type { Actor } from '../../../utils/authorization';
+import { SELECT_ACTORS_SQL } from '../../registry/sessions/repository';
 
 const SNAPSHOT_COLUMNS = [
+  'vehicleId',
   'registrationNo',
   'assignedUserId',
   'socPct',
@@ -46,22 +51,37 @@ function unpackSnapshot(values: unknown[]): Snapshot {
   return snapshot as Snapshot;
 }
 
-export function createSnapshotLoader(
+/** One JSON array per row is parsed faster than a text column per value. */
+const PACKED_SNAPSHOT = sql`json_build_array(${sql.join(SNAPSHOT_COLUMNS.map((column) => sql.ref(column)))}) as "values"`;
+
+export function findSnapshot(database: Database, vehicleId: string): Promise<Snapshot | undefined> {
+  return database
+    .selectFrom('vehicles')
+    .innerJoin('telemetrySnapshots', 'vehicleId', 'vehicles.id')
+    .select(SNAPSHOT_COLUMNS)
+    .where('vehicles.id', '=', vehicleId)
+    .executeTakeFirst();
+}
+
+/** Loads a session's user and their own vehicle's snapshot at once, which saves a poll one query. */
+export function createPollLoader(
   database: Database,
-): (vehicleId: string) => Promise<Snapshot | undefined> {
-  // One JSON array per row is parsed faster than a text column per value.
-  const text = sql`
-    select input.ordinality, json_build_array(${sql.join(SNAPSHOT_COLUMNS.map((column) => sql.ref(column)))}) as "values"
-    from unnest((select $1::uuid[])) with ordinality as input(id)
-    join vehicles using (id)
-    join telemetry_snapshots on vehicle_id = input.id`.compile(database).sql;
-  const selectSnapshots = prepareStatement<{ ordinality: number; values: unknown[] }>(
-    'load_snapshots',
-    text,
+  clock: Clock,
+): (tokenHash: string) => Promise<{ actor: Actor; ownSnapshot: Snapshot | null } | undefined> {
+  const selectRows = prepareStatement<Actor & { ordinality: number; values: unknown[] | null }>(
+    'load_polls',
+    sql`
+      select actor.*, (
+        select ${PACKED_SNAPSHOT} from vehicles join telemetry_snapshots on vehicle_id = vehicles.id
+        where assigned_user_id = actor.id
+      ) from (${sql.raw(SELECT_ACTORS_SQL)}) as actor`.compile(database).sql,
   );
-  const loadRow = createBatchLoader((vehicleIds) => selectSnapshots(database, [vehicleIds]));
-  return async (vehicleId) => {
-    const row = await loadRow(vehicleId);
-    return row && unpackSnapshot(row.values);
-  };
+  return createBatchLoader(async (tokenHashes) => {
+    const rows = await selectRows(database, [tokenHashes, toTimestamp(clock.now())]);
+    return rows.map(({ ordinality, id, role, values }) => ({
+      ordinality,
+      actor: { id, role },
+      ownSnapshot: values && unpackSnapshot(values),
+    }));
+  });
 }

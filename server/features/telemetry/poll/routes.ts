@@ -7,7 +7,14 @@ import { requireFound } from '../../../utils/errors';
 import type { Api } from '../../../http/api';
 import { getHistory } from '../history/service';
 import { presentSnapshot } from './presentSnapshot';
-import { createSnapshotLoader, type Snapshot } from './repository';
+import { createPollLoader, findSnapshot, type Snapshot } from './repository';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the poll: the snapshot of the actor's own vehicle. */
+    ownSnapshot: Snapshot | null;
+  }
+}
 
 function requireReadable(actor: Actor, snapshot: Snapshot | undefined): Snapshot {
   assertOwnerOrStaff(actor, snapshot?.assignedUserId ?? null);
@@ -21,7 +28,8 @@ const removeRedundantHeaders: onSendHookHandler = (_request, reply, _payload, do
 };
 
 export function registerTelemetryRoutes(api: Api, { database, clock }: Dependencies): void {
-  const loadSnapshot = createSnapshotLoader(database);
+  const loadPoll = createPollLoader(database, clock);
+  api.decorateRequest('ownSnapshot', null);
 
   api.get(
     '/vehicles/:id/telemetry',
@@ -29,6 +37,11 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
       config: {
         access: 'user',
         isHighVolume: true,
+        async loadActor(tokenHash, request) {
+          const poll = await loadPoll(tokenHash);
+          request.ownSnapshot = poll?.ownSnapshot ?? null;
+          return poll?.actor;
+        },
       },
       onSend: removeRedundantHeaders,
       schema: {
@@ -37,9 +50,16 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
         response: { 200: Telemetry },
       },
     },
-    async ({ actor, params }) => {
-      const snapshot = requireReadable(actor, await loadSnapshot(params.id));
-      return presentSnapshot(params.id, snapshot, actor.role === 'driver', clock.now());
+    async ({ actor, params, ownSnapshot }) => {
+      const snapshot =
+        ownSnapshot?.vehicleId === params.id
+          ? ownSnapshot
+          : await findSnapshot(database, params.id);
+      return presentSnapshot(
+        requireReadable(actor, snapshot),
+        actor.role === 'driver',
+        clock.now(),
+      );
     },
   );
 
@@ -55,7 +75,7 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
       },
     },
     async ({ actor, params, query }) => {
-      const { linkedAtMs } = requireReadable(actor, await loadSnapshot(params.id));
+      const { linkedAtMs } = requireReadable(actor, await findSnapshot(database, params.id));
       const visibleFromMs = actor.role === 'driver' ? linkedAtMs : 0;
       return getHistory(database, params.id, query.period ?? 'day', visibleFromMs, clock.now());
     },

@@ -59,7 +59,7 @@ export function decodeNativeReport(input: unknown): DecodedReport {
     lat,
     lng,
     speedKph: readNumber(fields.speedKph),
-    fixAtMs: readTimeMs(fields.fixAt),
+    fixAtMs: fields.fixAt === fields.reportedAt ? undefined : readTimeMs(fields.fixAt),
   };
 }
 
