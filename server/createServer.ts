@@ -7,7 +7,7 @@ import { AppError } from './utils/errors';
 import { DOCUMENT_ROUTES } from './features/documents/routes';
 import { OFFICE_ROUTES } from './features/office/routes';
 import { REGISTRY_ROUTES } from './features/registry/routes';
-import { createSessionLoader } from './features/registry/sessions/repository';
+import { createSessionAuthenticator } from './features/registry/sessions/service';
 import { REWARD_ROUTES } from './features/rewards/routes';
 import { createIngestKeyLoader } from './features/telemetry/ingestion/keys/repository';
 import { TELEMETRY_ROUTES } from './features/telemetry/routes';
@@ -35,7 +35,7 @@ const SOCKET_IDLE_TIMEOUT_MS = 75 * SECOND_MS;
 
 /** Assembles the HTTP server from `dependencies`. It does not listen. */
 export async function createServer(dependencies: Dependencies): Promise<Api> {
-  const { clock, config, database, logger } = dependencies;
+  const { config, database, logger } = dependencies;
   const options: FastifyServerOptions & { https?: object } = {
     https: config.tls,
     trustProxy: config.trustedProxies ?? false,
@@ -58,7 +58,7 @@ export async function createServer(dependencies: Dependencies): Promise<Api> {
   registerTransportSecurity(api, config);
   registerLoadShedding(api, database);
   registerAccessControl(api, {
-    loadSession: createSessionLoader(database, clock),
+    loadSession: createSessionAuthenticator(dependencies),
     loadIngestKey: createIngestKeyLoader(database),
     metricsToken: config.metricsToken,
   });

@@ -1,21 +1,36 @@
 import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import type { FastifyRequest } from 'fastify';
 import type { Api } from './api';
 
 const CONTENT_HASHED_FILE = /[.-][0-9a-f]{32}\b/;
+const PAGE_URL = /^(\/[\w-]+)+\/?(\?|$)/;
 
 /** Converts a Leaflet URL template, which may have an `{s}` subdomain, to a CSP source. */
 function getTileSource(mapTileUrl: string): string {
   return new URL(mapTileUrl.replace('{s}', '*')).origin;
 }
 
-/** Serves the exported single-page app in `appDirectory` at `/app`. */
+/** True for a browser navigation that the API could only answer with a JSON 404 or 401. */
+function isMisdirectedNavigation(request: FastifyRequest): boolean {
+  const { accept, authorization } = request.headers;
+  if (authorization || request.method !== 'GET' || !accept?.startsWith('text/html')) return false;
+  const { access } = request.routeOptions.config;
+  return request.is404 || access === 'user' || access === 'staff';
+}
+
+/** Serves the single-page app in `appDirectory` at `/app`, and redirects other page URLs to it. */
 export async function registerBrowserApp(
   api: Api,
   appDirectory: string,
   mapTileUrl: string | null,
 ): Promise<void> {
+  api.addHook('onRequest', (request, reply, done) => {
+    if (!isMisdirectedNavigation(request)) return done();
+    reply.redirect(PAGE_URL.test(request.url) ? `/app${request.url}` : '/app/');
+  });
+
   await api.register(async (appScope) => {
     await appScope.register(helmet, {
       contentSecurityPolicy: {

@@ -17,6 +17,7 @@ export interface RegistryTables {
     deletionRequestedAt: string | null;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
+  revokedSessions: RegistryTables['sessions'] & { revokedAt: Generated<string> };
   signInStates: {
     phoneHash: Buffer;
     failureCount: Generated<number>;

@@ -10,8 +10,8 @@ const { anonymous, clock, smsGateway, generatePhone } = server;
 const requestCode = (phone, language) => anonymous.post('/auth/code', { phone, language });
 const verifyCode = (phone, code = smsGateway.getLastCode(phone)) =>
   anonymous.post('/auth/verify', { phone, code });
-const verifyWrongCode = (phone) =>
-  verifyCode(phone, smsGateway.getLastCode(phone) === '000000' ? '000001' : '000000');
+const getWrongCode = (phone) => (smsGateway.getLastCode(phone) === '000000' ? '000001' : '000000');
+const verifyWrongCode = (phone) => verifyCode(phone, getWrongCode(phone));
 
 describe('codes', () => {
   it('creates a driver for a new number, whatever role the request claims', async () => {
@@ -53,10 +53,23 @@ describe('codes', () => {
     const phone = generatePhone();
     await requestCode(phone);
     clock.offsetMs = 10 * MINUTE_MS;
-    expect((await verifyCode(phone)).body).toMatchObject({
-      code: 'CODE_INCORRECT',
-      message: 'Code incorrect',
-    });
+    expect(await verifyCode(phone)).toMatchObject({ status: 401, body: { code: 'CODE_EXPIRED' } });
+  });
+
+  it('counts no failure while the number has no valid code', async () => {
+    const [unknownPhone, expiredPhone] = [generatePhone(), generatePhone()];
+    await requestCode(expiredPhone);
+    clock.offsetMs = 10 * MINUTE_MS;
+    for (const phone of [unknownPhone, expiredPhone]) {
+      for (let attempt = 0; attempt < 6; attempt += 1)
+        expect((await verifyCode(phone, '000000')).body.code).toBe('CODE_EXPIRED');
+      await requestCode(phone);
+      expect((await verifyWrongCode(phone)).body).toEqual({
+        code: 'CODE_INCORRECT',
+        message: 'Code incorrect',
+        remainingAttempts: 4,
+      });
+    }
   });
 
   it('allows a resend after 30 seconds and keeps the earlier code valid', async () => {
@@ -91,6 +104,67 @@ describe('codes', () => {
       body: { code: 'SMS_FAILED', mayHaveBeenSent: true, resendAt: expect.any(String) },
     });
     expect((await verifyCode(phone)).status).toBe(200);
+  });
+});
+
+describe('a repeated verification', () => {
+  const KEY = 'verification-key';
+  const verifyWithKey = async (phone, key = KEY, code = smsGateway.getLastCode(phone)) =>
+    (
+      await server.api.inject({
+        method: 'POST',
+        url: '/auth/verify',
+        headers: { 'idempotency-key': key },
+        payload: { phone, code },
+      })
+    ).json();
+
+  async function signInWithKey() {
+    const phone = generatePhone();
+    await requestCode(phone);
+    return { phone, ...(await verifyWithKey(phone)) };
+  }
+
+  it('returns the same session, also after the code expired, and stores no secret', async () => {
+    const phone = generatePhone();
+    await requestCode(phone);
+    const [session, ...repeats] = await runConcurrently(8, () => verifyWithKey(phone));
+    clock.offsetMs = 11 * MINUTE_MS;
+    expect([...repeats, await verifyWithKey(phone)]).toEqual(Array(8).fill(session));
+    expect((await new ApiClient(server.url, session.token).get('/me')).body.phone).toBe(phone);
+
+    const dump = await server.dumpDatabase();
+    for (const secret of [session.token, KEY])
+      expect(dump).not.toMatch(new RegExp(`${secret}|${Buffer.from(secret).toString('hex')}`));
+    expect(dump).not.toMatch(new RegExp(`[(,"]${smsGateway.getLastCode(phone)}[,)"]`));
+  });
+
+  it('needs the same key, within an hour', async () => {
+    const { phone } = await signInWithKey();
+    expect((await verifyWithKey(phone, 'another-key')).code).toBe('CODE_EXPIRED');
+    expect((await verifyCode(phone)).body.code).toBe('CODE_EXPIRED');
+    clock.offsetMs = HOUR_MS;
+    expect((await verifyWithKey(phone)).code).toBe('CODE_EXPIRED');
+  });
+
+  it('counts a wrong code as a failure', async () => {
+    const { phone } = await signInWithKey();
+    expect(await verifyWithKey(phone, KEY, getWrongCode(phone))).toMatchObject({
+      code: 'CODE_INCORRECT',
+      remainingAttempts: 4,
+    });
+  });
+
+  it('does not restore a session that has ended', async () => {
+    const { phone, token } = await signInWithKey();
+    await new ApiClient(server.url, token).post('/auth/sign-out');
+    expect((await verifyWithKey(phone)).code).toBe('CODE_EXPIRED');
+  });
+
+  it('gives two numbers that use one key separate sessions', async () => {
+    const [first, second] = [await signInWithKey(), await signInWithKey()];
+    expect(second.user.phone).toBe(second.phone);
+    expect(second.token).not.toBe(first.token);
   });
 });
 
@@ -172,17 +246,39 @@ describe('sessions', () => {
   });
 
   it.each([
-    ['sign-out', (user) => user.post('/auth/sign-out')],
-    ['a deletion request', (user) => user.post('/me/deletion-request')],
+    ['sign-out', undefined, (user) => user.post('/auth/sign-out')],
+    ['a deletion request', 'deletion_requested', (user) => user.post('/me/deletion-request')],
+    [
+      'a completed deletion',
+      'account_deleted',
+      async (user) => {
+        await user.post('/me/deletion-request');
+        await server.staff.delete(`/users/${user.id}`);
+      },
+    ],
+    [
+      'a move of another account to its number',
+      'phone_changed',
+      async ({ phone }) =>
+        server.staff.patch(`/users/${(await server.createUser()).id}`, {
+          phone,
+          replaceEmptyAccount: true,
+        }),
+    ],
     [
       'a phone change',
+      'phone_changed',
       (user) => server.staff.patch(`/users/${user.id}`, { phone: generatePhone() }),
     ],
-  ])('revokes the session on %s', async (_event, revokeSession) => {
-    const user = await server.createUser();
-    await revokeSession(user);
-    expect((await user.get('/me')).status).toBe(401);
-  });
+  ])(
+    'revokes the session on %s, with the reason %s',
+    async (_event, expectedReason, revokeSession) => {
+      const user = await server.createUser();
+      await revokeSession(user);
+      const { status, body } = await user.get('/me');
+      expect([status, body.sessionEndReason]).toEqual([401, expectedReason]);
+    },
+  );
 
   it('applies a role change on the next request, with the staff lifetime', async () => {
     const user = await server.createUser();

@@ -26,6 +26,19 @@ export function lockSignInState(
     .executeTakeFirstOrThrow();
 }
 
+/** Like `lockSignInState`, but stores nothing for a number that has requested no code. */
+export function lockExistingSignInState(
+  transaction: Executor,
+  phoneHash: Buffer,
+): Promise<SignInState | undefined> {
+  return transaction
+    .selectFrom('signInStates')
+    .select(['failureCount', 'lockedUntil'])
+    .where('phoneHash', '=', phoneHash)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
 export async function updateSignInState(
   transaction: Executor,
   phoneHash: Buffer,

@@ -1,4 +1,4 @@
-import { NoContent } from '../../../../contracts/schemas/common';
+import { IdempotencyHeaders, NoContent } from '../../../../contracts/schemas/common';
 import {
   CodeReceipt,
   CodeRequest,
@@ -31,11 +31,12 @@ export function registerAuthRoutes(api: Api, dependencies: Dependencies): void {
       config: { access: 'public', maxConcurrency: 200 },
       schema: {
         summary: 'Exchange a code for a session',
+        headers: IdempotencyHeaders,
         body: CodeVerification,
         response: { 200: Session },
       },
     },
-    (request) => verifySignInCode(dependencies, request.body),
+    (request) => verifySignInCode(dependencies, request.body, request.headers['idempotency-key']),
   );
 
   api.post(

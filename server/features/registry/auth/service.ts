@@ -17,7 +17,7 @@ import type {
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
 import { AppError, requireValid } from '../../../utils/errors';
-import { computeKeyedHash } from '../../../utils/secrets';
+import { computeKeyedHash, deriveToken, generateToken } from '../../../utils/secrets';
 import { getSmsFailure } from '../../../adapters/smsGateway';
 import { sendDirectSms } from '../../../common/notifications/directSms';
 import { renderSmsMessage } from '../../../common/notifications/templates';
@@ -25,6 +25,7 @@ import { findUserByPhone, getUser, upsertSignedInUser } from '../users/repositor
 import {
   insertCode,
   listCodes,
+  lockExistingSignInState,
   lockQuotaUsage,
   lockSignInState,
   setCodeStatus,
@@ -33,10 +34,12 @@ import {
   type SignInCode,
   type SignInState,
 } from './codeRepository';
-import { createSession } from '../sessions/repository';
+import { createSession, hasSession } from '../sessions/repository';
 
 const MAX_UNUSED_CODES_PER_HOUR = 5;
 const MAX_UNUSED_CODES_PER_DAY = 15;
+/** How long after a code was issued its verification can be repeated with the same key. */
+const REPEAT_WINDOW_MS = HOUR_MS;
 
 function assertNotLocked({ lockedUntil }: SignInState, nowMs: number): void {
   if (lockedUntil && Date.parse(lockedUntil) > nowMs)
@@ -141,37 +144,63 @@ async function recordFailure(
   return new AppError('CODE_INCORRECT', { remainingAttempts, lockedUntil });
 }
 
+/** Returns the unexpired codes, and a used one while the session of its `getToken` exists. */
+async function listValidCodes(
+  transaction: Executor,
+  phoneHash: Buffer,
+  getToken: (code: SignInCode) => string,
+  nowMs: number,
+): Promise<SignInCode[]> {
+  const validCodes = [];
+  for (const code of await listCodes(transaction, phoneHash, nowMs - REPEAT_WINDOW_MS)) {
+    const isValid =
+      code.status === 'used'
+        ? await hasSession(transaction, getToken(code))
+        : code.status === 'issued' && Date.parse(code.createdAt) + SIGN_IN_CODE_LIFETIME_MS > nowMs;
+    if (isValid) validCodes.push(code);
+  }
+  return validCodes;
+}
+
+/** A repeat with the same `idempotencyKey` and code returns the same session. */
 export async function verifySignInCode(
   { database, clock, config }: Dependencies,
   request: CodeVerification,
+  idempotencyKey = generateToken(),
 ): Promise<Session> {
   const phone = requireValid('phone', parsePhone(request.phone));
   const code = requireValid('code', parseSignInCode(request.code));
   const phoneHash = computeKeyedHash(config.secretKey, 'phone', phone);
   const codeHash = computeKeyedHash(config.secretKey, 'code', phone + code);
+  // A repeat derives the same token, so neither the token nor `idempotencyKey` is stored.
+  const getToken = ({ id }: SignInCode): string =>
+    deriveToken(config.secretKey, `session:${id}:${idempotencyKey}`);
   const nowMs = clock.now();
 
   // A wrong code is returned, not thrown, so that the transaction commits the failure count.
   const result = await database
     .transaction()
     .execute(async (transaction): Promise<Session | AppError> => {
-      const state = await lockSignInState(transaction, phoneHash, nowMs);
+      const state = await lockExistingSignInState(transaction, phoneHash);
+      if (!state) throw new AppError('CODE_EXPIRED');
       assertNotLocked(state, nowMs);
-      const recentCodes = await listCodes(transaction, phoneHash, nowMs - SIGN_IN_CODE_LIFETIME_MS);
-      const match = recentCodes.find(
-        (candidate) =>
-          candidate.status === 'issued' && timingSafeEqual(candidate.codeHash, codeHash),
-      );
+      const validCodes = await listValidCodes(transaction, phoneHash, getToken, nowMs);
+      if (validCodes.length === 0) throw new AppError('CODE_EXPIRED');
+      const match = validCodes.find((candidate) => timingSafeEqual(candidate.codeHash, codeHash));
       if (!match) return recordFailure(transaction, phoneHash, state.failureCount + 1, nowMs);
 
-      await setCodeStatus(transaction, match.id, 'used');
-      await voidIssuedCodes(transaction, phoneHash);
-      await updateSignInState(transaction, phoneHash, { failureCount: 0, lockedUntil: null });
+      const token = getToken(match);
       const user = await getUser(
         transaction,
         await upsertSignedInUser(transaction, phone, request.language),
       );
-      return { token: await createSession(transaction, user, nowMs), user };
+      if (match.status === 'issued') {
+        await setCodeStatus(transaction, match.id, 'used');
+        await voidIssuedCodes(transaction, phoneHash);
+        await updateSignInState(transaction, phoneHash, { failureCount: 0, lockedUntil: null });
+        await createSession(transaction, user, nowMs, token);
+      }
+      return { token, user };
     });
   if (result instanceof AppError) throw result;
   return result;

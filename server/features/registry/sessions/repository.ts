@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { toTimestamp } from '../../../../contracts/calendar';
+import type { AuditAction } from '../../../../contracts/enums';
 import { SESSION_LIFETIME_MS } from '../../../../contracts/limits';
 import { prepareStatement } from '../../../database/preparedStatements';
 import type { Actor } from '../../../utils/authorization';
@@ -30,13 +31,42 @@ export function createSessionLoader(
   );
 }
 
+// A revocation and the audit event of its cause share a transaction, and therefore a timestamp.
+const selectRevocations = prepareStatement<{ ordinality: number; action: AuditAction }>(
+  'load_revocations',
+  `
+  select distinct on (input.ordinality) input.ordinality, event.action
+  from unnest((select $1::bytea[])) with ordinality as input(token_hash)
+  join revoked_sessions as revoked using (token_hash)
+  join audit_events as event on event.user_id = revoked.user_id
+  where event.created_at >= revoked.revoked_at and event.action = any($2::text[])
+  order by input.ordinality, event.sequence_no desc`,
+);
+
+/** Loads the account's latest audit event among `actions` since the token was revoked. */
+export function createRevocationLoader(
+  database: Database,
+  actions: string[],
+): (tokenHash: string) => Promise<{ action: AuditAction } | undefined> {
+  return createBatchLoader((tokenHashes) => selectRevocations(database, [tokenHashes, actions]));
+}
+
+export async function hasSession(executor: Executor, token: string): Promise<boolean> {
+  const session = await executor
+    .selectFrom('sessions')
+    .select('userId')
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
+  return session !== undefined;
+}
+
 /** Returns the bearer token of the new session. */
 export async function createSession(
   executor: Executor,
   user: Actor,
   nowMs: number,
+  token = generateToken(),
 ): Promise<string> {
-  const token = generateToken();
   const expiresAt = toTimestamp(nowMs + SESSION_LIFETIME_MS[user.role]);
   await executor
     .insertInto('sessions')
@@ -49,8 +79,12 @@ export async function deleteSession(executor: Executor, tokenHash: string): Prom
   await executor.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
+/** Moves the user's sessions to `revoked_sessions`. */
 export async function deleteUserSessions(executor: Executor, userId: string): Promise<void> {
-  await executor.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await sql`
+    with deleted as (delete from sessions where user_id = ${userId} returning *)
+    insert into revoked_sessions (token_hash, user_id, expires_at)
+    select token_hash, user_id, expires_at from deleted`.execute(executor);
 }
 
 export async function applyStaffSessionLifetime(
@@ -66,5 +100,6 @@ export async function applyStaffSessionLifetime(
 }
 
 export async function deleteExpiredSessions(executor: Executor, nowMs: number): Promise<void> {
-  await executor.deleteFrom('sessions').where('expiresAt', '<', toTimestamp(nowMs)).execute();
+  for (const table of ['sessions', 'revokedSessions'] as const)
+    await executor.deleteFrom(table).where('expiresAt', '<', toTimestamp(nowMs)).execute();
 }
