@@ -5,6 +5,8 @@ import { generateServiceWorker } from '../scripts/buildBrowserApp';
 import { fillFields, findButton, findText, waitForServiceWorker } from './support/actions';
 import { APP_DIRECTORY, test } from './support/fixtures';
 
+const NOTCH_HEIGHT = 47;
+
 test('the app has a valid manifest, offers installation and opens every screen offline', async ({
   server,
   openApp,
@@ -55,6 +57,9 @@ test.describe('after a release', () => {
     const driver = await server.createUser();
     const page = await openApp(driver, 'refer', { serviceWorkers: 'allow' });
     await waitForServiceWorker(page);
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: NOTCH_HEIGHT } });
+    await page.reload();
     await page.context().route('**/referrals', (route) => route.abort());
     await fillFields(page, { Name: 'New Driver', 'Mobile number': '9876543210', City: 'Agra' });
     await findButton(page, 'Send referral').click();
@@ -63,6 +68,9 @@ test.describe('after a release', () => {
     await appendFile(path.join(appDirectory, 'index.html'), '<meta name="second-release">');
     await generateServiceWorker(appDirectory);
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    const banner = await findText(page, 'A new version is ready.').boundingBox();
+    expect(banner.y).toBeGreaterThanOrEqual(NOTCH_HEIGHT);
+    await expect(page.getByRole('banner')).toHaveCSS('padding-top', '4px');
     await findButton(page, 'Update now').click();
     await expect(page.locator('meta[name="second-release"]')).toBeAttached();
     await expect(findText(page, 'Queued')).toBeVisible();

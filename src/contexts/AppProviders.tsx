@@ -12,6 +12,7 @@ import { createHttpClient } from '../services/api/httpClient';
 import { createQueryCache } from '../services/queryCache';
 import { usePreferences } from '../stores/preferencesStore';
 import { createSessionStore } from '../stores/sessionStore';
+import { restoreSignInState } from '../stores/signInStore';
 import { DeviceContext } from './DeviceContext';
 import { ThemeProvider } from './ThemeContext';
 
@@ -37,6 +38,7 @@ export function AppProviders({
   useEffect(() => {
     void Promise.all([
       usePreferences.persist.rehydrate(),
+      restoreSignInState(),
       device.sessionStore.getState().restoreSession(),
     ]).finally(() => setIsRestored(true));
   }, [device]);

@@ -1,22 +1,39 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { focusManager, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { MINUTE_MS } from '../../contracts/calendar';
 import type { User } from '../../contracts/schemas/users';
 import { useAccount } from '../contexts/AccountContext';
+import type { HttpClient } from '../services/api/httpClient';
 import * as api from '../services/api/users';
 import { usePreferences } from '../stores/preferencesStore';
-import { useAction, useApiQuery, type Actions } from './useApi';
+import { useApiQuery } from './useApi';
+import { useChange, type Changes } from './useChange';
 
-/** Refreshes the session's user, and tells the server which language its SMS should use. */
+const BACKGROUND_POLL_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** A confirmed choice is not sent again, so that two devices do not overwrite each other's. */
+async function syncLanguage(http: HttpClient, user: User): Promise<User> {
+  const { language, syncedLanguage } = usePreferences.getState();
+  if (!language || language === syncedLanguage) return user;
+  usePreferences.setState({ syncedLanguage: null });
+  const updatedUser =
+    language === user.language ? user : await api.updateProfile(http, { language });
+  usePreferences.setState({ syncedLanguage: language });
+  // The choice may have changed while the request ran.
+  return syncLanguage(http, updatedUser);
+}
+
+/**
+ * Refreshes the session's user, and tells the server which language its SMS should use. Both are
+ * repeated until they succeed.
+ */
 export function useProfileSync({ isPolled = false } = {}): UseQueryResult<User> {
   const { saveUser } = useAccount();
   const language = usePreferences((state) => state.language);
   return useApiQuery(
     ['profile', language],
     async (http) => {
-      const stored = await api.fetchProfile(http);
-      const user =
-        language && language !== stored.language
-          ? await api.updateProfile(http, { language })
-          : stored;
+      const user = await syncLanguage(http, await api.fetchProfile(http));
       await saveUser(user);
       return user;
     },
@@ -24,15 +41,24 @@ export function useProfileSync({ isPolled = false } = {}): UseQueryResult<User> 
   );
 }
 
-/** Returns a function that requests deletion and then erases this device's data. */
-export function useDeletionRequest(): () => Promise<void> {
-  const { http, signOut } = useAccount();
-  return () => api.requestOwnDeletion(http).then(signOut);
+/** Polls slowly on every screen, since no other response reveals a promotion. */
+export function useBackgroundProfileSync(): void {
+  const { refetch } = useProfileSync();
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (focusManager.isFocused()) void refetch({ cancelRefetch: false });
+    }, BACKGROUND_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [refetch]);
 }
 
-export function useProfileActions(): Actions<typeof api, 'updateProfile' | 'cancelOwnDeletion'> {
+export function useDeletionRequest(): () => Promise<void> {
+  return useChange(useAccount().requestDeletion, ['profile']);
+}
+
+export function useProfileActions(): Changes<typeof api, 'updateProfile' | 'cancelOwnDeletion'> {
   return {
-    updateProfile: useAction(api.updateProfile),
-    cancelOwnDeletion: useAction(api.cancelOwnDeletion),
+    updateProfile: useChange(api.updateProfile, ['profile', 'users']),
+    cancelOwnDeletion: useChange(api.cancelOwnDeletion, ['profile', 'users']),
   };
 }

@@ -1,52 +1,102 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { randomUUID } from 'expo-crypto';
 import { useDevice } from '../contexts/DeviceContext';
-import { requestCode, verifyCode } from '../services/api/users';
+import { requestCode, verifyCode } from '../services/api/auth';
 import { eraseAbandonedOutbox } from '../services/outbox/pausedOutbox';
 import { usePreferences } from '../stores/preferencesStore';
-import { toClientError } from '../utils/clientError';
+import { useSignInState, type Challenge } from '../stores/signInStore';
+import { toClientError, type ClientError } from '../utils/clientError';
 
-interface Challenge {
+interface SignInStep {
   phone: string;
-  resendAt?: string;
-  lockedUntil?: string;
+  code?: string;
+}
+
+interface RefusalDetails extends Pick<Challenge, 'remainingAttempts' | 'resendAt' | 'lockedUntil'> {
+  retryAt?: string;
 }
 
 export interface SignInFlow {
   /** Null on the phone number step. */
   challenge: Challenge | null;
   isPending: boolean;
-  error: Error | null;
+  error: ClientError | null;
   /** Verifies `code`, or without it requests a code. */
-  submitStep(
-    step: { phone: string; code?: string },
-    callbacks?: { onError(error: Error): void },
-  ): void;
+  submitStep(step: SignInStep, callbacks?: { onError(error: Error): void }): void;
+  /** Opens the code step without a request, for an SMS that arrived although the request failed. */
+  openCodeStep(phone: string): void;
   changeNumber(): void;
+}
+
+/** Applies `changes` to the challenge of `phone`, which replaces that of any other number. */
+function updateChallenge(phone: string, changes: Partial<Challenge> = {}): Challenge {
+  const previous = useSignInState.getState().challenge;
+  const challenge = {
+    ...(previous?.phone === phone ? previous : { phone, idempotencyKey: randomUUID() }),
+    ...changes,
+    updatedAtMs: Date.now(),
+  };
+  useSignInState.setState({ challenge });
+  return challenge;
+}
+
+/** Rethrows `failure` unless an SMS may be on its way. */
+function recoverCodeRequest(failure: unknown): Partial<Challenge> {
+  const { code, details } = toClientError(failure);
+  const { resendAt } = details as RefusalDetails;
+  if (!resendAt && code !== 'TIMEOUT') throw failure;
+  return { delivery: code === 'RESEND_TOO_SOON' ? 'requested' : 'unconfirmed', resendAt };
+}
+
+function recordRefusal(failure: Error, { phone }: SignInStep): void {
+  const { remainingAttempts, lockedUntil, retryAt } = toClientError(failure)
+    .details as RefusalDetails;
+  if (remainingAttempts || lockedUntil) updateChallenge(phone, { remainingAttempts, lockedUntil });
+  if (retryAt && useSignInState.getState().challenge) updateChallenge(phone, { resendAt: retryAt });
 }
 
 export function useSignIn(): SignInFlow {
   const { publicHttp, sessionStore, files } = useDevice();
   const language = usePreferences((state) => state.language) ?? undefined;
-  const [challenge, setChallenge] = useState<Challenge | null>(null);
+  const challenge = useSignInState((state) => state.challenge);
+
+  async function startChallenge(phone: string): Promise<void> {
+    const outcome = await requestCode(publicHttp, { phone, language }).then(
+      (receipt) => ({ ...receipt, delivery: 'sent' as const }),
+      recoverCodeRequest,
+    );
+    updateChallenge(phone, { ...outcome, lockedUntil: undefined });
+  }
+
+  async function completeChallenge(phone: string, code: string): Promise<void> {
+    const { idempotencyKey } = updateChallenge(phone);
+    const session = await verifyCode(publicHttp, { phone, code, language }, idempotencyKey);
+    usePreferences.setState({ syncedLanguage: session.user.language });
+    await sessionStore.getState().saveSession(session);
+    useSignInState.setState({ challenge: null, sessionEndReason: null });
+    await eraseAbandonedOutbox(session.user, files);
+  }
 
   const { mutate, reset, isPending, error } = useMutation({
-    async mutationFn({ phone, code }: { phone: string; code?: string }) {
-      if (!code)
-        return setChallenge({ phone, ...(await requestCode(publicHttp, { phone, language })) });
-      const session = await verifyCode(publicHttp, { phone, code, language });
-      await sessionStore.getState().saveSession(session);
-      await eraseAbandonedOutbox(session.user, files);
-    },
-    onError(failure, { phone }) {
-      const { resendAt, lockedUntil } = toClientError(failure).details as Partial<Challenge>;
-      if (resendAt || lockedUntil) setChallenge({ phone, resendAt, lockedUntil });
-    },
+    mutationFn: ({ phone, code }: SignInStep) =>
+      code ? completeChallenge(phone, code) : startChallenge(phone),
+    // The answer to a repeat shows whether a request on a broken connection had arrived.
+    retry: (retryCount, failure) => retryCount < 1 && toClientError(failure).code === 'UNREACHABLE',
+    onError: recordRefusal,
   });
 
-  function changeNumber(): void {
-    reset();
-    setChallenge(null);
-  }
-  return { challenge, isPending, error, submitStep: mutate, changeNumber };
+  return {
+    challenge,
+    isPending,
+    error: error && toClientError(error),
+    submitStep: mutate,
+    openCodeStep(phone) {
+      reset();
+      updateChallenge(phone);
+    },
+    changeNumber() {
+      reset();
+      useSignInState.setState({ challenge: null });
+    },
+  };
 }

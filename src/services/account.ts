@@ -1,19 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { SessionEndReason } from '../../contracts/errors/signInErrors';
 import type { Page } from '../../contracts/schemas/common';
 import type { Session, User } from '../../contracts/schemas/users';
 import type { PlatformAdapters } from '../platform/types';
 import type { SessionStore } from '../stores/sessionStore';
-import { toClientError } from '../utils/clientError';
+import { useSignInState } from '../stores/signInStore';
+import { toClientError, type ClientError } from '../utils/clientError';
 import { createHttpClient, type HttpClient } from './api/httpClient';
-import { revokeSession } from './api/users';
+import { requestOwnDeletion } from './api/users';
 import { createFileCache, type FileCache } from './fileCache';
 import { Outbox } from './outbox/outbox';
 import { OutboxStorage } from './outbox/outboxStorage';
 import { markOutboxPaused } from './outbox/pausedOutbox';
 import { createQueryCache, type QueryCache } from './queryCache';
-
-const REVOCATION_RETRY_MS = 5000;
+import { invalidateResources } from './queryKeys';
 
 /** Everything that belongs to one session. Nothing in it is shared with the next account. */
 export interface AccountServices {
@@ -26,6 +27,8 @@ export interface AccountServices {
   saveUser(user: User): Promise<void>;
   /** Ends the session and erases the cache, the outbox and local files. */
   signOut(): Promise<void>;
+  /** Sends the user's own deletion request, and erases the same data as `signOut`. */
+  requestDeletion(http: HttpClient): Promise<void>;
 }
 
 /** Shows a created record at once, also when the list cannot be fetched again. */
@@ -46,12 +49,17 @@ function prependRecord(
   });
 }
 
-/** The token is already erased from storage, so retries last only while the app is open. */
-function revokeWithRetry(http: HttpClient): void {
-  revokeSession(http).catch((error: unknown) => {
-    if (toClientError(error).isTransient)
-      setTimeout(() => revokeWithRetry(http), REVOCATION_RETRY_MS);
-  });
+function observeFailures(http: HttpClient, onFailure: (failure: ClientError) => void): HttpClient {
+  function reportFailure(error: unknown): never {
+    onFailure(toClientError(error));
+    throw error;
+  }
+  return Object.fromEntries(
+    Object.entries(http).map(([name, sendRequest]) => [
+      name,
+      (...parameters: unknown[]) => sendRequest(...parameters).catch(reportFailure),
+    ]),
+  ) as unknown as HttpClient;
 }
 
 export function createAccountServices(
@@ -61,7 +69,7 @@ export function createAccountServices(
 ): AccountServices {
   const queryCache = createQueryCache(accountId);
   const { queryClient } = queryCache;
-  const http = createHttpClient({ apiUrl, files, token, onRefusal: handleRefusal });
+  const http = observeFailures(createHttpClient({ apiUrl, files, token }), handleFailure);
   const fileCache = createFileCache(accountId, http, files);
   const outbox = new Outbox(
     new OutboxStorage(accountId, AsyncStorage, files),
@@ -72,23 +80,46 @@ export function createAccountServices(
         [item.resource, { userId: item.fields.userId ?? accountId }],
         record,
       );
-      void queryClient.invalidateQueries();
+      // A document can change its owner's count of approved types.
+      void invalidateResources(queryClient, [item.resource, 'users']);
     },
   );
-  const isCurrentSession = (): boolean => sessionStore.getState().session?.token === token;
+  let hasRequestedDeletion = false;
+  let pendingEnd: Promise<void> | undefined;
 
   /** Keeps the outbox, which resumes when the same user signs in again. */
-  async function endSession(): Promise<void> {
-    const { session } = sessionStore.getState();
-    if (session?.token !== token) return;
-    if (outbox.store.getState().items.length > 0) await markOutboxPaused(session.user);
-    await Promise.all([queryCache.eraseCache(), fileCache.eraseFiles()]).finally(
-      sessionStore.getState().clearSession,
-    );
+  async function eraseCaches(user: User): Promise<void> {
+    if (outbox.store.getState().items.length > 0) await markOutboxPaused(user);
+    await Promise.all([queryCache.eraseCache(), fileCache.eraseFiles()]);
   }
 
-  function handleRefusal(status: number): void {
-    if (status === 401) void endSession();
+  async function eraseAllData(): Promise<void> {
+    outbox.stopSending();
+    await Promise.all([outbox.discardAllItems(), queryCache.eraseCache(), fileCache.eraseFiles()]);
+    await files.deletePath(accountId);
+  }
+
+  /** Only the first call applies. Without `sessionEndReason`, the token still needs revocation. */
+  async function endSession(
+    eraseData: (user: User) => Promise<void>,
+    sessionEndReason: SessionEndReason | 'expired' | null,
+  ): Promise<void> {
+    const { session, clearSession } = sessionStore.getState();
+    if (session?.token !== token) return;
+    pendingEnd ??= eraseData(session.user).finally(() => {
+      useSignInState.setState({ sessionEndReason });
+      return clearSession(sessionEndReason ? undefined : token);
+    });
+    await pendingEnd;
+  }
+
+  function handleFailure({ status, details }: ClientError): void {
+    if (status === 401) {
+      const reason = details.sessionEndReason as SessionEndReason | undefined;
+      const isDeletion =
+        reason === 'account_deleted' || (reason === 'deletion_requested' && hasRequestedDeletion);
+      void endSession(isDeletion ? eraseAllData : eraseCaches, reason ?? 'expired');
+    }
     // The role or the vehicle link may have changed.
     if (status === 403 || status === 404)
       void queryClient.invalidateQueries({ queryKey: ['profile'] }, { cancelRefetch: false });
@@ -102,15 +133,17 @@ export function createAccountServices(
     drafts: new Map(),
     async saveUser(user) {
       const { session, saveSession } = sessionStore.getState();
-      if (isCurrentSession() && JSON.stringify(user) !== JSON.stringify(session?.user))
+      if (session?.token === token && JSON.stringify(user) !== JSON.stringify(session.user))
         await saveSession({ token, user });
     },
-    async signOut() {
-      outbox.stopSending();
-      await Promise.all([outbox.discardAllItems(), queryCache.eraseCache()])
-        .then(() => files.deletePath(accountId))
-        .finally(endSession);
-      revokeWithRetry(http);
+    signOut: () => endSession(eraseAllData, null),
+    async requestDeletion(changeHttp) {
+      hasRequestedDeletion = true;
+      await requestOwnDeletion(changeHttp).catch((error: unknown) => {
+        // An earlier request, whose reply was lost, has already ended the session.
+        if (toClientError(error).details.sessionEndReason !== 'deletion_requested') throw error;
+      });
+      await endSession(eraseAllData, 'deletion_requested');
     },
   };
 }

@@ -9,6 +9,8 @@ export const THEME_MODES = ['system', 'light', 'dark'] as const;
 interface Preferences {
   /** Null until the first launch's choice. */
   language: Language | null;
+  /** The choice that the server last confirmed to this device; null while that is unknown. */
+  syncedLanguage: Language | null;
   themeMode: (typeof THEME_MODES)[number];
   textSize: TextSize;
   isInstallPromptDismissed: boolean;
@@ -21,6 +23,7 @@ export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({
       language: null,
+      syncedLanguage: null,
       themeMode: 'system',
       textSize: 'normal',
       isInstallPromptDismissed: false,

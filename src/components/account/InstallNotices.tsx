@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { InstallationState } from '../../platform/types';
 import { usePreferences } from '../../stores/preferencesStore';
 import { Button } from '../ui/Button';
@@ -14,21 +17,42 @@ function useInstallation(): InstallationState {
   return useStore(useDevice().installation ?? NO_INSTALLATION);
 }
 
-export function UpdateBanner(): ReactNode {
+/** Shows the update banner above `children`. While it shows, it takes over the top inset. */
+export function UpdateBannerLayout({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { applyUpdate } = useInstallation();
   return (
-    applyUpdate && (
-      <Notice icon="sparkles-outline" message={t('install.updateReady')}>
-        <Row>
-          <Button label={t('install.applyUpdate')} onPress={applyUpdate} />
-        </Row>
-      </Notice>
-    )
+    <>
+      {applyUpdate && (
+        <View
+          style={{
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            backgroundColor: colors.tones.brand.tint,
+          }}
+        >
+          <Notice icon="sparkles-outline" message={t('install.updateReady')}>
+            <Row>
+              <Button label={t('install.applyUpdate')} onPress={applyUpdate} />
+            </Row>
+          </Notice>
+        </View>
+      )}
+      <SafeAreaInsetsContext value={applyUpdate ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
   );
 }
 
-export function InstallPrompt({ isDismissible = false }: { isDismissible?: boolean }): ReactNode {
+interface InstallPromptProps {
+  isDismissible?: boolean;
+}
+
+export function InstallPrompt({ isDismissible = false }: InstallPromptProps): ReactNode {
   const { t } = useTranslation();
   const { installApp, needsManualInstall } = useInstallation();
   const isDismissed = usePreferences((state) => state.isInstallPromptDismissed);

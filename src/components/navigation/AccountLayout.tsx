@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useCaptureRecovery } from '../../hooks/useCaptureRecovery';
 import { useOfflineData } from '../../hooks/useOfflineData';
 import { useQueueCounts } from '../../hooks/useOffice';
-import { useProfileSync } from '../../hooks/useProfile';
+import { useBackgroundProfileSync } from '../../hooks/useProfile';
 import { useVehicleCachePruning } from '../../hooks/useTelemetry';
 import { Row } from '../ui/Layout';
 import { SideBar } from './SideBar';
@@ -24,7 +24,7 @@ const STAFF_ROUTES = [
 function AccountNavigator(): ReactNode {
   const { colors, isWide } = useTheme();
   const { user } = useAccount();
-  useProfileSync();
+  useBackgroundProfileSync();
   useQueueCounts({ isPolled: true });
   useCaptureRecovery();
   useOfflineData();

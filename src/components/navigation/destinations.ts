@@ -20,8 +20,14 @@ export const DRIVER_TABS: Destination[] = [
   { path: '/documents', icon: 'document-text-outline', labelKey: 'documents.title' },
 ];
 
+export const QUEUE_TAB: Destination = {
+  path: '/staff',
+  icon: 'file-tray-full-outline',
+  labelKey: 'staff.tab',
+};
+
 export const STAFF_TABS: Destination[] = [
-  { path: '/staff', icon: 'file-tray-full-outline', labelKey: 'staff.tab' },
+  QUEUE_TAB,
   { path: '/fleet', icon: 'bus-outline', labelKey: 'fleet.title' },
   { path: '/drivers', icon: 'people-outline', labelKey: 'drivers.title' },
 ];

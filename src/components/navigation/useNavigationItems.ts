@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
@@ -7,6 +7,7 @@ import { useOutboxItems } from '../../hooks/useOutbox';
 import {
   DRIVER_TABS,
   OFFICE_TOOLS,
+  QUEUE_TAB,
   SETTINGS_TAB,
   STAFF_TABS,
   type Destination,
@@ -19,15 +20,22 @@ export interface NavigationItem extends Destination {
   openDestination(): void;
 }
 
-/** Staff who open one of their own driver screens get the driver's tabs until they return. */
+const TAB_SETS = {
+  driver: [...DRIVER_TABS, SETTINGS_TAB],
+  office: [...STAFF_TABS, SETTINGS_TAB],
+  drivingStaff: [...DRIVER_TABS, QUEUE_TAB],
+};
+
+/** Staff on their own driver screens get the driver's tabs, with Staff in place of Settings. */
 export function useNavigationItems(): { tabs: NavigationItem[]; tools: NavigationItem[] } {
   const { t } = useTranslation();
   const pathname = usePathname();
+  const isOnTab = useSegments().includes('(tabs)');
   const { user } = useAccount();
   const { data: counts } = useQueueCounts();
   const isCurrent = ({ path }: Destination): boolean => path === pathname;
   const [isDriving, setIsDriving] = useState(false);
-  if ((isDriving ? STAFF_TABS : DRIVER_TABS).some(isCurrent)) setIsDriving(!isDriving);
+  if ((isDriving ? TAB_SETS.office : DRIVER_TABS).some(isCurrent)) setIsDriving(!isDriving);
 
   const badgeCounts: Record<string, number> = counts
     ? {
@@ -46,14 +54,16 @@ export function useNavigationItems(): { tabs: NavigationItem[]; tools: Navigatio
     badgeCount: badgeCounts[destination.path] ?? 0,
     openDestination() {
       if (isCurrent(destination)) return;
-      if (router.canDismiss() && !OFFICE_TOOLS.includes(destination))
+      // The tab navigator ignores `dismissTo`.
+      if (!isOnTab && router.canDismiss() && !OFFICE_TOOLS.includes(destination))
         router.dismissTo(destination.path);
       else router.navigate(destination.path);
     },
   });
-  const isOffice = user.role === 'staff' && !isDriving;
+  const staffMode = isDriving ? 'drivingStaff' : 'office';
+  const mode = user.role === 'staff' ? staffMode : 'driver';
   return {
-    tabs: [...(isOffice ? STAFF_TABS : DRIVER_TABS), SETTINGS_TAB].map(buildItem),
-    tools: isOffice ? OFFICE_TOOLS.map(buildItem) : [],
+    tabs: TAB_SETS[mode].map(buildItem),
+    tools: mode === 'office' ? OFFICE_TOOLS.map(buildItem) : [],
   };
 }

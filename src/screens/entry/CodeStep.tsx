@@ -6,14 +6,20 @@ import { removeSeparators } from '../../../contracts/fields';
 import { SIGN_IN_CODE_LENGTH } from '../../../contracts/limits';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { Notice } from '../../components/ui/Notice';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCountdownSeconds } from '../../hooks/useServerTime';
 import type { SignInFlow } from '../../hooks/useSignIn';
+import type { Challenge } from '../../stores/signInStore';
 import { solidColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { toClientError } from '../../utils/clientError';
 import { formatPhone } from '../../utils/format';
+import { SignInError } from './SignInError';
+
+interface CodeStepProps extends SignInFlow {
+  challenge: Challenge;
+}
 
 function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -25,19 +31,19 @@ export function CodeStep({
   error,
   submitStep,
   changeNumber,
-}: SignInFlow & { challenge: object }): ReactNode {
+}: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [code, setCode] = useState('');
   const resendSeconds = useCountdownSeconds(challenge.resendAt);
   const lockSeconds = useCountdownSeconds(challenge.lockedUntil);
-  const { phone } = challenge;
+  const { phone, delivery = 'requested', remainingAttempts = 0 } = challenge;
 
   function verifyCode(completeCode: string): void {
     // After a network failure the code stays in the field, ready for another try.
     submitStep(
       { phone, code: completeCode },
-      { onError: (failure) => toClientError(failure).code === 'CODE_INCORRECT' && setCode('') },
+      { onError: (failure) => toClientError(failure).status === 401 && setCode('') },
     );
   }
 
@@ -56,7 +62,7 @@ export function CodeStep({
       <AppText>
         {challenge.lockedUntil
           ? formatPhone(phone)
-          : t('signIn.codeSent', { phone: formatPhone(phone) })}
+          : t(`signIn.delivery.${delivery}`, { phone: formatPhone(phone) })}
       </AppText>
       {challenge.lockedUntil ? (
         <Notice
@@ -97,7 +103,12 @@ export function CodeStep({
               </View>
             )}
           />
-          <ErrorNotice error={error} />
+          <SignInError error={error} />
+          {remainingAttempts > 0 && (
+            <AppText variant="label" aria-live="polite">
+              {t('signIn.attemptsLeft', { count: remainingAttempts })}
+            </AppText>
+          )}
           <Button
             label={t('signIn.verify')}
             isBusy={isPending}
@@ -116,7 +127,12 @@ export function CodeStep({
         isDisabled={resendSeconds > 0 || lockSeconds > 0 || isPending}
         onPress={() => submitStep({ phone })}
       />
-      <Button variant="plain" label={t('signIn.changeNumber')} onPress={changeNumber} />
+      <Button
+        variant="plain"
+        label={t('signIn.changeNumber')}
+        isDisabled={isPending}
+        onPress={changeNumber}
+      />
     </>
   );
 }

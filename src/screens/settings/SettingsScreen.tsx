@@ -21,11 +21,6 @@ import { useDeletionRequest, useProfileActions, useProfileSync } from '../../hoo
 import { formatPhone, joinCaption } from '../../utils/format';
 import { PreferenceSections } from './PreferenceSections';
 
-const STAFF_SCREENS: Destination = {
-  path: '/staff',
-  icon: 'file-tray-full-outline',
-  labelKey: 'staff.title',
-};
 const OWN_DRIVER_SCREENS: Destination = {
   path: '/home',
   icon: 'speedometer-outline',
@@ -72,7 +67,7 @@ export function SettingsScreen(): ReactNode {
         />
         {user.role === 'staff' && (
           <Section title={t('settings.office')}>
-            <DestinationRows destinations={[STAFF_SCREENS, ...OFFICE_TOOLS, OWN_DRIVER_SCREENS]} />
+            <DestinationRows destinations={[...OFFICE_TOOLS, OWN_DRIVER_SCREENS]} />
           </Section>
         )}
         <PreferenceSections />
@@ -96,7 +91,6 @@ export function SettingsScreen(): ReactNode {
               icon="trash-outline"
               label={t('deletion.request')}
               message={t('deletion.requestQuestion')}
-              successMessage={t('deletion.received')}
               onConfirm={requestDeletion}
             >
               <UnsentWarning />

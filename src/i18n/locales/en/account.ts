@@ -6,13 +6,30 @@ export const account = {
     sendCode: 'Send code',
     enterCode: 'Enter the code',
     code: '6-digit code',
-    codeSent: 'We sent a 6-digit code to {{phone}}.',
+    delivery: {
+      sent: 'We sent a 6-digit code to {{phone}}.',
+      unconfirmed:
+        'The network is slow, so we could not confirm the SMS to {{phone}}. Enter the code if it arrives, or try again with a new code.',
+      requested:
+        'Enter the 6-digit code from the SMS to {{phone}}. If none arrives, ask for a new code.',
+    },
+    haveCode: 'I have received a code',
+    attemptsLeft_one: '{{count}} try left. After that you must wait 10 minutes.',
+    attemptsLeft_other: '{{count}} tries left',
     verify: 'Continue',
     resend: 'Send a new code',
     resendIn: 'New code in {{time}}',
     changeNumber: 'Change number',
     locked: 'Too many wrong codes. Try again in {{time}}.',
     unlocked: 'You can ask for a new code now.',
+    limitReached: 'Too many codes were requested. Try again in {{time}}.',
+    sessionEnded: {
+      expired: 'Your sign-in has expired. Sign in again.',
+      phone_changed: 'The office moved your account to a new number. Sign in with that number.',
+      deletion_requested:
+        'Your deletion request was received, so you were signed out. To keep your account, sign in and cancel the request.',
+      account_deleted: 'Your account has been deleted.',
+    },
   },
   settings: {
     title: 'Settings',
@@ -51,7 +68,6 @@ export const account = {
     request: 'Request data deletion',
     requestQuestion:
       'You will be signed out. Within 30 days the office erases your name, number, documents and agreements, and unused coins are lost. Until then you can sign in and cancel.',
-    received: 'Your deletion request was received.',
     requested: 'Your account will be deleted by {{date}}.',
     cancel: 'Keep my account',
     cancelled: 'Your account will be kept.',
@@ -75,6 +91,7 @@ export const account = {
 
 export const signInErrors = {
   CODE_INCORRECT: 'Code incorrect',
+  CODE_EXPIRED: 'This code has expired. Ask for a new one.',
   SIGN_IN_LOCKED: 'Too many wrong codes. Wait 10 minutes.',
   RESEND_TOO_SOON: 'A code was just sent. Enter that one.',
   CODE_LIMIT_REACHED: 'Too many codes were requested. Try again later.',

@@ -8,13 +8,29 @@ export const account: typeof english.account = {
     sendCode: 'OTP भेजें',
     enterCode: 'OTP डालें',
     code: '6 अंकों का OTP',
-    codeSent: '{{phone}} पर 6 अंकों का OTP भेजा है।',
+    delivery: {
+      sent: '{{phone}} पर 6 अंकों का OTP भेजा है।',
+      unconfirmed:
+        'नेटवर्क धीमा है, इसलिए पक्का नहीं कि {{phone}} पर SMS गया। OTP आए तो डालें, नहीं तो नया OTP माँगें।',
+      requested: '{{phone}} पर SMS से आया 6 अंकों का OTP डालें। न आए तो नया OTP माँगें।',
+    },
+    haveCode: 'मेरे पास OTP आ गया है',
+    attemptsLeft_one: '{{count}} मौका बचा है। इसके बाद 10 मिनट रुकना होगा।',
+    attemptsLeft_other: '{{count}} मौके बचे हैं',
     verify: 'आगे बढ़ें',
     resend: 'नया OTP भेजें',
     resendIn: 'नया OTP {{time}} बाद',
     changeNumber: 'नंबर बदलें',
     locked: 'कई बार गलत OTP डाला गया। {{time}} बाद कोशिश करें।',
     unlocked: 'अब आप नया OTP माँग सकते हैं।',
+    limitReached: 'बहुत बार OTP माँगा गया है। {{time}} बाद कोशिश करें।',
+    sessionEnded: {
+      expired: 'आपके लॉगिन का समय पूरा हो गया। दोबारा लॉगिन करें।',
+      phone_changed: 'ऑफ़िस ने आपका खाता नए नंबर पर कर दिया है। उसी नंबर से लॉगिन करें।',
+      deletion_requested:
+        'खाता मिटाने की आपकी अर्ज़ी मिल गई है, इसलिए आप लॉग आउट हो गए। खाता रखना हो तो लॉगिन करके इसे रोकें।',
+      account_deleted: 'आपका खाता मिटा दिया गया है।',
+    },
   },
   settings: {
     title: 'सेटिंग',
@@ -53,7 +69,6 @@ export const account: typeof english.account = {
     request: 'मेरा खाता और जानकारी मिटाएँ',
     requestQuestion:
       'आप लॉग आउट हो जाएँगे। 30 दिन के अंदर ऑफ़िस आपका नाम, नंबर, कागज़ात और एग्रीमेंट मिटा देगा। बचे हुए कॉइन भी चले जाएँगे। तब तक आप लॉगिन करके इसे रोक सकते हैं।',
-    received: 'खाता मिटाने की आपकी अर्ज़ी मिल गई है।',
     requested: 'आपका खाता {{date}} तक मिटा दिया जाएगा।',
     cancel: 'मेरा खाता रहने दें',
     cancelled: 'आपका खाता नहीं मिटेगा।',
@@ -77,6 +92,7 @@ export const account: typeof english.account = {
 
 export const signInErrors: typeof english.signInErrors = {
   CODE_INCORRECT: 'OTP गलत है',
+  CODE_EXPIRED: 'यह OTP पुराना हो गया है। नया OTP माँगें।',
   SIGN_IN_LOCKED: 'कई बार गलत OTP डाला गया। 10 मिनट रुकें।',
   RESEND_TOO_SOON: 'OTP अभी भेजा गया है। वही डालें।',
   CODE_LIMIT_REACHED: 'बहुत बार OTP माँगा गया है। बाद में कोशिश करें।',
