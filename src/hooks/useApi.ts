@@ -1,12 +1,7 @@
 /** The bases of the resource hooks: one record and a paged list. */
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Page, PageQuery } from '../../contracts/schemas/common';
 import { useAccount } from '../contexts/AccountContext';
 import type { HttpClient } from '../services/api/httpClient';
@@ -87,29 +82,4 @@ export function usePagedQuery<
     fetchNextPage: () => fetchNextPage({ cancelRefetch: false }),
     refetch,
   };
-}
-
-type BoundAction<Action> = Action extends (
-  http: HttpClient,
-  ...parameters: infer Parameters
-) => infer Result
-  ? (...parameters: Parameters) => Result
-  : never;
-
-/** The functions `Name` of an API module, as `useAction` returns them. */
-export type Actions<Module, Name extends keyof Module> = {
-  [Key in Name]: BoundAction<Module[Key]>;
-};
-
-/** Binds `sendChange` to the account. Afterwards every query is stale, also after a conflict. */
-export function useAction<Parameters extends unknown[], Result>(
-  sendChange: (http: HttpClient, ...parameters: Parameters) => Promise<Result>,
-): (...parameters: Parameters) => Promise<Result> {
-  const { http } = useAccount();
-  const queryClient = useQueryClient();
-  return useCallback(
-    (...parameters) =>
-      sendChange(http, ...parameters).finally(() => void queryClient.invalidateQueries()),
-    [sendChange, http, queryClient],
-  );
 }

@@ -1,28 +1,12 @@
 import type { ConditionalUserUpdate } from '../../../contracts/schemas/changes';
 import type { Page } from '../../../contracts/schemas/common';
 import type {
-  CodeReceipt,
-  CodeRequest,
-  CodeVerification,
   ProfileUpdate,
-  Session,
   User,
   UserCreation,
   UserQuery,
 } from '../../../contracts/schemas/users';
 import type { HttpClient } from './httpClient';
-
-export function requestCode(http: HttpClient, request: CodeRequest): Promise<CodeReceipt> {
-  return http.post('/auth/code', request);
-}
-
-export function verifyCode(http: HttpClient, verification: CodeVerification): Promise<Session> {
-  return http.post('/auth/verify', verification);
-}
-
-export function revokeSession(http: HttpClient): Promise<void> {
-  return http.post('/auth/sign-out');
-}
 
 export function fetchProfile(http: HttpClient): Promise<User> {
   return http.get('/me');
