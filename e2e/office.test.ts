@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import writeXlsxFile from 'write-excel-file/node';
 import { drawSpecimenCard } from '../dev/specimens';
 import {
   chooseFile,
@@ -105,6 +106,55 @@ test('an import names row, column and cause', async ({ server, openApp }) => {
     Buffer.from('Vehicle No,IMEI\nDL1ER1234,8.6E+14\n'),
   );
   await expect(page.getByRole('main')).toContainText(/Row 2 · Tracker ID8.6E\+14Excel has rounded/);
+});
+
+test('an import asks for the sheet, points to a moved number, and previews a changed plan again', async ({
+  server,
+  openApp,
+}) => {
+  const driver = await server.createUser({ name: 'Driver One' });
+  const { body: vehicle } = await server.staff.post('/vehicles', {
+    registrationNo: 'DL1ER0001',
+    trackerDeviceId: 'unit-1',
+    assignedUserId: driver.id,
+  });
+  const header = ['Vehicle No', 'IMEI', 'Mobile', 'Driver'];
+  const workbook = writeXlsxFile([
+    { sheet: 'May', data: [header, ['DL1ER0003', 'unit-1']] },
+    {
+      sheet: 'June & July',
+      data: [
+        header,
+        ['DL1ER0001', 'unit-1', '9100000019', 'Driver One'],
+        ['DL1ER0002', '490154203273518'],
+      ],
+    },
+  ]);
+  const page = await openApp(server.staff, 'import');
+  const screen = page.getByRole('main');
+  await chooseFile(page, 'Choose a file', 'fleet.xlsx', await workbook.toBuffer());
+  await page.getByRole('radio', { name: 'May' }).click();
+  await expect(screen).toContainText('Vehicle DL1ER0001 uses this tracker');
+  await page.getByRole('radio', { name: 'June & July' }).click();
+  await expect(screen).toContainText('Move to a new number');
+  await findButton(page, 'Open this account').click();
+  await expect(page.getByRole('heading', { name: 'Driver One' })).toBeVisible();
+  await server.staff.patch(`/users/${driver.id}`, { phone: '9100000019' });
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Check again').click();
+  await expect(screen).toContainText(/1 new, 0 changed.*This IMEI looks mistyped/);
+
+  await server.staff.patch(`/vehicles/${vehicle.id}`, { trackerDeviceId: 'unit-2' });
+  await findButton(page, 'Import these changes').dblclick();
+  await expect(screen).toContainText(
+    /after your preview.*1 new, 1 changed.*unit-2 → unit-1.*Not in your last preview/,
+  );
+  expect((await server.staff.get('/vehicles')).body.items).toMatchObject([
+    { trackerDeviceId: 'unit-2' },
+  ]);
+  await findButton(page, 'Import these changes').click();
+  await expect(screen).toContainText('Imported: 1 new, 1 changed');
+  await expect(screen).not.toContainText('after your preview');
 });
 
 test('a document is reviewed by keyboard alone', async ({ server, openApp }) => {

@@ -1,17 +1,22 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImportChange, ImportError } from '../../../contracts/schemas/vehicles';
+import type { ImportChange, ImportError, ImportWarning } from '../../../contracts/schemas/imports';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { ListRow } from '../../components/ui/ListRow';
-import { joinCaption, MISSING_VALUE } from '../../utils/format';
+import { formatPhone, joinCaption, MISSING_VALUE } from '../../utils/format';
+
+interface ImportErrorRowProps {
+  error: ImportError;
+}
 
 export function ImportErrorRow({
-  error: { rowNumber, columnName, code, value },
-}: {
-  error: ImportError;
-}): ReactNode {
+  error: { rowNumber, columnName, code, value, otherRowNumber, otherRegistrationNo, account },
+}: ImportErrorRowProps): ReactNode {
   const { t } = useTranslation();
+  const person = account && joinCaption(account.name, formatPhone(account.phone));
   return (
     <ListRow
       icon="alert-circle-outline"
@@ -20,18 +25,55 @@ export function ImportErrorRow({
       caption={value}
       chips={
         <AppText variant="small" tone="danger">
-          {t(`import.errors.${code}`)}
+          {t(`import.errors.${code}`, { otherRowNumber, otherRegistrationNo, person })}
+        </AppText>
+      }
+    >
+      {account && (
+        <Button
+          variant="secondary"
+          icon="person-outline"
+          label={t('import.openAccount')}
+          onPress={() => router.navigate(`/driver/${account.id}`)}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+interface ImportWarningRowProps {
+  warning: ImportWarning;
+}
+
+export function ImportWarningRow({
+  warning: { rowNumber, columnName, code, value },
+}: ImportWarningRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="warning-outline"
+      tone="warning"
+      title={joinCaption(t('import.row', { rowNumber }), t(`fields.${columnName}`))}
+      caption={value}
+      chips={
+        <AppText variant="small" tone="warning">
+          {t(`import.warnings.${code}`)}
         </AppText>
       }
     />
   );
 }
 
+interface ImportChangeRowProps {
+  change: ImportChange;
+  /** True when the previous preview did not contain `change`. */
+  isAdded: boolean;
+}
+
 export function ImportChangeRow({
   change: { rowNumber, action, registrationNo, createsAccount, fields },
-}: {
-  change: ImportChange;
-}): ReactNode {
+  isAdded,
+}: ImportChangeRowProps): ReactNode {
   const { t } = useTranslation();
   const isNew = action === 'create';
   const replacesDriver = fields.some(
@@ -55,6 +97,7 @@ export function ImportChangeRow({
             icon={isNew ? 'add-circle-outline' : 'create-outline'}
             label={t(`import.actions.${action}`)}
           />
+          {isAdded && <Chip tone="warning" icon="eye-outline" label={t('import.addedChange')} />}
           {createsAccount && (
             <Chip tone="brand" icon="person-add-outline" label={t('import.newAccount')} />
           )}

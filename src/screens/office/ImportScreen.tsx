@@ -1,49 +1,49 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IMPORT_COLUMNS } from '../../../contracts/enums';
-import type { ImportChange, ImportError } from '../../../contracts/schemas/vehicles';
+import type { ImportFailure } from '../../../contracts/schemas/imports';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Layout';
+import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { Column, Row } from '../../components/ui/Layout';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
-import { VirtualList } from '../../components/ui/PagedList';
+import { PressGuard } from '../../components/ui/PressGuard';
 import { Screen } from '../../components/ui/Screen';
 import { TaskButton } from '../../components/ui/TaskButton';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useFleetImport } from '../../hooks/useFleetImport';
 import { usePickedFile } from '../../hooks/usePickedFile';
-import { useVehicleActions } from '../../hooks/useVehicles';
-import type { LocalFile } from '../../platform/types';
 import { toClientError } from '../../utils/clientError';
-import { formatNumber } from '../../utils/format';
-import { ImportChangeRow, ImportErrorRow } from './ImportRows';
+import { formatNumber, joinCaption } from '../../utils/format';
+import { ImportList } from './ImportList';
 
 const TEMPLATE_NAME = 'fleet-template.csv';
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { files } = useDevice();
-  const { importVehicles } = useVehicleActions();
   const {
-    mutate: runImport,
-    data: result,
-    error,
-    isPending,
-    variables,
-  } = useMutation({
-    mutationFn: ({ file, isDryRun }: { file: LocalFile; isDryRun: boolean }) =>
-      importVehicles(file, isDryRun),
-  });
-  const picker = usePickedFile((file) => runImport({ file, isDryRun: true }));
+    preview,
+    outdatedPreview,
+    previewError,
+    saveError,
+    isPreviewing,
+    isSaving,
+    isSaved,
+    loadPreview,
+    retryPreview,
+    savePreview,
+  } = useFleetImport();
+  const picker = usePickedFile((pickedFile) => loadPreview({ file: pickedFile }));
   const { file } = picker;
-  const failure = error && toClientError(error);
-  const { errors, errorCount } = (failure?.details ?? {}) as {
-    errors?: ImportError[];
-    errorCount?: number;
-  };
-  const isApplied = result !== undefined && !variables.isDryRun;
+  const failure = previewError && toClientError(previewError);
+  const failureDetails: Partial<ImportFailure> = failure?.details ?? {};
+  const { sheetName, sheetNames = [] } = preview ?? failureDetails;
+  const hasSeveralSheets = sheetNames.length > 1;
+  const needsSheet = hasSeveralSheets && !sheetName;
+  const errors = needsSheet ? undefined : failureDetails.errors;
 
   async function exportTemplate(): Promise<void> {
     const uri = await files.createTemporaryUri(
@@ -60,10 +60,11 @@ export function ImportScreen(): ReactNode {
         <Row wraps>
           <Button
             grows
-            variant={result ? 'secondary' : 'primary'}
+            variant={preview ? 'secondary' : 'primary'}
             icon="document-attach-outline"
             label={t('import.choose')}
-            isBusy={isPending}
+            isBusy={isPreviewing}
+            isDisabled={isSaving}
             onPress={() => picker.pickFile({ source: 'table' })}
           />
           <TaskButton
@@ -76,63 +77,90 @@ export function ImportScreen(): ReactNode {
         </Row>
       </Card>
       <ErrorNotice error={picker.error} />
-      {file && <AppText variant="strong">{file.name}</AppText>}
-      {isPending && (
-        <Notice
-          icon="hourglass-outline"
-          message={t(variables.isDryRun ? 'import.checking' : 'import.applying')}
+      {file && (
+        <AppText variant="strong">
+          {joinCaption(file.name, sheetName && t('import.sheetName', { sheetName }))}
+        </AppText>
+      )}
+      {needsSheet && <Notice message={t('import.errors.SHEET_AMBIGUOUS')} />}
+      {file && hasSeveralSheets && (
+        <ChoiceGroup
+          label={t('import.sheet')}
+          values={sheetNames}
+          selected={sheetName ?? undefined}
+          onSelect={(name) => isSaving || loadPreview({ file, sheetName: name })}
+          getLabel={String}
         />
       )}
+      {outdatedPreview && <Notice tone="danger" message={t('import.planChanged')} />}
+      {isPreviewing && <Notice icon="hourglass-outline" message={t('import.checking')} />}
       {errors && (
-        <Notice
-          tone="danger"
-          message={t('import.failed', { count: errorCount ?? errors.length })}
-        />
+        <Notice tone="danger" message={t('import.failed', { count: failureDetails.errorCount })} />
       )}
       {failure?.code === 'FILE_TYPE_UNSUPPORTED' ? (
         <Notice tone="danger" message={t('import.unreadable')} />
       ) : (
-        !errors && <ErrorNotice error={error} />
+        !failureDetails.errors && <ErrorNotice error={previewError} />
       )}
-      {failure?.isTransient && variables && (
-        <Button label={t('common.retry')} onPress={() => runImport(variables)} />
+      {failure?.isTransient && <Button label={t('common.retry')} onPress={retryPreview} />}
+      {errors?.some((error) => error.account ?? error.otherRegistrationNo) && (
+        <Button
+          variant="secondary"
+          icon="refresh-outline"
+          label={t('import.checkAgain')}
+          onPress={retryPreview}
+        />
       )}
-      {result && (
+      <ErrorNotice error={saveError} />
+      {isSaving && <Notice icon="hourglass-outline" message={t('import.applying')} />}
+      {preview && preview.changes.length > 0 && !isSaving && !saveError && (
         <Notice
-          tone={isApplied ? 'success' : 'brand'}
-          message={t(isApplied ? 'import.applied' : 'import.preview', {
-            created: formatNumber(result.createdCount),
-            updated: formatNumber(result.updatedCount),
-            unchanged: formatNumber(result.unchangedCount),
+          tone={isSaved ? 'success' : 'brand'}
+          message={t(isSaved ? 'import.applied' : 'import.preview', {
+            created: formatNumber(preview.createdCount),
+            updated: formatNumber(preview.updatedCount),
+            unchanged: formatNumber(preview.unchangedCount),
           })}
         />
       )}
-      {result?.ignoredHeaders.length ? (
+      {preview?.warnings.length ? (
+        <Notice
+          tone="warning"
+          message={t('import.warningCount', { count: preview.warnings.length })}
+        />
+      ) : null}
+      {preview?.ignoredHeaders.length ? (
         <AppText variant="small">
-          {t('import.ignoredHeaders', { headers: result.ignoredHeaders.join(', ') })}
+          {t('import.ignoredHeaders', { headers: preview.ignoredHeaders.join(', ') })}
         </AppText>
       ) : null}
-      {isApplied && (
-        <Button label={t('import.openFleet')} onPress={() => router.dismissTo('/fleet')} />
+      {preview?.changes.length === 0 && (
+        <Notice message={t(preview.unchangedCount > 0 ? 'import.noChanges' : 'import.noRows')} />
       )}
-      {file && !isApplied && result?.changes.length ? (
-        <Button
-          icon="checkmark"
-          label={t('import.apply')}
-          onPress={() => runImport({ file, isDryRun: false })}
-        />
+      {preview?.changes.length ? (
+        <Column>
+          {isSaved ? (
+            <Button label={t('import.openFleet')} onPress={() => router.dismissTo('/fleet')} />
+          ) : (
+            <Button
+              icon="checkmark"
+              label={t('import.apply')}
+              isBusy={isSaving}
+              onPress={savePreview}
+            />
+          )}
+          <PressGuard key={`${preview.planHash} ${isSaved}`} />
+        </Column>
       ) : null}
     </>
   );
   return (
     <Screen title={t('import.title')}>
-      <VirtualList<ImportError | ImportChange>
+      <ImportList
         header={header}
-        items={errors ?? result?.changes ?? []}
-        getKey={(_item, index) => String(index)}
-        renderItem={(item) =>
-          'code' in item ? <ImportErrorRow error={item} /> : <ImportChangeRow change={item} />
-        }
+        errors={errors}
+        preview={preview}
+        outdatedPreview={outdatedPreview}
       />
     </Screen>
   );

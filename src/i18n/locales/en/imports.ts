@@ -19,11 +19,15 @@ export const imports = {
     unreadable: 'This file cannot be read. Save it as .xlsx without a password, or as CSV UTF-8.',
     planChanged:
       'Nothing was imported: a vehicle or driver in this list was changed after your preview. Check the new preview.',
+    addedChange: 'Not in your last preview',
+    checkAgain: 'Check again',
+    noChanges: 'Everything in this list is already saved.',
+    noRows: 'This list has no rows below its headings.',
     sheet: 'Sheet',
     sheetName: 'Sheet “{{sheetName}}”',
     openAccount: 'Open this account',
-    warningCount_one: 'Check {{count}} doubtful value, listed first below.',
-    warningCount_other: 'Check {{count}} doubtful values, listed first below.',
+    warningCount_one: 'Check {{count}} doubtful value, listed below.',
+    warningCount_other: 'Check {{count}} doubtful values, listed below.',
     warnings: {
       IMEI_SUSPECT:
         'This IMEI looks mistyped. Compare its 15 digits with the label on the tracker.',
