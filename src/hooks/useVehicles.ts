@@ -30,12 +30,11 @@ export function useVehicleCounts(): UseQueryResult<VehicleCounts> {
 
 export function useVehicleActions(): Changes<
   typeof api,
-  'createVehicle' | 'updateVehicle' | 'deleteVehicle' | 'importVehicles'
+  'createVehicle' | 'updateVehicle' | 'deleteVehicle'
 > {
   return {
     createVehicle: useChange(api.createVehicle, VEHICLE_RESOURCES),
     updateVehicle: useChange(api.updateVehicle, VEHICLE_RESOURCES),
     deleteVehicle: useChange(api.deleteVehicle, VEHICLE_RESOURCES),
-    importVehicles: useChange(api.importVehicles, VEHICLE_RESOURCES),
   };
 }

@@ -2,14 +2,12 @@ import type { HistoryPeriod } from '../../../contracts/enums';
 import type { Page } from '../../../contracts/schemas/common';
 import type { History, Telemetry } from '../../../contracts/schemas/telemetry';
 import type {
-  ImportResult,
   Vehicle,
   VehicleCounts,
   VehicleCreation,
   VehicleQuery,
   VehicleUpdate,
 } from '../../../contracts/schemas/vehicles';
-import type { LocalFile } from '../../platform/types';
 import type { HttpClient } from './httpClient';
 
 export function fetchTelemetry(http: HttpClient, vehicleId: string): Promise<Telemetry> {
@@ -50,12 +48,4 @@ export function updateVehicle(
 
 export function deleteVehicle(http: HttpClient, vehicleId: string): Promise<void> {
   return http.delete(`/vehicles/${vehicleId}`);
-}
-
-export function importVehicles(
-  http: HttpClient,
-  file: LocalFile,
-  isDryRun: boolean,
-): Promise<ImportResult> {
-  return http.uploadFile(`/imports/vehicles?dryRun=${isDryRun}`, file);
 }
