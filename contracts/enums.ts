@@ -121,7 +121,7 @@ export const IMPORT_ERROR_CODES = [
 ] as const;
 export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
 
-export const IMPORT_WARNING_CODES = ['IMEI_SUSPECT', 'STAFF_LINKED'] as const;
+export const IMPORT_WARNING_CODES = ['IMEI_SUSPECT', 'STAFF_LINKED', 'DRIVER_REPLACED'] as const;
 
 export const AUDIT_ACTIONS = [
   'user_created',

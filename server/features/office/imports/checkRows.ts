@@ -105,13 +105,17 @@ export function findRowError(row: ImportRow, match: RowMatch): ImportError | und
 
 export function findWarnings(
   { rowNumber, fields }: ImportChange,
-  { namedDriver }: RowMatch,
+  { namedDriver, linkedDriver, isLinkedDriverListed }: RowMatch,
 ): ImportWarning[] {
   return fields.flatMap(({ columnName, newValue: value }): ImportWarning[] => {
     if (columnName === 'trackerDeviceId' && isSuspectImei(value))
       return [{ rowNumber, columnName, code: 'IMEI_SUSPECT', value }];
-    if (columnName === 'driverPhone' && namedDriver?.role === 'staff')
+    if (columnName !== 'driverPhone') return [];
+    if (namedDriver?.role === 'staff')
       return [{ rowNumber, columnName, code: 'STAFF_LINKED', value }];
+    // May be a changed phone that PHONE_CHANGED misses, because the name is absent or respelled.
+    if (linkedDriver && !isLinkedDriverListed && !namedDriver?.name)
+      return [{ rowNumber, columnName, code: 'DRIVER_REPLACED', value }];
     return [];
   });
 }

@@ -47,6 +47,12 @@ describe('a changed phone beside the same name and vehicle', () => {
     },
   );
 
+  it.each(['', 'ड्राइवर वन'])('gets a warning when the name is %j', async (name) => {
+    expect((await previewRows([[ROWS[0][0], '', NEW_PHONE, name]])).warnings).toMatchObject([
+      { code: 'DRIVER_REPLACED', value: NEW_PHONE },
+    ]);
+  });
+
   it('is unchanged once the account has moved', async () => {
     await editAccount(ROWS[0][2], { phone: NEW_PHONE });
     expect((await previewRows([ROWS[0].with(2, NEW_PHONE)])).unchangedCount).toBe(1);

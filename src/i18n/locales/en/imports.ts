@@ -31,6 +31,8 @@ export const imports = {
     warnings: {
       IMEI_SUSPECT:
         'This IMEI looks mistyped. Compare its 15 digits with the label on the tracker.',
+      DRIVER_REPLACED:
+        'A new account takes this vehicle from its driver. If it is the same person, use “Move to a new number” instead.',
       STAFF_LINKED: 'This is the number of a staff account. The vehicle is linked to it.',
     },
     row: 'Row {{rowNumber}}',
