@@ -87,7 +87,11 @@ const EXPECTATIONS = new Map(
         'POST /coins/{id}/convert',
         'POST /coins/convert',
         'GET /exports/redemptions',
+        'POST /coins/{id}/reverse',
+        'GET /redemption-months',
         'GET /redemption-exports',
+        'POST /redemption-exports',
+        'GET /redemption-exports/{id}/file',
         'POST /redemption-exports/{id}/convert',
         'POST /documents/{id}/start-review',
         'POST /documents/{id}/review',
@@ -122,8 +126,7 @@ const RECORD_FACTORIES = {
   },
   async 'redemption-exports'(owner) {
     await createRedemption(owner);
-    await server.staff.get('/exports/redemptions');
-    return (await server.staff.get('/redemption-exports')).body.items[0];
+    return (await server.staff.post('/redemption-exports', { emiMonth: '2026-08' })).body;
   },
   async alerts(owner) {
     await server.sendReports(await server.createVehicle({ assignedUserId: owner.id }), {

@@ -33,7 +33,14 @@ export class ClientError extends Error {
 
   /** True when the record is no longer as the user saw it, so that a retry cannot succeed. */
   get isOutdated(): boolean {
-    return ['STATUS_CONFLICT', 'NOT_FOUND', 'IDEMPOTENCY_KEY_REUSED'].includes(this.code);
+    return [
+      'STATUS_CONFLICT',
+      'NOT_FOUND',
+      'IDEMPOTENCY_KEY_REUSED',
+      'ALREADY_EXPORTED',
+      'ENTRY_REVERSED',
+      'NOTHING_TO_EXPORT',
+    ].includes(this.code);
   }
 }
 

@@ -19,6 +19,7 @@ export function getQueueCounts(executor: Executor): Promise<QueueCounts> {
           .selectFrom('coinEntries')
           .where('type', '=', 'redeem')
           .where('status', '=', 'pending')
+          .where('reversedAt', 'is', null)
           .orderBy('sequenceNo'),
       ).as('redemptions'),
       countCapped(
