@@ -183,7 +183,10 @@ test('a language change is retried until it arrives, and then no more', async ({
   await expect(findButton(page, 'English')).toBeVisible();
   expect(await getServerLanguage()).toBe('en');
   await page.unrouteAll();
-  await expect.poll(() => page.clock.fastForward(MINUTE_MS).then(getServerLanguage)).toBe('hi');
+  await expect
+    .poll(() => page.clock.fastForward(MINUTE_MS).then(() => readLocalStorage(page)))
+    .toMatch(/syncedLanguage\W+hi/);
+  expect(await getServerLanguage()).toBe('hi');
 
   await driver.patch('/me', { language: 'en', name: 'Changed Elsewhere' });
   await openTab(page, 'सेटिंग');
