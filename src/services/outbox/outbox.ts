@@ -148,8 +148,6 @@ export class Outbox {
           ? this.http.uploadFile(url, file, item.fields, options)
           : this.http.post(url, item.fields, options),
       );
-      // A proxy's maintenance page can arrive with status 200.
-      if (!record.id) throw new ClientError('UNREACHABLE');
       await this.changeStorage(() => this.storage.deleteItem(item.id));
       this.onSent(item, record);
     } catch (error) {
