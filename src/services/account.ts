@@ -6,7 +6,7 @@ import type { Session, User } from '../../contracts/schemas/users';
 import type { PlatformAdapters } from '../platform/types';
 import type { SessionStore } from '../stores/sessionStore';
 import { useSignInState } from '../stores/signInStore';
-import { toClientError, type ClientError } from '../utils/clientError';
+import type { ClientError } from '../utils/clientError';
 import { createHttpClient, type HttpClient } from './api/httpClient';
 import { requestOwnDeletion } from './api/users';
 import { createFileCache, type FileCache } from './fileCache';
@@ -49,19 +49,6 @@ function prependRecord(
   });
 }
 
-function observeFailures(http: HttpClient, onFailure: (failure: ClientError) => void): HttpClient {
-  function reportFailure(error: unknown): never {
-    onFailure(toClientError(error));
-    throw error;
-  }
-  return Object.fromEntries(
-    Object.entries(http).map(([name, sendRequest]) => [
-      name,
-      (...parameters: unknown[]) => sendRequest(...parameters).catch(reportFailure),
-    ]),
-  ) as unknown as HttpClient;
-}
-
 export function createAccountServices(
   { apiUrl, files }: PlatformAdapters,
   sessionStore: SessionStore,
@@ -69,7 +56,7 @@ export function createAccountServices(
 ): AccountServices {
   const queryCache = createQueryCache(accountId);
   const { queryClient } = queryCache;
-  const http = observeFailures(createHttpClient({ apiUrl, files, token }), handleFailure);
+  const http = createHttpClient({ apiUrl, files, token, onErrorResponse: handleFailure });
   const fileCache = createFileCache(accountId, http, files);
   const outbox = new Outbox(
     new OutboxStorage(accountId, AsyncStorage, files),

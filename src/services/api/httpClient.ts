@@ -46,7 +46,7 @@ interface HttpClientOptions {
   apiUrl: string;
   files: FileAdapter;
   token?: string;
-  onRefusal?(status: number): void;
+  onErrorResponse?(error: ClientError): void;
 }
 
 /** True for a proxy's or a captive portal's own page. The API sends only JSON, files and empty bodies. */
@@ -66,7 +66,7 @@ export function createHttpClient({
   apiUrl,
   files,
   token,
-  onRefusal,
+  onErrorResponse,
 }: HttpClientOptions): HttpClient {
   const axios = create({
     baseURL: apiUrl,
@@ -101,12 +101,13 @@ export function createHttpClient({
         );
       }
       recordResponse(response);
-      onRefusal?.(response.status);
-      throw new ClientError(
+      const clientError = new ClientError(
         response.data?.code ?? STATUS_ERROR_CODES[response.status] ?? 'SERVICE_UNAVAILABLE',
         response.status,
         response.data?.code && response.data,
       );
+      onErrorResponse?.(clientError);
+      throw clientError;
     }
   }
 

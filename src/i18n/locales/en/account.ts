@@ -53,8 +53,10 @@ export const account = {
     account: 'Account',
     signOut: 'Sign out',
     signOutQuestion: 'Your data will be removed from this device. Your account stays as it is.',
-    unsentWarning_one: '{{count}} item has not been sent yet and will be lost.',
-    unsentWarning_other: '{{count}} items have not been sent yet and will be lost.',
+    unsentWarning_one:
+      '{{count}} item may not have reached the office and will be removed from this phone.',
+    unsentWarning_other:
+      '{{count}} items may not have reached the office and will be removed from this phone.',
   },
   install: {
     offer: 'Put Tipahiya on your home screen. It opens even without internet.',

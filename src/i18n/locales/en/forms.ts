@@ -25,7 +25,7 @@ export const forms = {
     deviceId: 'Enter the full ID printed on the tracker, usually its IMEI.',
     title: 'Enter 2 to 120 characters.',
     note: 'Use at most 300 characters.',
-    reason: 'Choose a reason, or type one of at most 300 characters.',
+    reason: 'Give a reason of at most 300 characters.',
     odometerKm: 'Enter kilometres from 0 to 10,00,000, such as 21,400.',
     choice: 'Choose one answer.',
     date: 'Enter today or an earlier date, such as 7/1/2027.',

@@ -54,8 +54,8 @@ export const account: typeof english.account = {
     account: 'खाता',
     signOut: 'लॉग आउट करें',
     signOutQuestion: 'आपकी जानकारी इस फ़ोन से हट जाएगी। आपका खाता वैसा ही रहेगा।',
-    unsentWarning_one: '{{count}} चीज़ अभी भेजी नहीं गई है। वह मिट जाएगी।',
-    unsentWarning_other: '{{count}} चीज़ें अभी भेजी नहीं गई हैं। वे मिट जाएँगी।',
+    unsentWarning_one: '{{count}} चीज़ शायद ऑफ़िस नहीं पहुँची है। वह इस फ़ोन से मिट जाएगी।',
+    unsentWarning_other: '{{count}} चीज़ें शायद ऑफ़िस नहीं पहुँची हैं। वे इस फ़ोन से मिट जाएँगी।',
   },
   install: {
     offer: 'तिपहिया को फ़ोन की होम स्क्रीन पर लगाएँ। यह बिना नेट भी खुलेगा।',
