@@ -6,7 +6,7 @@ import type { Session, User } from '../../contracts/schemas/users';
 import type { PlatformAdapters } from '../platform/types';
 import type { SessionStore } from '../stores/sessionStore';
 import { useSignInState } from '../stores/signInStore';
-import type { ClientError } from '../utils/clientError';
+import { toClientError, type ClientError } from '../utils/clientError';
 import { createHttpClient, type HttpClient } from './api/httpClient';
 import { requestOwnDeletion } from './api/users';
 import { createFileCache, type FileCache } from './fileCache';
