@@ -94,7 +94,8 @@ const SCENARIOS = [
       if (!testCase.isQueued) {
         await expect(findVisibleText(page, 'not known whether this was saved')).toBeVisible();
         await expectNoSuccessClaim(page, testCase);
-        const retryButton = findButton(page, 'Try again').last();
+        const dialog = page.getByRole('dialog');
+        const retryButton = findButton((await dialog.isVisible()) ? dialog : page, 'Try again');
         await ((await retryButton.isVisible()) ? retryButton : control).click();
       }
       await expectSuccess(page, server, testCase);
@@ -127,6 +128,8 @@ for (const { name, route, auditAction, createCase } of STAFF_ACTIONS) {
         const control = await testCase.openAction(page);
         await runScenario(page, server, control, { route, successText: 'Saved', ...testCase });
         expect((await countEvents()) - eventCount).toBe(expectedEventCount);
+        // An active route disables the HTTP cache, which slows the next page load.
+        await page.unrouteAll();
       });
     }
   });

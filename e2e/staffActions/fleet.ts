@@ -1,3 +1,4 @@
+import { getPastTimestamp } from '../../dev/harness/testData';
 import { chooseFile, findButton } from '../support/actions';
 import { describeConflict, openConfirmation, openForm, openPicker } from './steps';
 
@@ -133,7 +134,8 @@ export const FLEET_ACTIONS = [
     auditAction: 'alert_acknowledged',
     async createCase({ server, clerk, colleague }) {
       const vehicle = await server.createVehicle();
-      await server.sendReports(vehicle, { tempC: 58 });
+      await server.sendReports(vehicle, { tempC: 58, reportedAt: getPastTimestamp(3) });
+      await server.sendReports(vehicle, { tempC: 44 });
       const [{ id }] = (await colleague.get(`/alerts?vehicleId=${vehicle.id}`)).body.items;
       return {
         screen: `vehicle/${vehicle.id}`,

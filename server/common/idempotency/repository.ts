@@ -1,47 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS, toTimestamp } from '../../../contracts/calendar';
 import type { Executor } from '../../database/database';
-import type { Dependencies } from '../../config/dependencies';
-import { AppError } from '../../utils/errors';
-import { computeKeyedHash } from '../../utils/secrets';
-
-interface IdempotentRequest {
-  userId: string;
-  scope: 'referrals' | 'documents' | 'redemptions' | 'agreements';
-  key: string | undefined;
-  /** The normalised input. Reusing `key` with another input is refused. */
-  input: object;
-}
-
-/** Superseded by `runChange(dependencies, actor, createRecord, { input })`. */
-export function runIdempotentTransaction<Result extends object>(
-  { database, config }: Dependencies,
-  { userId, scope, key, input }: IdempotentRequest,
-  createRecord: (transaction: Executor) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
-    if (key === undefined) return createRecord(transaction);
-    const identity = { userId, scope, key };
-    const requestHash = computeKeyedHash(config.secretKey, 'request', JSON.stringify(input));
-    // A concurrent repeat blocks on this row until the first transaction ends.
-    const claim = await transaction
-      .insertInto('idempotencyKeys')
-      .values({ ...identity, requestHash })
-      .onConflict((conflict) => conflict.columns(['userId', 'scope', 'key']).doUpdateSet({ key }))
-      .returning(['requestHash', 'response'])
-      .executeTakeFirstOrThrow();
-    if (!claim.requestHash.equals(requestHash)) throw new AppError('IDEMPOTENCY_KEY_REUSED');
-    if (claim.response) return claim.response as Result;
-
-    const response = await createRecord(transaction);
-    await transaction
-      .updateTable('idempotencyKeys')
-      .set({ response })
-      .where((builder) => builder.and(identity))
-      .execute();
-    return response;
-  });
-}
 
 interface KeyIdentity {
   userId: string;
