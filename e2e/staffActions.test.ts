@@ -21,9 +21,15 @@ import { REWARD_ACTIONS } from './staffActions/rewards';
 import { findButton, findText } from './support/actions';
 import { test } from './support/fixtures';
 
-const STAFF_ACTIONS = [...ACCOUNT_ACTIONS, ...FLEET_ACTIONS, ...REWARD_ACTIONS, ...DOCUMENT_ACTIONS];
+const STAFF_ACTIONS = [
+  ...ACCOUNT_ACTIONS,
+  ...FLEET_ACTIONS,
+  ...REWARD_ACTIONS,
+  ...DOCUMENT_ACTIONS,
+];
 /** No button sends these: one marks a document as opened, the other serves scripts. */
 const UNLISTED_ROUTES = ['POST /documents/{id}/start-review', 'POST /coins/convert'];
+const RENDER_DELAY_MS = 300;
 
 const findVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
@@ -44,7 +50,11 @@ async function interceptRequest(page, routeName, handleRequest) {
 
 /** `columns` may hold asymmetric matchers. */
 async function selectRows({ database }, table, columns = {}) {
-  const rows = await database.selectFrom(table).selectAll().orderBy(sql`1`).execute();
+  const rows = await database
+    .selectFrom(table)
+    .selectAll()
+    .orderBy(sql`1`)
+    .execute();
   return rows.filter((row) => expect.objectContaining(columns).asymmetricMatch(row));
 }
 
@@ -77,9 +87,9 @@ const SCENARIOS = [
       await control.click();
       const refusal = findVisibleText(page, testCase.conflictText);
       await expect(refusal).toBeVisible();
-      // The refetch that follows a refusal removes the row.
+      // The refusal must outlive the refetch that removes its row.
       await Promise.all((await page.requests()).map((request) => request.response()));
-      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      await page.waitForTimeout(RENDER_DELAY_MS);
       await expect(refusal).toBeVisible();
       await expectNoSuccessClaim(page, testCase);
       expect(await selectRows(server, table)).toEqual(colleagueRows);
@@ -89,7 +99,9 @@ const SCENARIOS = [
     name: 'lost reply',
     expectedEventCount: 1,
     async runScenario(page, server, control, testCase) {
-      await interceptRequest(page, testCase.route, (route) => route.fetch().then(() => route.abort()));
+      await interceptRequest(page, testCase.route, (route) =>
+        route.fetch().then(() => route.abort()),
+      );
       await control.click();
       if (!testCase.isQueued) {
         await expect(findVisibleText(page, 'not known whether this was saved')).toBeVisible();

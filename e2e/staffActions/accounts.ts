@@ -61,14 +61,14 @@ export const ACCOUNT_ACTIONS = [
   buildRoleChange('Make staff', 'driver', 'staff', 'staff_added', 'Staff added'),
   buildRoleChange('Remove from staff', 'staff', 'driver', 'staff_removed', 'Staff removed'),
   {
-    name: 'Edit name',
+    name: 'Change name',
     route: 'PATCH /users/{id}',
     auditAction: 'user_renamed',
     createCase: ({ colleague, driver: { id } }) => ({
       screen: `driver/${id}`,
       async openAction(page) {
         await openTab(page, 'Account');
-        return openForm(page, 'Edit name', { Name: 'New Name' });
+        return openForm(page, 'Change name', { Name: 'New Name' });
       },
       actAsColleague: () => colleague.patch(`/users/${id}`, { name: 'Other Name' }),
       conflictText: describeConflict('Name changed'),

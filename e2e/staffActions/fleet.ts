@@ -63,7 +63,9 @@ const VEHICLE_EDITS = [
   })),
   buildVehicleEdit('Correct a tracker ID', 'vehicle_telemetry_discarded', ({ uniqueNumber }) => ({
     async openAction(page) {
-      const control = await openForm(page, 'Edit number or tracker', { 'Tracker ID': uniqueNumber });
+      const control = await openForm(page, 'Edit number or tracker', {
+        'Tracker ID': uniqueNumber,
+      });
       await page.getByRole('radio', { name: 'mistyped' }).click();
       return control;
     },
