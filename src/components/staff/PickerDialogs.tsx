@@ -7,6 +7,7 @@ import { useDialogTask } from '../../hooks/useDialogTask';
 import { useTask } from '../../hooks/useTask';
 import { useUsers } from '../../hooks/useUsers';
 import { useVehicles } from '../../hooks/useVehicles';
+import { UnknownOutcomeError } from '../../utils/clientError';
 import { ChangeDialog } from '../ui/ChangeDialog';
 import { InlineList } from '../ui/InlineList';
 import { SearchField } from '../ui/SearchField';
@@ -40,13 +41,33 @@ function PickerDialog<Item extends { id: string }>({
   onClose,
 }: PickerDialogProps<Item>): ReactNode {
   const { runTask, isPending, error } = useTask(useDialogTask(onPick, { title, onClose }));
+  const { t } = useTranslation();
+  const [pickedItem, setPickedItem] = useState<Item>();
+  // After a lost reply the refetched list may no longer hold `pickedItem`.
+  const retryButton =
+    pickedItem && error instanceof UnknownOutcomeError
+      ? { label: t('common.retry'), onPress: () => runTask(pickedItem) }
+      : undefined;
+
+  function pickItem(item: Item): void {
+    if (isPending) return;
+    setPickedItem(item);
+    runTask(item);
+  }
+
   return (
-    <ChangeDialog title={title} isPending={isPending} error={error} onClose={onClose}>
+    <ChangeDialog
+      title={title}
+      submitButton={retryButton}
+      isPending={isPending}
+      error={error}
+      onClose={onClose}
+    >
       <SearchField label={searchLabel} onSearch={onSearch} />
       <InlineList
         query={query}
         emptyText={emptyText}
-        renderItem={(item) => renderItem(item, () => runTask(item))}
+        renderItem={(item) => renderItem(item, () => pickItem(item))}
       />
     </ChangeDialog>
   );
