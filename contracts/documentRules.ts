@@ -93,16 +93,18 @@ export function findSupersededIds(
     .map(({ id }) => id);
 }
 
-/** Returns null while the type is missing. An approved back side alone does not complete it. */
+export type DocumentTypeStatus = DocumentStatus | 'front_missing';
+
+/** Returns null while the type has no file, and `front_missing` for an unrejected back alone. */
 export function getDocumentTypeStatus(
   documents: DocumentSummary[],
   docType: DocumentType,
-): DocumentStatus | null {
+): DocumentTypeStatus | null {
   const current = getCurrentDocuments(documents, docType);
   const status = STATUS_PRECEDENCE.find((candidate) =>
     current.some((document) => document.status === candidate),
   );
-  if (status === 'approved' && current[0]?.documentSide !== 'front') return null;
+  if (status !== 'rejected' && current[0]?.documentSide === 'back') return 'front_missing';
   return status ?? null;
 }
 

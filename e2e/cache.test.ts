@@ -105,7 +105,7 @@ test('the crash screen clears the cache, and keeps the session and the outbox', 
   await page.goto('');
   await expect(page.getByRole('alert')).toContainText('Something went wrong');
 
-  await findButton(page, 'Reload all data and restart').click();
+  await findButton(page, 'Still stuck? Reload all data').click();
   await expect(findText(page, '64%')).toBeVisible();
   await page.unroute('**/referrals');
   await page.reload();

@@ -193,6 +193,14 @@ test('staff create, send and sign an agreement, and the driver opens its PDF', a
   await findButton(office, 'Mark sent').click();
   await expectDamagedPdfRefused(office, 'Upload signed PDF', 'Mark signed');
   await chooseFile(office, 'Upload signed PDF', 'loan.pdf', pdf);
+  for (const [date, expectedMessage] of [
+    ['31/2/26', 'There is no such date'],
+    ['1/1/99', 'Enter today or an earlier date'],
+  ]) {
+    await office.getByRole('textbox').fill(date);
+    await pressDialogButton(office, 'Mark signed');
+    await expect(office.getByRole('dialog')).toContainText(expectedMessage);
+  }
   await office.getByRole('textbox').fill('5/1/25');
   await pressDialogButton(office, 'Mark signed');
   await expect(findText(office, 'Signed')).toBeVisible();

@@ -64,6 +64,7 @@ test("a reversal on the driver's page reaches an open Rewards screen", async ({ 
   await expect(page.getByRole('main')).toContainText('Never joined');
   for (const amount of ['+500', '−300'])
     await expect(findText(page, amount)).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(findText(page, 'Referral reward')).toHaveCSS('text-decoration-line', 'none');
 });
 
 test('the queue identifies the referrer, and a rejection needs a reason', async ({
@@ -121,8 +122,8 @@ test('month end lists months, repeats a download and exports a reversal', async 
   await staff.post(`/coins/${(await redeemCoins(50, { emiMonth: '2026-07' })).id}/convert`);
   await redeemCoins(300);
   const office = await openApp(staff, 'month-end');
-  await expect(findRow(office, 'July 2026')).toContainText(/1 entry, ₹50.*Closed/);
-  await expect(findRow(office, 'August 2026')).toContainText(/₹300 pending.*Open/);
+  await expect(findRow(office, 'July 2026')).toContainText(/Total: ₹50 \(1 entry\).*Closed/);
+  await expect(findRow(office, 'August 2026')).toContainText(/Pending: ₹300.*Open/);
   await findRow(office, 'August 2026').click();
   await office.route('**/redemption-exports/*/file', (route) => route.abort(), { times: 1 });
   await findButton(office, 'Export CSV').click();

@@ -96,3 +96,14 @@ test('an unknown address and a crash each offer a way back', async ({ server, op
   await findButton(page, 'Restart the app').click();
   await expect(page.getByText('No vehicle linked yet')).toBeVisible();
 });
+
+test('an address with a malformed id says that the record is unavailable', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(server.staff);
+  for (const path of ['file/abc', 'driver/abc', 'vehicle/abc']) {
+    await page.goto(path);
+    await expect(findText(page, 'This is no longer available.')).toBeVisible();
+  }
+});

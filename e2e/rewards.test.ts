@@ -181,3 +181,14 @@ test('another account on the phone neither sees nor sends a paused outbox', asyn
   await signIn(page, driver.phone, getCode);
   await expect.poll(() => listReferredPhones(server.staff)).toEqual(['9876543210']);
 });
+
+test('a referral whose replies are lost is listed once', async ({ openApp }) => {
+  const page = await openApp(driver, 'rewards');
+  await page.context().route('**/referrals', (route) => route.fetch().then(() => route.abort()));
+  await submitReferral(page, '9876500077');
+  await expect.poll(() => listReferredPhones(driver)).toEqual(['9876500077']);
+  await findButton(page, 'Refresh').click();
+  await expect(findText(page, 'Submitted')).toBeVisible();
+  await expect(findText(page, 'New Driver')).toHaveCount(1);
+  await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+});

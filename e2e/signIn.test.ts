@@ -170,6 +170,23 @@ test('a sign-out that missed the server arrives after a restart', async ({ serve
   expect((await driver.get('/me')).status).toBe(401);
 });
 
+test('a language chosen before an offline sign-out arrives with it', async ({
+  server,
+  openApp,
+}) => {
+  const driver = await server.createUser({ language: 'en' });
+  const page = await openApp(driver, 'settings', { hasFakeClock: true });
+  await page.route(/\/(me|auth\/sign-out)$/, (route) => route.abort());
+  await findText(page, 'हिंदी').first().click();
+  await confirmAction(page, 'लॉग आउट करें');
+  await expect(page).toHaveURL(/sign-in/);
+  await page.unrouteAll();
+  await expect
+    .poll(() => page.clock.fastForward(MINUTE_MS).then(() => driver.get('/me')))
+    .toMatchObject({ status: 401 });
+  expect((await server.staff.get(`/users/${driver.id}`)).body.language).toBe('hi');
+});
+
 test('a language change is retried until it arrives, and then no more', async ({
   server,
   openApp,

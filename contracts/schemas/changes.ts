@@ -26,3 +26,8 @@ export const ConditionalUserUpdate = Type.Object({
   expectedRole: Type.Optional(StringEnum(ROLES)),
 });
 export type ConditionalUserUpdate = Static<typeof ConditionalUserUpdate>;
+
+/** `expectedBalance` is the number of coins that the client displayed as lost. */
+export const DeletionPrecondition = Type.Object({
+  expectedBalance: Type.Optional(Type.Integer({ minimum: 0 })),
+});

@@ -17,6 +17,8 @@ export const KycDocument = Type.Object({
   rejectReasonCode: Nullable(StringEnum(REJECT_REASON_CODES)),
   uploadedAt: Timestamp,
   reviewedBy: Nullable(Id),
+  // The owner deleted the file of this rejected back, and only the rejection remains.
+  isFileDeleted: Type.Optional(Type.Boolean()),
   // Staff lists only: a newer file replaces this undecided one.
   isSuperseded: Type.Optional(Type.Boolean()),
   // Staff lists only: another reviewer has this undecided document open.

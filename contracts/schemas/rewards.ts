@@ -110,6 +110,9 @@ export const RedemptionQuery = Type.Object({
 });
 export type RedemptionQuery = Static<typeof RedemptionQuery>;
 
+/** `expectedExportId` is the entry's `exportId` as the client displayed it. */
+export const EntryConversion = Type.Object({ expectedExportId: Type.Optional(Nullable(Id)) });
+
 export const BulkConversion = Type.Object({
   entryIds: Type.Array(Id, { minItems: 1, maxItems: MAX_CONVERSION_ENTRIES }),
 });
@@ -159,7 +162,10 @@ const RedemptionMonth = Type.Object({
   totalCoins: Type.Integer(),
   pendingCount: Type.Integer(),
   pendingCoins: Type.Integer(),
+  /** The rows of the next export, reversals included. */
   unexportedCount: Type.Integer(),
+  unexportedReversalCount: Type.Integer(),
+  unexportedReversalCoins: Type.Integer(),
 });
 export type RedemptionMonth = Static<typeof RedemptionMonth>;
 

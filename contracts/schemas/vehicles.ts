@@ -55,6 +55,16 @@ export const VehicleUpdate = Type.Partial(
 );
 export type VehicleUpdate = Static<typeof VehicleUpdate>;
 
+/** The preconditions of `VehicleUpdate` as a query, in which an empty id means no driver. */
+export const VehiclePrecondition = Type.Partial(
+  Type.Object({
+    expectedAssignedUserId: Type.Union([Id, Type.Literal('')]),
+    expectedTrackerDeviceId: RawText,
+    expectedRegistrationNo: RawText,
+  }),
+);
+export type VehiclePrecondition = Static<typeof VehiclePrecondition>;
+
 export const VehicleQuery = Type.Object({
   ...PageQuery.properties,
   query: Type.Optional(RawText),

@@ -2,7 +2,7 @@ import type { FastifySchemaCompiler } from 'fastify';
 import type { Static, TSchema } from 'typebox';
 import { Compile } from 'typebox/compile';
 import Value from 'typebox/value';
-import { createValidationError, type AppError } from '../utils/errors';
+import { AppError, createValidationError } from '../utils/errors';
 import type { Api } from './api';
 
 function describeFirstError(schema: TSchema, value: unknown): AppError {
@@ -26,7 +26,11 @@ export const compileValidator: FastifySchemaCompiler<TSchema> = ({ schema, httpP
   const validator = Compile(schema);
   return (input: unknown) => {
     const value = httpPart === 'querystring' ? validator.Convert({ ...(input as object) }) : input;
-    return validator.Check(value) ? { value } : { error: describeFirstError(schema, value) };
+    if (validator.Check(value)) return { value };
+    // A path with a malformed id names no record.
+    return {
+      error: httpPart === 'params' ? new AppError('NOT_FOUND') : describeFirstError(schema, value),
+    };
   };
 };
 

@@ -9,14 +9,14 @@ import { useFleetConfig } from './useFleetConfig';
 
 function useCopyPruning(
   resource: RemoteFile['resource'],
-  { data: records, hasNextPage }: PagedQuery<{ id: string }>,
+  { data: records, hasNextPage }: PagedQuery<{ id: string; isFileDeleted?: boolean }>,
 ): void {
   const { fileCache } = useAccount();
   useEffect(() => {
     if (records && !hasNextPage)
       void fileCache.pruneCopies(
         resource,
-        records.map((record) => record.id),
+        records.filter((record) => !record.isFileDeleted).map((record) => record.id),
       );
   }, [fileCache, resource, records, hasNextPage]);
 }

@@ -5,7 +5,7 @@ import type { User } from '../../contracts/schemas/users';
 import { useAccount } from '../contexts/AccountContext';
 import type { HttpClient } from '../services/api/httpClient';
 import * as api from '../services/api/users';
-import { usePreferences } from '../stores/preferencesStore';
+import { getUnsyncedLanguage, usePreferences } from '../stores/preferencesStore';
 import { useApiQuery } from './useApi';
 import { useChange, type Changes } from './useChange';
 
@@ -13,8 +13,8 @@ const BACKGROUND_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** A confirmed choice is not sent again, so that two devices do not overwrite each other's. */
 async function syncLanguage(http: HttpClient, user: User): Promise<User> {
-  const { language, syncedLanguage } = usePreferences.getState();
-  if (!language || language === syncedLanguage) return user;
+  const language = getUnsyncedLanguage();
+  if (!language) return user;
   usePreferences.setState({ syncedLanguage: null });
   const updatedUser =
     language === user.language ? user : await api.updateProfile(http, { language });

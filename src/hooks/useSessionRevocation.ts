@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useDevice } from '../contexts/DeviceContext';
 import { revokeSession } from '../services/api/auth';
 import { createHttpClient } from '../services/api/httpClient';
+import { updateProfile } from '../services/api/users';
 import { toClientError } from '../utils/clientError';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -10,12 +11,18 @@ const RETRY_INTERVAL_MS = 10_000;
 /** Sends each unconfirmed sign-out at start, on reconnection and periodically, until it arrives. */
 export function useSessionRevocation(): void {
   const { apiUrl, files, sessionStore } = useDevice();
-  const tokens = useStore(sessionStore, (state) => state.unrevokedTokens);
+  const pendingSignOuts = useStore(sessionStore, (state) => state.pendingSignOuts);
   useQueries({
-    queries: tokens.map((token) => ({
+    queries: pendingSignOuts.map(({ token, unsyncedLanguage }) => ({
       queryKey: ['revocation', token],
       async queryFn() {
-        await revokeSession(createHttpClient({ apiUrl, files, token })).catch((error: unknown) => {
+        const http = createHttpClient({ apiUrl, files, token });
+        if (unsyncedLanguage)
+          await updateProfile(http, { language: unsyncedLanguage }).catch((error: unknown) => {
+            // A refusal must not keep the token valid.
+            if (toClientError(error).isTransient) throw error;
+          });
+        await revokeSession(http).catch((error: unknown) => {
           if (toClientError(error).code !== 'UNAUTHENTICATED') throw error;
         });
         await sessionStore.getState().confirmRevocation(token);

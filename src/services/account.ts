@@ -4,6 +4,7 @@ import type { SessionEndReason } from '../../contracts/errors/signInErrors';
 import type { Page } from '../../contracts/schemas/common';
 import type { Session, User } from '../../contracts/schemas/users';
 import type { PlatformAdapters } from '../platform/types';
+import { getUnsyncedLanguage } from '../stores/preferencesStore';
 import type { SessionStore } from '../stores/sessionStore';
 import { useSignInState } from '../stores/signInStore';
 import { toClientError, type ClientError } from '../utils/clientError';
@@ -95,7 +96,9 @@ export function createAccountServices(
     if (session?.token !== token) return;
     pendingEnd ??= eraseData(session.user).finally(() => {
       useSignInState.setState({ sessionEndReason });
-      return clearSession(sessionEndReason ? undefined : token);
+      return clearSession(
+        sessionEndReason ? undefined : { token, unsyncedLanguage: getUnsyncedLanguage() },
+      );
     });
     await pendingEnd;
   }

@@ -37,3 +37,9 @@ export const usePreferences = create<Preferences>()(
     },
   ),
 );
+
+/** Returns the chosen language while the server has not confirmed it. */
+export function getUnsyncedLanguage(): Language | null {
+  const { language, syncedLanguage } = usePreferences.getState();
+  return language === syncedLanguage ? null : language;
+}

@@ -1,20 +1,27 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Language } from '../../contracts/enums';
 import type { Session } from '../../contracts/schemas/users';
 import type { SecretStorage } from '../platform/types';
 
-interface Credentials {
-  session: Session | null;
-  /** Tokens of sign-outs that the server has not confirmed yet. */
-  unrevokedTokens: string[];
+interface PendingSignOut {
+  token: string;
+  /** A choice that had not reached the server at sign-out. */
+  unsyncedLanguage: Language | null;
 }
 
-type StoredCredentials = Partial<Session & Pick<Credentials, 'unrevokedTokens'>>;
+interface Credentials {
+  session: Session | null;
+  /** Sign-outs that the server has not confirmed yet. */
+  pendingSignOuts: PendingSignOut[];
+}
+
+type StoredCredentials = Partial<Session & Pick<Credentials, 'pendingSignOuts'>>;
 
 interface SessionState extends Credentials {
   restoreSession(): Promise<void>;
   saveSession(session: Session): Promise<void>;
-  /** `unrevokedToken` is kept until `confirmRevocation`. */
-  clearSession(unrevokedToken?: string): Promise<void>;
+  /** `pendingSignOut` is kept until `confirmRevocation`. */
+  clearSession(pendingSignOut?: PendingSignOut): Promise<void>;
   confirmRevocation(token: string): Promise<void>;
 }
 
@@ -28,15 +35,15 @@ export function createSessionStore(storage: SecretStorage): SessionStore {
   return createStore<SessionState>((setState, getState) => {
     function saveCredentials(changes: Partial<Credentials>): Promise<void> {
       setState(changes);
-      const { session, unrevokedTokens } = getState();
-      return session || unrevokedTokens.length > 0
-        ? storage.writeSecret(JSON.stringify({ ...session, unrevokedTokens }))
+      const { session, pendingSignOuts } = getState();
+      return session || pendingSignOuts.length > 0
+        ? storage.writeSecret(JSON.stringify({ ...session, pendingSignOuts }))
         : storage.deleteSecret();
     }
 
     return {
       session: null,
-      unrevokedTokens: [],
+      pendingSignOuts: [],
       restoreSession: () =>
         storage
           .readSecret()
@@ -44,23 +51,23 @@ export function createSessionStore(storage: SecretStorage): SessionStore {
             const {
               token,
               user,
-              unrevokedTokens = [],
+              pendingSignOuts = [],
             }: StoredCredentials = JSON.parse(text ?? '{}');
-            setState({ session: token && user?.id ? { token, user } : null, unrevokedTokens });
+            setState({ session: token && user?.id ? { token, user } : null, pendingSignOuts });
           })
           .catch(reportStorageFailure),
       saveSession: (session) => saveCredentials({ session }).catch(reportStorageFailure),
-      clearSession: (unrevokedToken) =>
+      clearSession: (pendingSignOut) =>
         saveCredentials({
           session: null,
-          unrevokedTokens: getState().unrevokedTokens.concat(unrevokedToken ?? []),
+          pendingSignOuts: getState().pendingSignOuts.concat(pendingSignOut ?? []),
         })
           // A failed write must not leave the session stored.
           .catch(() => storage.deleteSecret())
           .catch(reportStorageFailure),
       confirmRevocation: (token) =>
         saveCredentials({
-          unrevokedTokens: getState().unrevokedTokens.filter((other) => other !== token),
+          pendingSignOuts: getState().pendingSignOuts.filter((other) => other.token !== token),
         }).catch(reportStorageFailure),
     };
   });

@@ -7,7 +7,7 @@ export async function findUnreferencedKeys(
 ): Promise<string[]> {
   const { rows } = await sql<{ candidate: string }>`
     select candidate from unnest(${fileKeys}::uuid[]) as candidate
-    where not exists (select from documents where file_key = candidate)
+    where not exists (select from documents where file_key = candidate and not is_file_deleted)
       and not exists (select from agreements where file_key = candidate)`.execute(executor);
   return rows.map((row) => row.candidate);
 }

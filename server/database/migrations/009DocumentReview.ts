@@ -6,6 +6,9 @@ create table review_claims (
   expires_at timestamptz not null
 );
 
+-- True for a rejected back whose owner deleted the file. The row keeps the rejection.
+alter table documents add is_file_deleted boolean not null default false;
+
 -- A type is approved when its front is, and its back is absent, approved or part of an approved PDF.
 with approved_types as (
   select user_id from documents

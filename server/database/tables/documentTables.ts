@@ -21,6 +21,7 @@ export interface DocumentTables {
     rejectReasonCode: RejectReasonCode | null;
     uploadedAt: Generated<string>;
     reviewedBy: string | null;
+    isFileDeleted: Generated<boolean>;
   };
   reviewClaims: { reviewerId: string; documentId: string; expiresAt: string };
   agreements: SequencedRow & {

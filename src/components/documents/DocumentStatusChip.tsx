@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DocumentStatus } from '../../../contracts/enums';
+import type { DocumentTypeStatus } from '../../../contracts/documentRules';
 import type { KycDocument } from '../../../contracts/schemas/documents';
 import { Chip, type StatusAppearance } from '../ui/Chip';
 
-const STATUS_APPEARANCES: Record<DocumentStatus | 'missing', StatusAppearance> = {
+const STATUS_APPEARANCES: Record<DocumentTypeStatus | 'missing', StatusAppearance> = {
   missing: { tone: 'neutral', icon: 'add-circle-outline' },
+  front_missing: { tone: 'warning', icon: 'alert-circle-outline' },
   uploaded: { tone: 'brand', icon: 'cloud-done-outline' },
   under_review: { tone: 'brand', icon: 'eye-outline' },
   approved: { tone: 'success', icon: 'checkmark-circle-outline' },
@@ -13,7 +14,7 @@ const STATUS_APPEARANCES: Record<DocumentStatus | 'missing', StatusAppearance> =
 };
 
 interface DocumentStatusChipProps {
-  status: DocumentStatus | null;
+  status: DocumentTypeStatus | null;
 }
 
 export function DocumentStatusChip({ status }: DocumentStatusChipProps): ReactNode {

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import type { TextInputProps } from 'react-native';
 import {
   parseCalendarDate,
@@ -14,6 +15,8 @@ import {
 interface FieldKindDefinition {
   /** The same parser that the server applies. */
   parseValue(input: string): string | number | null;
+  /** The message for a value that parses but fails a rule that only the server checks. */
+  refusalKey?: ParseKeys;
   inputProps?: TextInputProps;
 }
 
@@ -28,7 +31,11 @@ const DEFINITIONS = {
   title: { parseValue: parseTitle },
   note: { parseValue: parseNote },
   reason: { parseValue: (input) => parseNote(input) || null },
-  date: { parseValue: parseCalendarDate, inputProps: { keyboardType: 'numbers-and-punctuation' } },
+  date: {
+    parseValue: parseCalendarDate,
+    refusalKey: 'fieldErrors.futureDate',
+    inputProps: { keyboardType: 'numbers-and-punctuation' },
+  },
 } satisfies Record<string, FieldKindDefinition>;
 
 export type FieldKind = keyof typeof DEFINITIONS;

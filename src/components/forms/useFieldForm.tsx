@@ -67,7 +67,10 @@ export function useFieldForm<Name extends string>({
     const { code } = toClientError(failure);
     if (name && field)
       setError(name, {
-        message: code === 'VALIDATION_FAILED' ? `fieldErrors.${field.kind}` : `errors.${code}`,
+        message:
+          code === 'VALIDATION_FAILED'
+            ? (FIELD_KINDS[field.kind].refusalKey ?? `fieldErrors.${field.kind}`)
+            : `errors.${code}`,
       });
   });
 

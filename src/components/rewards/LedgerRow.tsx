@@ -31,7 +31,6 @@ export function LedgerRow({ entry, children }: PropsWithChildren<LedgerRowProps>
     <ListRow
       icon={isEarned ? 'person-add-outline' : 'calendar-outline'}
       tone={status === 'reversed' ? 'neutral' : undefined}
-      isStruckThrough={status === 'reversed'}
       title={
         entry.emiMonth
           ? t('rewards.redeemEntry', { month: formatDate(t, entry.emiMonth, 'month') })

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RedemptionMonth } from '../../../contracts/schemas/rewards';
-import { formatDate, joinCaption } from '../../utils/format';
+import { formatDate } from '../../utils/format';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
@@ -29,10 +30,14 @@ export function MonthList({ months, selectedMonth, onSelect }: MonthListProps): 
           key={emiMonth}
           icon="calendar-outline"
           title={formatDate(t, emiMonth, 'month')}
-          caption={joinCaption(
-            t('monthEnd.total', { count: entryCount, amount: formatRupees(totalCoins) }),
-            pendingCoins > 0 && t('monthEnd.pendingAmount', { amount: formatRupees(pendingCoins) }),
-          )}
+          caption={t('monthEnd.total', { count: entryCount, amount: formatRupees(totalCoins) })}
+          chips={
+            pendingCoins > 0 && (
+              <AppText variant="label">
+                {t('monthEnd.pendingAmount', { amount: formatRupees(pendingCoins) })}
+              </AppText>
+            )
+          }
           trailing={
             isOpen ? (
               <Chip tone="brand" icon="time-outline" label={t('monthEnd.open')} />

@@ -66,7 +66,7 @@ export function RedemptionRow({ redemption }: { redemption: Redemption }): React
             label={t('redemptions.convert')}
             message={t('redemptions.convertQuestion', details)}
             successMessage={t('common.saved')}
-            onConfirm={() => convertRedemption(redemption.id)}
+            onConfirm={() => convertRedemption(redemption)}
           />
         </Row>
       )}

@@ -8,10 +8,11 @@ import { useUserActions } from '../../hooks/useUsers';
 import { formatNumber, formatPerson } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
-import { ConfirmButton } from '../ui/ConfirmDialog';
+import { ConfirmDialog, DialogButton } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { QueryView } from '../ui/QueryView';
 
 const URGENT_DAYS = 5;
 
@@ -29,28 +30,35 @@ export function DeletionDueChip({ dueAt }: { dueAt: string | null }): ReactNode 
   );
 }
 
-function LedgerNotice({ userId }: { userId: string }): ReactNode {
-  const { t } = useTranslation();
-  const coins = formatNumber(useLedger(userId).firstPage?.balance ?? null);
-  return <Notice message={t('deletion.ledgerKept', { coins })} />;
-}
-
-export function CompleteDeletionButton({
-  user,
-  onDeleted,
-}: {
+interface CompleteDeletionButtonProps {
   user: User;
   onDeleted?(): void;
-}): ReactNode {
+}
+
+interface CompleteDeletionDialogProps extends CompleteDeletionButtonProps {
+  onClose(): void;
+}
+
+/** Sends the displayed balance as the precondition, so it cannot be confirmed before that loads. */
+function CompleteDeletionDialog({
+  user,
+  onDeleted,
+  onClose,
+}: CompleteDeletionDialogProps): ReactNode {
   const { t } = useTranslation();
   const { completeDeletion } = useUserActions();
+  const ledger = useLedger(user.id);
+  const balance = ledger.firstPage?.balance ?? 0;
   return (
-    <ConfirmButton
-      variant="dangerOutline"
-      label={t('deletion.complete')}
+    <ConfirmDialog
+      isDestructive
+      title={t('deletion.complete')}
+      confirmLabel={t('deletion.complete')}
       message={t('deletion.completeQuestion', { name: formatPerson(t, user.name, user.phone) })}
       successMessage={t('deletion.completed')}
-      onConfirm={() => completeDeletion(user.id).then(onDeleted)}
+      isConfirmDisabled={!ledger.firstPage}
+      onConfirm={() => completeDeletion(user.id, balance).then(onDeleted)}
+      onClose={onClose}
     >
       {(['identity', 'documents', 'referrals', 'vehicle'] as const).map((item) => (
         <Row key={item}>
@@ -58,7 +66,20 @@ export function CompleteDeletionButton({
           <AppText variant="small">{t(`deletion.erased.${item}`)}</AppText>
         </Row>
       ))}
-      <LedgerNotice userId={user.id} />
-    </ConfirmButton>
+      <QueryView query={ledger}>
+        {() => <Notice message={t('deletion.ledgerKept', { coins: formatNumber(balance) })} />}
+      </QueryView>
+    </ConfirmDialog>
+  );
+}
+
+export function CompleteDeletionButton(props: CompleteDeletionButtonProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DialogButton
+      variant="dangerOutline"
+      label={t('deletion.complete')}
+      renderDialog={(closeDialog) => <CompleteDeletionDialog {...props} onClose={closeDialog} />}
+    />
   );
 }

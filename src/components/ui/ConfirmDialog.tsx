@@ -16,6 +16,7 @@ interface ConfirmDialogProps extends ConfirmationProps {
   title: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   onClose(): void;
 }
 
@@ -26,6 +27,7 @@ export function ConfirmDialog({
   confirmLabel,
   successMessage,
   isDestructive,
+  isConfirmDisabled,
   onConfirm,
   onClose,
   children,
@@ -39,6 +41,7 @@ export function ConfirmDialog({
       submitButton={{
         label: confirmLabel,
         variant: isDestructive ? 'danger' : 'primary',
+        isDisabled: isConfirmDisabled,
         onPress: runTask,
       }}
       isPending={isPending}

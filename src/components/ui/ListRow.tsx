@@ -17,7 +17,6 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress?(): void;
   isSelected?: boolean;
-  isStruckThrough?: boolean;
 }
 
 /** `children` are the row's actions, shown below its text. */
@@ -30,7 +29,6 @@ export function ListRow({
   trailing,
   onPress,
   isSelected,
-  isStruckThrough,
   children,
 }: PropsWithChildren<ListRowProps>): ReactNode {
   const { colors } = useTheme();
@@ -38,9 +36,7 @@ export function ListRow({
     <>
       <IconTile name={icon} tone={tone} />
       <Column grows gap="none">
-        <AppText variant="strong" style={isStruckThrough && styles.struckThrough}>
-          {title}
-        </AppText>
+        <AppText variant="strong">{title}</AppText>
         {Boolean(caption) && <AppText variant="small">{caption}</AppText>}
         {chips ? (
           <Row wraps gap="xs" style={styles.chips}>
@@ -81,7 +77,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   container: { borderWidth: 1, borderRadius: radii.md },
   content: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  struckThrough: { textDecorationLine: 'line-through' },
   chips: { marginTop: spacing.xs },
   actions: { padding: 12, paddingTop: 0 },
 });

@@ -22,29 +22,36 @@ export function DocumentFileRow({ document, isReadOnly }: DocumentFileRowProps):
   const { t } = useTranslation();
   const { user } = useAccount();
   const { deleteDocument } = useDocumentActions();
-  const { id, mimeType, status } = document;
+  const { id, mimeType, status, isFileDeleted } = document;
   const isOwn = document.userId === user.id;
+  const isDeletable = !isOwn || (status !== 'approved' && !isFileDeleted);
+  const openFile = (): void =>
+    router.navigate(
+      !isReadOnly && !isOwn && isAwaitingDecision(status)
+        ? `/review/${id}?isSingle=true`
+        : { pathname: `/file/${id}`, params: { resource: 'documents', mimeType } },
+    );
   return (
     <ListRow
       icon={mimeType === 'application/pdf' ? 'document-outline' : 'image-outline'}
       title={describeFile(t, document)}
-      caption={joinCaption(formatDate(t, document.uploadedAt), describeRejection(t, document))}
+      caption={joinCaption(
+        formatDate(t, document.uploadedAt),
+        describeRejection(t, document),
+        isFileDeleted && t('documents.fileDeleted'),
+      )}
       chips={<DocumentChips document={document} />}
-      onPress={() =>
-        router.navigate(
-          !isReadOnly && !isOwn && isAwaitingDecision(status)
-            ? `/review/${id}?isSingle=true`
-            : { pathname: `/file/${id}`, params: { resource: 'documents', mimeType } },
-        )
-      }
+      onPress={isFileDeleted ? undefined : openFile}
     >
-      {!isReadOnly && (status !== 'approved' || !isOwn) && (
+      {!isReadOnly && isDeletable && (
         <Row>
           <ConfirmButton
             variant="dangerOutline"
             icon="trash-outline"
-            label={t('documents.delete')}
-            message={t('documents.deleteQuestion')}
+            label={t(isFileDeleted ? 'documents.removeRejection' : 'documents.delete')}
+            message={t(
+              isFileDeleted ? 'documents.removeRejectionQuestion' : 'documents.deleteQuestion',
+            )}
             onConfirm={() => deleteDocument(document)}
           />
         </Row>

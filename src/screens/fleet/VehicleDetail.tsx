@@ -177,7 +177,7 @@ export function VehicleDetail({
                 variant="dangerOutline"
                 label={t('vehicle.remove')}
                 message={t('vehicle.removeQuestion', { registrationNo: vehicle.registrationNo })}
-                onConfirm={() => deleteVehicle(vehicleId).then(onRemoved)}
+                onConfirm={() => deleteVehicle(vehicle).then(onRemoved)}
               />
             </Row>
             <PastAlertSection vehicleId={vehicleId} />

@@ -1,4 +1,3 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
@@ -8,7 +7,7 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { eraseAllCaches } from '../../services/queryCache';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { restartApp } = useDevice();
@@ -20,13 +19,15 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         title={t('errors.INTERNAL_ERROR')}
         hint={t('common.crashHint')}
       >
-        <Button label={t('common.restart')} onPress={restartApp} />
-        <Button variant="secondary" label={t('common.retry')} onPress={retry} />
-        <Button
-          variant="secondary"
-          label={t('common.clearCache')}
-          onPress={() => void eraseAllCaches().finally(restartApp)}
-        />
+        <Column gap="sm">
+          <Button icon="refresh-outline" label={t('common.restart')} onPress={restartApp} />
+          <Button
+            variant="secondary"
+            icon="cloud-download-outline"
+            label={t('common.clearCache')}
+            onPress={() => void eraseAllCaches().finally(restartApp)}
+          />
+        </Column>
       </EmptyState>
     </Column>
   );

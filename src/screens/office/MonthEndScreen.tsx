@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getCalendarMonth } from '../../../contracts/calendar';
 import { parseEmiMonth } from '../../../contracts/fields';
 import { ExportRow } from '../../components/rewards/ExportRow';
+import { formatRupees } from '../../components/rewards/formatRupees';
 import { MonthList } from '../../components/rewards/MonthList';
 import { MonthPicker } from '../../components/rewards/MonthPicker';
 import { RedemptionRow } from '../../components/rewards/RedemptionRow';
@@ -32,8 +33,11 @@ export function MonthEndScreen(): ReactNode {
   const monthExports = useRedemptionExports(emiMonth);
   const pendingRedemptions = useRedemptions({ emiMonth, status: 'pending' });
   const { createExport, downloadExport } = useExportActions();
-  const unexportedCount =
-    months.data?.items.find((month) => month.emiMonth === emiMonth)?.unexportedCount ?? 0;
+  const {
+    unexportedCount = 0,
+    unexportedReversalCount = 0,
+    unexportedReversalCoins = 0,
+  } = months.data?.items.find((month) => month.emiMonth === emiMonth) ?? {};
   const selectMonth = (month: string): void => router.setParams({ emiMonth: month });
 
   async function exportMonth(): Promise<void> {
@@ -58,8 +62,16 @@ export function MonthEndScreen(): ReactNode {
               <MonthPicker emiMonth={emiMonth} onChange={selectMonth} />
               <AppText variant="small">{t('monthEnd.steps')}</AppText>
               <AppText variant="label">
-                {t('monthEnd.unexported', { count: unexportedCount })}
+                {t('monthEnd.unexported', { count: unexportedCount - unexportedReversalCount })}
               </AppText>
+              {unexportedReversalCount > 0 && (
+                <AppText variant="label">
+                  {t('monthEnd.unexportedReversals', {
+                    count: unexportedReversalCount,
+                    amount: formatRupees(-unexportedReversalCoins),
+                  })}
+                </AppText>
+              )}
               <TaskButton
                 icon="download-outline"
                 label={t('monthEnd.export')}

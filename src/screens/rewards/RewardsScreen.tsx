@@ -16,6 +16,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useAccount } from '../../contexts/AccountContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useLedger, useReferrals } from '../../hooks/useRewards';
+import { findListedReferral } from '../../services/outbox/findListedReferral';
 import { formatDate, formatPhone, joinCaption } from '../../utils/format';
 
 const SEGMENTS = ['ledger', 'emiMonths', 'referrals'] as const;
@@ -27,7 +28,9 @@ export function RewardsScreen(): ReactNode {
   const segment = SEGMENTS.find((candidate) => candidate === params.segment) ?? 'ledger';
   const ledger = useLedger(userId);
   const referrals = useReferrals({ userId });
-  const unsentItems = useOutboxItems('referrals');
+  const unsentItems = useOutboxItems('referrals').filter(
+    (item) => !findListedReferral(item, referrals.data),
+  );
   const hint = t('referrals.offer', { coins: REFERRAL_REWARD_COINS });
 
   const header = (

@@ -15,6 +15,8 @@ const JSON_TIMEOUT_MS = 15_000;
 const TRANSFER_STALL_TIMEOUT_MS = 60_000;
 /** For responses without a JSON error body: downloads, and a proxy's own pages. */
 const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
+  401: 'UNAUTHENTICATED',
+  403: 'FORBIDDEN',
   404: 'NOT_FOUND',
   413: 'FILE_TOO_LARGE',
   500: 'INTERNAL_ERROR',

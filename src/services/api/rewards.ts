@@ -71,8 +71,11 @@ export function cancelRedemption(http: HttpClient, entryId: string): Promise<voi
   return http.delete(`/redemptions/${entryId}`);
 }
 
-export function convertRedemption(http: HttpClient, entryId: string): Promise<CoinEntry> {
-  return http.post(`/coins/${entryId}/convert`);
+export function convertRedemption(
+  http: HttpClient,
+  { id, exportId }: CoinEntry,
+): Promise<CoinEntry> {
+  return http.post(`/coins/${id}/convert`, { expectedExportId: exportId });
 }
 
 export function fetchRedemptionMonths(http: HttpClient): Promise<RedemptionMonthList> {

@@ -48,6 +48,10 @@ export function requestUserDeletion(http: HttpClient, userId: string): Promise<U
   return http.post(`/users/${userId}/deletion-request`);
 }
 
-export function completeDeletion(http: HttpClient, userId: string): Promise<void> {
-  return http.delete(`/users/${userId}`);
+export function completeDeletion(
+  http: HttpClient,
+  userId: string,
+  expectedBalance: number,
+): Promise<void> {
+  return http.delete(`/users/${userId}?expectedBalance=${expectedBalance}`);
 }

@@ -5,6 +5,7 @@ import type {
   Vehicle,
   VehicleCounts,
   VehicleCreation,
+  VehiclePrecondition,
   VehicleQuery,
   VehicleUpdate,
 } from '../../../contracts/schemas/vehicles';
@@ -46,6 +47,11 @@ export function updateVehicle(
   return http.patch(`/vehicles/${vehicleId}`, update);
 }
 
-export function deleteVehicle(http: HttpClient, vehicleId: string): Promise<void> {
-  return http.delete(`/vehicles/${vehicleId}`);
+export function deleteVehicle(http: HttpClient, vehicle: Vehicle): Promise<void> {
+  const query = new URLSearchParams({
+    expectedAssignedUserId: vehicle.assignedUserId ?? '',
+    expectedTrackerDeviceId: vehicle.trackerDeviceId,
+    expectedRegistrationNo: vehicle.registrationNo,
+  } satisfies VehiclePrecondition);
+  return http.delete(`/vehicles/${vehicle.id}?${query.toString()}`);
 }

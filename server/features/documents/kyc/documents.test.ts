@@ -174,6 +174,34 @@ describe('review', () => {
     }
   });
 
+  it('keeps the rejection of a back whose owner deletes the file', async () => {
+    async function uploadSide(documentSide, decision) {
+      const { id } = (await uploadDocument(jpeg, { docType: 'aadhaar', documentSide })).body;
+      if (decision) await reviewDocument(id, { decision, reasonCode: 'blurred' });
+      return id;
+    }
+    const listDocuments = async () => (await driver.get('/documents')).body.items;
+    await uploadSide('front', 'approve');
+    const backIds = [
+      await uploadSide('back', 'reject'),
+      await uploadSide('back', 'reject'),
+      await uploadSide('back'),
+    ];
+    for (const id of backIds) {
+      expect((await driver.delete(`/documents/${id}`)).status).toBe(204);
+      expect((await driver.get(`/documents/${id}/file`)).status).toBe(404);
+      expect((await driver.delete(`/documents/${id}`)).status).toBe(404);
+      expect((await driver.get('/me')).body.approvedTypeCount).toBe(0);
+    }
+    expect(await listNewPaths()).toHaveLength(1);
+    expect(await listDocuments()).toMatchObject([
+      { status: 'rejected', isFileDeleted: true },
+      { status: 'approved' },
+    ]);
+    await uploadSide('back', 'approve');
+    expect(await listDocuments()).toMatchObject([{ status: 'approved' }, { status: 'approved' }]);
+  });
+
   it('flags a superseded file, and the last one that a colleague opened', async () => {
     const colleague = await createUser({ role: 'staff' });
     const [older, newer] = [(await uploadDocument()).body, (await uploadDocument()).body];

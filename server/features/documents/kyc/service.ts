@@ -1,5 +1,6 @@
 import {
   countApprovedTypes,
+  findSideDocument,
   hasBackSide,
   isAwaitingDecision,
 } from '../../../../contracts/documentRules';
@@ -29,7 +30,7 @@ import {
   deleteDocumentRow,
   getDocument,
   insertDocument,
-  listDocuments,
+  listOwnersDocuments,
   updateDocument,
 } from './repository';
 import { claimDocument } from './reviewQueue';
@@ -48,14 +49,21 @@ async function auditStaffAction(
     });
 }
 
-/** Enforces the document limit and stores the KYC progress that the driver list filters on. */
+/** True for a row without a file once its side has an approval or a newer rejection. */
+function isObsoleteRejection(document: KycDocument, documents: KycDocument[]): boolean {
+  if (!document.isFileDeleted) return false;
+  const decidedDocuments = documents.filter(({ status }) => !isAwaitingDecision(status));
+  return findSideDocument(decidedDocuments, document.docType, document.documentSide) !== document;
+}
+
+/** Enforces the file limit, deletes obsolete rejections and stores the KYC progress. */
 async function reconcileUserDocuments(transaction: Executor, userId: string): Promise<void> {
-  const { items, nextCursor } = await listDocuments(transaction, {
-    userId,
-    limit: MAX_DOCUMENTS_PER_USER,
-  });
-  if (nextCursor) throw new AppError('DOCUMENT_LIMIT_REACHED');
-  await updateUser(transaction, userId, { approvedTypeCount: countApprovedTypes(items) });
+  const documents = await listOwnersDocuments(transaction, [userId]);
+  if (documents.filter(({ isFileDeleted }) => !isFileDeleted).length > MAX_DOCUMENTS_PER_USER)
+    throw new AppError('DOCUMENT_LIMIT_REACHED');
+  for (const document of documents)
+    if (isObsoleteRejection(document, documents)) await deleteDocumentRow(transaction, document.id);
+  await updateUser(transaction, userId, { approvedTypeCount: countApprovedTypes(documents) });
 }
 
 /** Runs `applyChange` on the current state of a document, under its owner's lock. */
@@ -116,6 +124,7 @@ export async function authorizeDocumentRead(
 ): Promise<StoredFile> {
   const document = await getDocument(database, documentId);
   assertOwnerOrStaff(actor, document.userId);
+  if (document.isFileDeleted) throw new AppError('NOT_FOUND');
   await auditStaffAction(database, actor, 'document_read', document);
   return document;
 }
@@ -181,9 +190,13 @@ export async function deleteDocument(
           'document_approved',
           'document_rejected',
         ]);
-      if (document.status === 'approved' && document.userId === actor.id)
-        throw new AppError('STATUS_CONFLICT');
-      await deleteDocumentRow(transaction, documentId);
+      const isOwner = document.userId === actor.id;
+      if (isOwner && document.isFileDeleted) throw new AppError('NOT_FOUND');
+      if (isOwner && document.status === 'approved') throw new AppError('STATUS_CONFLICT');
+      // The back is optional, so without this row an approved front would complete the type.
+      if (isOwner && document.status === 'rejected' && document.documentSide === 'back')
+        await updateDocument(transaction, documentId, { isFileDeleted: true });
+      else await deleteDocumentRow(transaction, documentId);
       await auditStaffAction(transaction, actor, 'document_deleted', document);
       return document.fileKey;
     },

@@ -130,3 +130,14 @@ it('erases the stored results of a replaced account', async () => {
   );
   expect(await server.dumpDatabase()).not.toContain(name);
 });
+
+it('refuses a deletion whose expectedBalance predates a credit', async () => {
+  const driver = await createUser();
+  await server.creditReferral(driver);
+  await driver.post('/me/deletion-request');
+  expect(await staff.delete(`/users/${driver.id}?expectedBalance=0`)).toMatchObject({
+    status: 409,
+    body: { conflictingChange: { action: 'referral_joined' } },
+  });
+  expect((await staff.delete(`/users/${driver.id}?expectedBalance=500`)).status).toBe(204);
+});

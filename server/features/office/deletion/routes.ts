@@ -1,3 +1,4 @@
+import { DeletionPrecondition } from '../../../../contracts/schemas/changes';
 import { IdParams, NoContent } from '../../../../contracts/schemas/common';
 import { User } from '../../../../contracts/schemas/users';
 import type { Dependencies } from '../../../config/dependencies';
@@ -43,11 +44,12 @@ export function registerDeletionRoutes(api: Api, dependencies: Dependencies): vo
       schema: {
         summary: 'Complete a requested deletion',
         params: IdParams,
+        querystring: DeletionPrecondition,
         response: { 204: NoContent },
       },
     },
-    async ({ actor, params }, reply) => {
-      await completeDeletion(dependencies, actor, params.id);
+    async ({ actor, params, query }, reply) => {
+      await completeDeletion(dependencies, actor, params.id, query.expectedBalance);
       return reply.code(204).send(null);
     },
   );

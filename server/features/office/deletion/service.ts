@@ -2,11 +2,11 @@ import { toTimestamp } from '../../../../contracts/calendar';
 import type { User } from '../../../../contracts/schemas/users';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Actor } from '../../../utils/authorization';
-import { AppError, ConflictError } from '../../../utils/errors';
+import { ConflictError } from '../../../utils/errors';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { deleteUserSessions } from '../../registry/sessions/repository';
-import { listRedemptions } from '../../rewards/coins/repository';
+import { assertLedgerSettled } from '../../rewards/coins/service';
 import { deleteFiles } from '../../../common/files/service';
 import { getUser, lockUser, updateUser } from '../../registry/users/repository';
 import { assertNotLastStaff, eraseIdentity } from '../accounts/service';
@@ -48,13 +48,13 @@ export async function completeDeletion(
   dependencies: Dependencies,
   actor: Actor,
   userId: string,
+  expectedBalance?: number,
 ): Promise<void> {
   const fileKeys = await runChange(dependencies, actor, async (transaction) => {
     const user = await lockUser(transaction, userId);
     await assertNotLastStaff(transaction, user);
     if (!user.deletionRequestedAt) throw new ConflictError({ actions: ['deletion_cancelled'] });
-    const pending = await listRedemptions(transaction, { userId, status: 'pending', limit: 1 });
-    if (pending.items.length > 0) throw new AppError('REDEMPTION_PENDING');
+    await assertLedgerSettled(transaction, userId, expectedBalance);
     await eraseIdentity(transaction, userId);
     const { vehicleId } = user;
     if (vehicleId)

@@ -92,3 +92,15 @@ it("shows a link, a transfer and a removal in the drivers' own profiles", async 
   await staff.delete(`/vehicles/${id}`);
   expect(await getVehicleIds()).toEqual([null, null]);
 });
+
+it('removes a vehicle only with the expected driver', async () => {
+  const [{ id }, driver] = [await createVehicle(), await createUser()];
+  const removeDriverlessVehicle = () => staff.delete(`/vehicles/${id}?expectedAssignedUserId=`);
+  await staff.patch(`/vehicles/${id}`, { assignedUserId: driver.id });
+  expect(await removeDriverlessVehicle()).toMatchObject({
+    status: 409,
+    body: { conflictingChange: { action: 'vehicle_linked' } },
+  });
+  await staff.patch(`/vehicles/${id}`, { assignedUserId: null });
+  expect((await removeDriverlessVehicle()).status).toBe(204);
+});

@@ -3,6 +3,7 @@ import {
   Vehicle,
   VehicleCounts,
   VehicleCreation,
+  VehiclePrecondition,
   VehicleQuery,
   VehicleUpdate,
 } from '../../../../contracts/schemas/vehicles';
@@ -77,11 +78,12 @@ export function registerVehicleRoutes(api: Api, dependencies: Dependencies): voi
       schema: {
         summary: 'Remove a vehicle with its history',
         params: IdParams,
+        querystring: VehiclePrecondition,
         response: { 204: NoContent },
       },
     },
-    async ({ actor, params }, reply) => {
-      await deleteVehicle(dependencies, actor, params.id);
+    async ({ actor, params, query }, reply) => {
+      await deleteVehicle(dependencies, actor, params.id, query);
       return reply.code(204).send(null);
     },
   );

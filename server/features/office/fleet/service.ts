@@ -2,6 +2,7 @@ import { parseDeviceId, parseRegistrationNo } from '../../../../contracts/fields
 import type {
   Vehicle,
   VehicleCreation,
+  VehiclePrecondition,
   VehicleUpdate,
 } from '../../../../contracts/schemas/vehicles';
 import { recordAuditEvents } from '../../../common/audit/repository';
@@ -110,10 +111,15 @@ export function deleteVehicle(
   dependencies: Dependencies,
   actor: Actor,
   vehicleId: string,
+  precondition: VehiclePrecondition,
 ): Promise<void> {
+  const expectedAssignedUserId =
+    precondition.expectedAssignedUserId === '' ? null : precondition.expectedAssignedUserId;
   return runChange(dependencies, actor, async (transaction) => {
     await lockFleet(transaction);
-    const { assignedUserId: userId } = await getVehicleRecord(transaction, vehicleId);
+    const vehicle = await getVehicleRecord(transaction, vehicleId);
+    assertVehicleUnchanged({ ...precondition, expectedAssignedUserId }, vehicle);
+    const userId = vehicle.assignedUserId;
     await recordAuditEvents(transaction, actor.id, 'vehicle_deleted', { vehicleId, userId });
     await deleteTelemetry(transaction, vehicleId);
     await deleteVehicleRecord(transaction, vehicleId);

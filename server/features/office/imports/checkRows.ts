@@ -9,6 +9,8 @@ import type { ImportRow } from './parseRows';
 type RowFault = Pick<ImportError, 'code' | 'account'> & Pick<ImportWarning, 'columnName'>;
 
 const IMEI_LENGTH = 15;
+/** An id with more non-digits than this, look-alikes of digits aside, is not meant as an IMEI. */
+const MAX_IMEI_TYPO_COUNT = 1;
 
 /** Ignores case, spacing, punctuation and nukta. An empty name equals no name. */
 function isSameName(firstName = '', secondName = ''): boolean {
@@ -30,9 +32,11 @@ function isRoundedFrom(storedId: string, importedId: string): boolean {
   );
 }
 
-/** True for 15 digits with a wrong Luhn check digit, and for one digit too few or too many. */
+/** True for a wrong Luhn check digit, one digit too few or too many, or letters in place of digits. */
 function isSuspectImei(deviceId: string): boolean {
-  if (!/^\d+$/.test(deviceId) || Math.abs(deviceId.length - IMEI_LENGTH) > 1) return false;
+  const typoCount = deviceId.replace(/[\dOILSBZ]/gi, '').length;
+  if (typoCount > MAX_IMEI_TYPO_COUNT || Math.abs(deviceId.length - IMEI_LENGTH) > 1) return false;
+  if (/\D/.test(deviceId)) return true;
   const checksum = Array.from(deviceId, (digit, index) => Number(digit) * (1 + (index % 2))).reduce(
     (sum, product) => sum + (product > 9 ? product - 9 : product),
     0,

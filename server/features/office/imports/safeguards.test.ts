@@ -160,6 +160,9 @@ it.each([
   ['490154203273518', ['IMEI_SUSPECT']],
   ['49015420323718', ['IMEI_SUSPECT']],
   ['4901542032377518', ['IMEI_SUSPECT']],
+  ['49O154203237518', ['IMEI_SUSPECT']],
+  ['49Ol542O32375l8', ['IMEI_SUSPECT']],
+  ['TRK154203237518', []],
   ['9170123456', []],
 ])(
   'imports the tracker ID %s with the warnings %j, and warns only once',

@@ -1,4 +1,4 @@
-import { sql, type Insertable, type NotNull } from 'kysely';
+import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
 import type { Page, PageQuery } from '../../../../contracts/schemas/common';
 import type {
   CoinEntry,
@@ -29,6 +29,13 @@ export async function getCoinEntry(executor: Executor, entryId: string): Promise
       .where('id', '=', entryId)
       .executeTakeFirst(),
   );
+}
+
+export function listUserEntries(
+  executor: Executor,
+  userId: string,
+): Promise<Selectable<Tables['coinEntries']>[]> {
+  return executor.selectFrom('coinEntries').selectAll().where('userId', '=', userId).execute();
 }
 
 export function lockCoinEntries(transaction: Executor, entryIds: string[]): Promise<CoinEntry[]> {

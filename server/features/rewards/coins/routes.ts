@@ -1,8 +1,9 @@
-import { IdParams, PageOf } from '../../../../contracts/schemas/common';
+import { IdParams, Nullable, PageOf } from '../../../../contracts/schemas/common';
 import {
   BulkConversion,
   BulkConversionResult,
   CoinEntry,
+  EntryConversion,
   Ledger,
   LedgerQuery,
   Redemption,
@@ -67,11 +68,15 @@ export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
       schema: {
         summary: 'Mark a redemption converted',
         params: IdParams,
+        body: Nullable(EntryConversion),
         response: { 200: CoinEntry },
       },
     },
-    async ({ actor, params }) =>
-      requireFound((await convertRedemptions(dependencies, actor, [params.id])).entries[0]),
+    async ({ actor, params, body }) =>
+      requireFound(
+        (await convertRedemptions(dependencies, actor, [params.id], body?.expectedExportId))
+          .entries[0],
+      ),
   );
 
   api.post(

@@ -7,11 +7,16 @@ import type {
 import { assertNotOwnRecord, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, parseOptionalField, requireValid } from '../../../utils/errors';
+import { AppError, ConflictError, parseOptionalField, requireValid } from '../../../utils/errors';
 import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { lockUser } from '../../registry/users/repository';
-import { insertCoinEntry, lockCoinEntries, markEntriesConverted } from './repository';
+import {
+  insertCoinEntry,
+  listUserEntries,
+  lockCoinEntries,
+  markEntriesConverted,
+} from './repository';
 
 export function toAuditSubject({ id, userId, coins, emiMonth }: CoinEntry): AuditSubject {
   return { userId, recordId: id, details: { coins, emiMonth: emiMonth ?? undefined } };
@@ -73,6 +78,7 @@ export function convertRedemptions(
   dependencies: Dependencies,
   actor: Actor,
   entryIds: string[],
+  expectedExportId?: string | null,
 ): Promise<{ entries: CoinEntry[]; convertedCount: number }> {
   return runChange(dependencies, actor, async (transaction) => {
     const entries = await lockCoinEntries(transaction, entryIds);
@@ -89,6 +95,9 @@ export function convertRedemptions(
       assertRepeatAllowed(actor);
       return { entries, convertedCount: 0 };
     }
+    for (const { exportId } of entries)
+      if (expectedExportId !== undefined && expectedExportId !== exportId)
+        throw new ConflictError({ subjectIds: exportId ? [exportId] : [] });
 
     await convertLockedEntries(transaction, actor, entries);
     return {
@@ -96,4 +105,35 @@ export function convertRedemptions(
       convertedCount: entries.length,
     };
   });
+}
+
+/**
+ * Throws while a future export needs the identity of `userId`, or when the balance differs from
+ * `expectedBalance`. The caller holds the user's lock.
+ */
+export async function assertLedgerSettled(
+  transaction: Executor,
+  userId: string,
+  expectedBalance?: number,
+): Promise<void> {
+  const entries = await listUserEntries(transaction, userId);
+  const activeEntries = entries.filter((entry) => !entry.reversedAt);
+  if (activeEntries.some((entry) => entry.status === 'pending' && entry.type === 'redeem'))
+    throw new AppError('REDEMPTION_PENDING');
+  if (entries.some((entry) => entry.reversedAt && entry.exportId && !entry.reversalExportId))
+    throw new AppError('REVERSAL_UNEXPORTED');
+  const balance = activeEntries.reduce(
+    (total, { type, coins }) => total + (type === 'earn' ? coins : -coins),
+    0,
+  );
+  if (expectedBalance !== undefined && expectedBalance !== balance)
+    throw new ConflictError({
+      subjectIds: entries.flatMap(({ id, referralId }) => (referralId ? [id, referralId] : [id])),
+      actions: [
+        'referral_joined',
+        'redemption_created',
+        'redemption_cancelled',
+        'coin_entry_reversed',
+      ],
+    });
 }

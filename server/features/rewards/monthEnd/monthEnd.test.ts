@@ -104,3 +104,35 @@ it("neither counts nor converts the clerk's own entry", async () => {
   expect((await convertExport(record, undefined, colleague)).body.code).toBe('OWN_RECORD');
   expect((await convertExport(record)).body).toEqual({ convertedCount: 1 });
 });
+
+it('refuses to convert an entry that was exported after the client read it', async () => {
+  const { id } = await redeemCoins(100);
+  const { body: record } = await createExport(colleague);
+  const convertEntry = (expectedExportId) =>
+    staff.post(`/coins/${id}/convert`, { expectedExportId });
+  expect(await convertEntry(null)).toMatchObject({
+    status: 409,
+    body: { conflictingChange: { action: 'redemptions_exported', actorId: colleague.id } },
+  });
+  expect((await convertEntry(record.id)).body.status).toBe('converted');
+});
+
+it("totals an unexported reversal, which blocks its driver's deletion", async () => {
+  const entry = await redeemCoins(200);
+  await createExport();
+  await reverseEntry(entry);
+  await driver.post('/me/deletion-request');
+  const getMonth = async () =>
+    (await staff.get('/redemption-months')).body.items.find((month) => month.emiMonth === emiMonth);
+  expect(await getMonth()).toMatchObject({
+    unexportedReversalCount: 1,
+    unexportedReversalCoins: 200,
+  });
+  expect((await staff.delete(`/users/${driver.id}`)).body.code).toBe('REVERSAL_UNEXPORTED');
+  await createExport();
+  expect(await getMonth()).toMatchObject({
+    unexportedReversalCount: 0,
+    unexportedReversalCoins: 0,
+  });
+  expect((await staff.delete(`/users/${driver.id}`)).status).toBe(204);
+});

@@ -162,8 +162,16 @@ export function listExports(
 
 /** Lists every month that has had a redemption, newest first. */
 export function listRedemptionMonths(executor: Executor): Promise<RedemptionMonth[]> {
+  const reversals = sql<
+    Pick<RedemptionMonth, 'unexportedReversalCount' | 'unexportedReversalCoins'>
+  >`lateral (
+    select count(*) as unexported_reversal_count, coalesce(sum(coins), 0) as unexported_reversal_coins
+    from coin_entries
+    where emi_month = redemption_months.emi_month
+      and export_id is not null and reversed_at is not null and reversal_export_id is null)`;
   return executor
     .selectFrom('redemptionMonths')
+    .innerJoin(reversals.as('reversals'), (join) => join.onTrue())
     .selectAll()
     .select(sql<boolean>`pending_count + unexported_count > 0`.as('isOpen'))
     .orderBy('emiMonth', 'desc')

@@ -32,7 +32,7 @@ export const common = {
     openApp: 'Go to the app',
     pageNotFound: 'This page does not exist',
     restart: 'Restart the app',
-    clearCache: 'Reload all data and restart',
+    clearCache: 'Still stuck? Reload all data',
     crashHint: 'Anything waiting to be sent is safe.',
   },
   roles: {

@@ -20,6 +20,7 @@ export const documents = {
     },
     status: {
       missing: 'Not uploaded',
+      front_missing: 'Front missing',
       uploaded: 'Uploaded',
       under_review: 'Under review',
       approved: 'Approved',
@@ -50,6 +51,9 @@ export const documents = {
       'The office must be able to open this PDF. Tell them the password, or send a photo instead.',
     send: 'Send',
     delete: 'Delete file',
+    fileDeleted: 'File deleted',
+    removeRejection: 'Remove rejection',
+    removeRejectionQuestion: 'The driver will no longer be asked for this side.',
     deleteQuestion: 'This file will be deleted for good.',
   },
   viewer: {

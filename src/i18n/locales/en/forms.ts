@@ -28,6 +28,7 @@ export const forms = {
     reason: 'Give a reason of at most 300 characters.',
     odometerKm: 'Enter kilometres from 0 to 10,00,000, such as 21,400.',
     choice: 'Choose one answer.',
-    date: 'Enter today or an earlier date, such as 7/1/2027.',
+    date: 'There is no such date. Enter day/month/year, such as 7/1/2027.',
+    futureDate: 'Enter today or an earlier date, such as 7/1/2027.',
   },
 };

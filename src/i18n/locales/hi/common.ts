@@ -33,7 +33,7 @@ export const common: typeof english.common = {
     openApp: 'ऐप पर जाएँ',
     pageNotFound: 'यह पेज नहीं मिला',
     restart: 'ऐप दोबारा खोलें',
-    clearCache: 'जानकारी नए सिरे से लोड करें',
+    clearCache: 'नहीं चला? जानकारी फिर लोड करें',
     crashHint: 'जो भेजना बाकी था, वह सुरक्षित है।',
   },
   roles: {

@@ -22,6 +22,7 @@ export const documents: typeof english.documents = {
     },
     status: {
       missing: 'जमा करना है',
+      front_missing: 'आगे की फ़ोटो बाकी',
       uploaded: 'जमा हो गया',
       under_review: 'जाँच हो रही है',
       approved: 'पास हो गया',
@@ -51,6 +52,9 @@ export const documents: typeof english.documents = {
     lockedWarning: 'यह PDF ऑफ़िस में भी खुलनी चाहिए। उन्हें पासवर्ड बताएँ, या इसकी जगह फ़ोटो भेजें।',
     send: 'भेजें',
     delete: 'फ़ाइल मिटाएँ',
+    fileDeleted: 'फ़ाइल मिटा दी गई',
+    removeRejection: '“पास नहीं हुआ” हटाएँ',
+    removeRejectionQuestion: 'ड्राइवर से इस तरफ़ की फ़ोटो अब नहीं माँगी जाएगी।',
     deleteQuestion: 'यह फ़ाइल हमेशा के लिए मिट जाएगी।',
   },
   viewer: {
