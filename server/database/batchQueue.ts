@@ -1,6 +1,8 @@
 import { AppError } from '../utils/errors';
 
-const MAX_BATCH_ITEMS = 1500;
+/** A batch of this size repays its fixed cost, so the database starts on it while more requests are read. */
+const MIN_OVERLAPPING_BATCH_ITEMS = 24;
+const MAX_BATCH_ITEMS = 500;
 const MAX_QUEUED_ITEMS = 100_000;
 const MAX_QUEUED_REQUESTS = 2000;
 
@@ -24,25 +26,17 @@ export function createBatchQueue<Item, Result>(
   const queue: QueuedRequest<Item, Result>[] = [];
   let queuedItemCount = 0;
   let inFlightCount = 0;
-  let lastBatchSize = 0;
-  let isStartScheduled = false;
 
   function finishBatch(): void {
     inFlightCount -= 1;
     startBatches();
   }
 
-  /** A batch has a fixed cost, so one only overlaps another when it is at least as large. */
   function canStartBatch(): boolean {
-    return (
-      inFlightCount === 0 ||
-      (inFlightCount < maxConcurrency &&
-        queuedItemCount >= Math.min(lastBatchSize, MAX_BATCH_ITEMS))
-    );
+    return inFlightCount < (queuedItemCount >= MIN_OVERLAPPING_BATCH_ITEMS ? maxConcurrency : 1);
   }
 
   function startBatches(): void {
-    isStartScheduled = false;
     while (queue.length > 0 && canStartBatch()) {
       const items: Item[] = [];
       let requestCount = 0;
@@ -53,7 +47,6 @@ export function createBatchQueue<Item, Result>(
       }
       queuedItemCount -= items.length;
       inFlightCount += 1;
-      lastBatchSize = items.length;
       const result = runBatch(items);
       result.then(finishBatch, finishBatch);
       for (const request of queue.splice(0, requestCount)) request.resolve(result);
@@ -70,8 +63,8 @@ export function createBatchQueue<Item, Result>(
       assertCapacity();
       queuedItemCount += items.length;
       queue.push({ items, resolve });
-      if (!isStartScheduled) setImmediate(startBatches);
-      isStartScheduled = true;
+      if (queuedItemCount >= MIN_OVERLAPPING_BATCH_ITEMS) startBatches();
+      else if (queue.length === 1) setImmediate(startBatches);
     });
   }
 

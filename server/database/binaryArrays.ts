@@ -16,20 +16,20 @@ function allocateArray(elementType: number, elementCount: number, dataBytes: num
   return buffer;
 }
 
-export function encodeFloat8Array<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number | boolean | null | undefined,
-): Buffer {
-  const buffer = allocateArray(pg.types.builtins.FLOAT8, items.length, items.length * 8);
+/** Concatenates `rows`. An absent value becomes NaN: an array with nulls has no constant-time subscripts. */
+export function encodeFloat8Array(rows: (number | boolean | null | undefined)[][]): Buffer {
+  const valueCount = rows.reduce((total, row) => total + row.length, 0);
+  const buffer = allocateArray(pg.types.builtins.FLOAT8, valueCount, valueCount * 8);
   const view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
   let offset = HEADER_BYTES;
-  for (const item of items) {
-    const value = getValue(item) ?? null;
-    view.setInt32(offset, value === null ? -1 : 8);
-    if (value !== null) view.setFloat64(offset + LENGTH_BYTES, Number(value));
-    offset += LENGTH_BYTES + (value === null ? 0 : 8);
+  for (const row of rows) {
+    for (const value of row) {
+      view.setInt32(offset, 8);
+      view.setFloat64(offset + LENGTH_BYTES, Number(value ?? NaN));
+      offset += LENGTH_BYTES + 8;
+    }
   }
-  return buffer.subarray(0, offset);
+  return buffer;
 }
 
 export function encodeByteaArray(values: readonly Buffer[]): Buffer {

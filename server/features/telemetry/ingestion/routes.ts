@@ -51,7 +51,10 @@ export function registerIngestionRoutes(api: Api, dependencies: Dependencies): v
       onRequest: async () => assertCapacity(),
       schema: { summary: 'Store one report, or up to 1,000', response: { 200: IngestResult } },
     },
-    ({ body, allowedDeviceId }) => {
+    (request) => {
+      const { body, allowedDeviceId } = request;
+      // The parsed body would otherwise stay in memory, beside its decoded reports, until the commit.
+      request.body = undefined;
       const reports = Array.isArray(body) ? body : [body];
       if (reports.length > MAX_REPORTS_PER_REQUEST)
         throw createValidationError('body', `must hold at most ${MAX_REPORTS_PER_REQUEST} reports`);

@@ -20,37 +20,45 @@ export interface VehicleWrite extends Pick<
 const MAX_RECENT_SAMPLE_BYTES = 256;
 const NO_SAMPLES = Buffer.alloc(0);
 
-/** Parameters 9 and up of `writeRows`. */
-const SNAPSHOT_COLUMNS = [
-  'socPct',
-  'socAtMs',
-  'sohPct',
-  'sohAtMs',
-  'tempC',
-  'tempAtMs',
-  'isTempOverRange',
-  'packVoltage',
-  'packVoltageAtMs',
-  'runHours',
-  'runHoursAtMs',
-  'odometerKm',
-  'odometerAtMs',
-  'lat',
-  'lng',
-  'fixAtMs',
-  'isCharging',
-  'chargePctPerMinute',
-  'kmPerPct',
-  'reportedAtMs',
-  'receivedAtMs',
-  'dayStartMs',
-  'dayDistanceKm',
-  'dayDistanceBeforeLinkKm',
-  'dayRunHours',
-  'daySohPct',
-  'clockOffsetMinutes',
-  'correctionFlags',
-] as const satisfies (keyof SnapshotValues)[];
+/** Returns the 30 numbers that `writeRows` takes per vehicle. */
+function listColumnValues({
+  recentBucket,
+  replayFromMs,
+  snapshot,
+}: EncodedVehicle): (number | boolean | null | undefined)[] {
+  return [
+    recentBucket?.startMs,
+    replayFromMs,
+    snapshot.socPct,
+    snapshot.socAtMs,
+    snapshot.sohPct,
+    snapshot.sohAtMs,
+    snapshot.tempC,
+    snapshot.tempAtMs,
+    snapshot.isTempOverRange,
+    snapshot.packVoltage,
+    snapshot.packVoltageAtMs,
+    snapshot.runHours,
+    snapshot.runHoursAtMs,
+    snapshot.odometerKm,
+    snapshot.odometerAtMs,
+    snapshot.lat,
+    snapshot.lng,
+    snapshot.fixAtMs,
+    snapshot.isCharging,
+    snapshot.chargePctPerMinute,
+    snapshot.kmPerPct,
+    snapshot.reportedAtMs,
+    snapshot.receivedAtMs,
+    snapshot.dayStartMs,
+    snapshot.dayDistanceKm,
+    snapshot.dayDistanceBeforeLinkKm,
+    snapshot.dayRunHours,
+    snapshot.daySohPct,
+    snapshot.clockOffsetMinutes,
+    snapshot.correctionFlags,
+  ];
+}
 
 // A bucket takes a resent batch once, and stops growing at 16 KiB.
 const writeRows = prepareStatement(
@@ -59,37 +67,30 @@ const writeRows = prepareStatement(
   with history as (
     insert into history_buckets as stored (vehicle_id, start_ms, samples)
     select ($1::uuid[])[vehicle_index], start_ms, samples
-    from unnest($2::float8[], $3::float8[], $4::bytea[]) as bucket(vehicle_index, start_ms, samples)
+    from unnest($2::integer[], $3::bigint[], $4::bytea[]) as bucket(vehicle_index, start_ms, samples)
     on conflict (vehicle_id, start_ms) do update set samples = stored.samples || excluded.samples
     where position(excluded.samples in stored.samples) = 0 and length(stored.samples) < 16384
   )
   update telemetry_snapshots set
-    state = new.state, recent_samples = new.recent_samples, recent_start_ms = new.recent_start_ms,
-    replay_from_ms = new.replay_from_ms, soc_pct = new.soc_pct, soc_at_ms = new.soc_at_ms,
-    soh_pct = new.soh_pct, soh_at_ms = new.soh_at_ms, temp_c = new.temp_c, temp_at_ms = new.temp_at_ms,
-    is_temp_over_range = (new.is_temp_over_range = 1), pack_voltage = new.pack_voltage,
-    pack_voltage_at_ms = new.pack_voltage_at_ms, run_hours = new.run_hours, run_hours_at_ms = new.run_hours_at_ms,
-    odometer_km = new.odometer_km, odometer_at_ms = new.odometer_at_ms, lat = new.lat, lng = new.lng,
-    fix_at_ms = new.fix_at_ms, is_charging = (new.is_charging = 1),
-    charge_pct_per_minute = new.charge_pct_per_minute, km_per_pct = new.km_per_pct,
-    reported_at_ms = new.reported_at_ms, received_at_ms = new.received_at_ms, day_start_ms = new.day_start_ms,
-    day_distance_km = new.day_distance_km, day_distance_before_link_km = new.day_distance_before_link_km,
-    day_run_hours = new.day_run_hours, day_soh_pct = new.day_soh_pct,
-    clock_offset_minutes = new.clock_offset_minutes, correction_flags = new.correction_flags
-  from unnest(
-    (select $1::uuid[]), $5::bytea[], $6::bytea[], $7::float8[],
-    $8::float8[], $9::float8[], $10::float8[], $11::float8[], $12::float8[],
-    $13::float8[], $14::float8[], $15::float8[], $16::float8[], $17::float8[], $18::float8[], $19::float8[],
-    $20::float8[], $21::float8[], $22::float8[], $23::float8[], $24::float8[], $25::float8[], $26::float8[],
-    $27::float8[], $28::float8[], $29::float8[], $30::float8[], $31::float8[], $32::float8[], $33::float8[],
-    $34::float8[], $35::float8[], $36::float8[]
-  ) as new(
-    id, state, recent_samples, recent_start_ms, replay_from_ms,
-    soc_pct, soc_at_ms, soh_pct, soh_at_ms, temp_c, temp_at_ms, is_temp_over_range,
-    pack_voltage, pack_voltage_at_ms, run_hours, run_hours_at_ms, odometer_km, odometer_at_ms, lat, lng, fix_at_ms,
-    is_charging, charge_pct_per_minute, km_per_pct, reported_at_ms, received_at_ms, day_start_ms, day_distance_km,
-    day_distance_before_link_km, day_run_hours, day_soh_pct, clock_offset_minutes, correction_flags
-  )
+    state = new.state, recent_samples = new.recent_samples, recent_start_ms = nullif(v[1], 'NaN'),
+    replay_from_ms = nullif(v[2], 'NaN'), soc_pct = nullif(v[3], 'NaN'), soc_at_ms = nullif(v[4], 'NaN'),
+    soh_pct = nullif(v[5], 'NaN'), soh_at_ms = nullif(v[6], 'NaN'), temp_c = nullif(v[7], 'NaN'),
+    temp_at_ms = nullif(v[8], 'NaN'), is_temp_over_range = (nullif(v[9], 'NaN') = 1),
+    pack_voltage = nullif(v[10], 'NaN'), pack_voltage_at_ms = nullif(v[11], 'NaN'),
+    run_hours = nullif(v[12], 'NaN'), run_hours_at_ms = nullif(v[13], 'NaN'), odometer_km = nullif(v[14], 'NaN'),
+    odometer_at_ms = nullif(v[15], 'NaN'), lat = nullif(v[16], 'NaN'), lng = nullif(v[17], 'NaN'),
+    fix_at_ms = nullif(v[18], 'NaN'), is_charging = (nullif(v[19], 'NaN') = 1),
+    charge_pct_per_minute = nullif(v[20], 'NaN'), km_per_pct = nullif(v[21], 'NaN'),
+    reported_at_ms = nullif(v[22], 'NaN'), received_at_ms = nullif(v[23], 'NaN'),
+    day_start_ms = nullif(v[24], 'NaN'), day_distance_km = nullif(v[25], 'NaN'),
+    day_distance_before_link_km = nullif(v[26], 'NaN'), day_run_hours = nullif(v[27], 'NaN'),
+    day_soh_pct = nullif(v[28], 'NaN'), clock_offset_minutes = nullif(v[29], 'NaN'),
+    correction_flags = nullif(v[30], 'NaN')
+  from (
+    select id, state, recent_samples, ($7::float8[])[row_no * 30 - 29 : row_no * 30] as v
+    from unnest((select $1::uuid[]), $5::bytea[], $6::bytea[]) with ordinality as input(id, state, recent_samples, row_no)
+    offset 0
+  ) as new
   where vehicle_id = new.id`,
 );
 
@@ -135,16 +136,12 @@ export async function saveVehicles(
   });
   await writeRows(transaction, [
     vehicles.map((vehicle) => vehicle.vehicleId),
-    encodeFloat8Array(bucketVehicleIndexes, Number),
-    encodeFloat8Array(buckets, (bucket) => bucket.startMs),
+    bucketVehicleIndexes,
+    buckets.map((bucket) => bucket.startMs),
     encodeByteaArray(buckets.map((bucket) => bucket.samples)),
     encodeByteaArray(vehicles.map((vehicle) => vehicle.state)),
     encodeByteaArray(vehicles.map((vehicle) => vehicle.recentBucket?.samples ?? NO_SAMPLES)),
-    encodeFloat8Array(vehicles, (vehicle) => vehicle.recentBucket?.startMs),
-    encodeFloat8Array(vehicles, (vehicle) => vehicle.replayFromMs),
-    ...SNAPSHOT_COLUMNS.map((column) =>
-      encodeFloat8Array(vehicles, ({ snapshot }) => snapshot[column]),
-    ),
+    encodeFloat8Array(vehicles.map(listColumnValues)),
   ]);
   await saveDailySummaries(transaction, summaries);
 }
