@@ -13,7 +13,8 @@ it('commits concurrent requests together and continues after a failed batch', as
 
 it('refuses requests beyond the queue limit and recovers', async () => {
   const { submitItems } = createBatchQueue(2, async () => 'committed');
-  const results = await Promise.allSettled(Array.from({ length: 2100 }, () => submitItems([1])));
+  // Two batches of 24 start at once, and 2,000 requests may wait.
+  const results = await Promise.allSettled(Array.from({ length: 2148 }, () => submitItems([1])));
   expect(results.filter((result) => result.reason?.code === 'SERVICE_UNAVAILABLE')).toHaveLength(
     100,
   );

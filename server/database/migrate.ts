@@ -12,6 +12,8 @@ import { ledgerCorrectionsSql } from './migrations/007LedgerCorrections';
 import { signInSql } from './migrations/008SignIn';
 import { documentReviewSql } from './migrations/009DocumentReview';
 import { auditSubjectsSql } from './migrations/010AuditSubjects';
+import { limitsSql } from './migrations/011Limits';
+import { systemStatusSql } from './migrations/012SystemStatus';
 import { acquireTransactionLock } from './queryHelpers';
 
 function createMigration(statements: string): Migration {
@@ -34,6 +36,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '008_sign_in': createMigration(signInSql),
   '009_document_review': createMigration(documentReviewSql),
   '010_audit_subjects': createMigration(auditSubjectsSql),
+  '011_limits': createMigration(limitsSql),
+  '012_system_status': createMigration(systemStatusSql),
 };
 
 async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {
