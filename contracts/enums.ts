@@ -130,6 +130,7 @@ export const AUDIT_ACTIONS = [
   'user_replaced',
   'staff_added',
   'staff_removed',
+  'sign_in_code_created',
   'deletion_requested',
   'deletion_cancelled',
   'deletion_completed',

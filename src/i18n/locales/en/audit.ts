@@ -12,6 +12,7 @@ export const audit = {
       user_phone_changed: 'Number changed',
       user_replaced: 'Empty account replaced',
       staff_added: 'Staff added',
+      sign_in_code_created: 'Sign-in code created on the server',
       staff_removed: 'Staff removed',
       deletion_requested: 'Deletion requested',
       deletion_cancelled: 'Deletion cancelled',

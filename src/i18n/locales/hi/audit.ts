@@ -14,6 +14,7 @@ export const audit: typeof english.audit = {
       user_phone_changed: 'नंबर बदला',
       user_replaced: 'खाली खाता हटाया',
       staff_added: 'स्टाफ़ जोड़ा',
+      sign_in_code_created: 'सर्वर पर OTP बनाया',
       staff_removed: 'स्टाफ़ से हटाया',
       deletion_requested: 'खाता मिटाने की अर्ज़ी दी',
       deletion_cancelled: 'खाता मिटाने की अर्ज़ी वापस ली',
