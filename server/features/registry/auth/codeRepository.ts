@@ -89,6 +89,17 @@ export async function lockQuotaUsage(
     : query.where('hasAccount', '=', false).where('status', '!=', 'unsent').execute();
 }
 
+export async function countNewNumberCodes(executor: Executor, sinceMs: number): Promise<number> {
+  const { codeCount } = await executor
+    .selectFrom('signInCodes')
+    .select((builder) => builder.fn.countAll().as('codeCount'))
+    .where('hasAccount', '=', false)
+    .where('status', '!=', 'unsent')
+    .where('createdAt', '>', toTimestamp(sinceMs))
+    .executeTakeFirstOrThrow();
+  return Number(codeCount);
+}
+
 export function insertCode(
   executor: Executor,
   code: Insertable<Tables['signInCodes']>,
