@@ -13,11 +13,15 @@ export const MAX_PAGE_SIZE = 200;
 export const MAX_COUNT = 1000;
 
 export const REFERRAL_REWARD_COINS = 500;
+export const MAX_UNDECIDED_REFERRALS = 20;
+export const MAX_REFERRAL_ATTEMPTS_PER_DAY = 40;
 export const MAX_COINS_PER_ENTRY = 10_000_000;
 export const MAX_CONVERSION_ENTRIES = 200_000;
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_DOCUMENTS_PER_USER = 40;
+/** Applies to a driver who has neither a vehicle nor an approved document. */
+export const MAX_UNVERIFIED_STORAGE_BYTES = 100 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PX = 2000;
 export const MAX_IMPORT_ROWS = 100_000;
 

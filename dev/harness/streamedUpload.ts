@@ -6,6 +6,7 @@ const BOUNDARY = 'streamed-upload-boundary';
 export interface StreamedUpload {
   /** Resolves with the response status, or undefined when the connection closed without one. */
   outcome: Promise<number | undefined>;
+  sendChunk(chunk: Buffer): void;
   finishUpload(): Promise<number | undefined>;
   abortUpload(): void;
 }
@@ -35,6 +36,7 @@ export function startStreamedUpload(
   upload.write(content);
   return {
     outcome,
+    sendChunk: (chunk) => upload.write(chunk),
     finishUpload() {
       upload.end(`\r\n--${BOUNDARY}--\r\n`);
       return outcome;

@@ -24,11 +24,15 @@ export function registerAccessControl(
   api: Api,
   { loadSession, loadIngestKey, metricsToken }: AccessControlOptions,
 ): void {
-  async function authenticateUser(request: FastifyRequest): Promise<void> {
+  async function requireActor(request: FastifyRequest): Promise<Actor> {
     const loadActor = request.routeOptions.config.loadActor ?? loadSession;
     const actor = await loadActor(requireTokenHash(getBearerToken(request)), request);
     if (!actor) throw new AppError('UNAUTHENTICATED');
-    request.actor = actor;
+    return actor;
+  }
+
+  async function authenticateUser(request: FastifyRequest): Promise<void> {
+    request.actor = await requireActor(request);
   }
 
   async function authenticateStaff(request: FastifyRequest): Promise<void> {
@@ -57,6 +61,7 @@ export function registerAccessControl(
     metrics: [authenticateScraper],
   };
 
+  api.decorate('requireActor', requireActor);
   api.decorateRequest('actor');
   api.decorateRequest('allowedDeviceId', null);
   api.addHook('onRoute', (route) => {

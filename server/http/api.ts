@@ -19,12 +19,18 @@ declare module 'fastify' {
     loadActor?(tokenHash: string, request: FastifyRequest): Promise<Actor | undefined>;
     /** Requests that the handler may process at once before the route answers 503. */
     maxConcurrency?: number;
+    /** The same for one account. A further request waits briefly for a slot, then gets 429. */
+    maxConcurrencyPerAccount?: number;
     /** Successful requests are counted in the metrics but not logged. */
     isHighVolume?: boolean;
     /** For OpenAPI: the text fields that accompany the multipart `file`. */
     multipartFields?: { properties: TProperties };
     /** For OpenAPI: a JSON body that the handler validates itself. */
     documentedBody?: TSchema;
+  }
+  interface FastifyInstance {
+    /** Returns the user of the request's session, or rejects with `UNAUTHENTICATED`. */
+    requireActor(request: FastifyRequest): Promise<Actor>;
   }
   interface FastifyRequest {
     /** Set on `user` and `staff` routes. */

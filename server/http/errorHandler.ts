@@ -29,7 +29,8 @@ export function sendError(
   const [statusCode] = ERROR_DEFINITIONS[code];
   if (statusCode >= 500 && cause)
     request.log.error({ err: cause, code, route: request.routeOptions.url }, 'request failed');
-  if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  if (statusCode === 503 || code === 'TOO_MANY_TRANSFERS')
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply
     .code(statusCode)
     .header('cache-control', 'no-store')

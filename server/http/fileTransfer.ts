@@ -7,7 +7,8 @@ import { deleteFiles, storeFile, type StoredFile } from '../common/files/service
 import { readMultipart } from './multipart';
 import { validateValue } from './validation';
 
-export const MAX_CONCURRENT_UPLOADS = 200;
+export const UPLOAD_LIMITS = { maxConcurrency: 200, maxConcurrencyPerAccount: 4 };
+export const DOWNLOAD_LIMITS = { maxConcurrencyPerAccount: 16 };
 
 interface UploadOptions<Fields extends TSchema, Result> {
   fieldsSchema: Fields;

@@ -1,12 +1,18 @@
 import type { Database } from '../database/database';
 import { AppError } from '../utils/errors';
+import { limitAccountConcurrency } from './accountSlots';
 import type { Api } from './api';
+import { monitorTransfer } from './transferMonitor';
 
 const MAX_QUEUED_QUERIES = 500;
 
-/** Answers 503 when the connection pool's queue or a route's `maxConcurrency` is exhausted. */
+/**
+ * Answers 503 when the connection pool's queue or a route's `maxConcurrency` is exhausted, and
+ * keeps one account or a slow client from holding that capacity.
+ */
 export function registerLoadShedding(api: Api, database: Database): void {
-  api.addHook('onRequest', (_request, _reply, done) => {
+  api.addHook('onRequest', (request, reply, done) => {
+    monitorTransfer(request, reply);
     done(
       database.pool.waitingCount > MAX_QUEUED_QUERIES
         ? new AppError('SERVICE_UNAVAILABLE')
@@ -28,5 +34,11 @@ export function registerLoadShedding(api: Api, database: Database): void {
         activeCount -= 1;
       }
     };
+  });
+
+  // The outer wrapper, so that a request that waits here does not count towards `maxConcurrency`.
+  api.addHook('onRoute', (route) => {
+    const slotCount = route.config?.maxConcurrencyPerAccount;
+    if (slotCount) route.handler = limitAccountConcurrency(route.handler, slotCount);
   });
 }

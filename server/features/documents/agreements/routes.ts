@@ -9,7 +9,12 @@ import { IdParams, NoContent, PageOf } from '../../../../contracts/schemas/commo
 import { scopeQuery } from '../../../utils/authorization';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
-import { MAX_CONCURRENT_UPLOADS, receiveUpload, sendStoredFile } from '../../../http/fileTransfer';
+import {
+  DOWNLOAD_LIMITS,
+  receiveUpload,
+  sendStoredFile,
+  UPLOAD_LIMITS,
+} from '../../../http/fileTransfer';
 import { listAgreements } from './repository';
 import {
   advanceAgreement,
@@ -36,7 +41,7 @@ export function registerAgreementRoutes(api: Api, dependencies: Dependencies): v
   api.get(
     '/agreements/:id/file',
     {
-      config: { access: 'user' },
+      config: { access: 'user', ...DOWNLOAD_LIMITS },
       schema: { summary: 'Download the signed PDF', params: IdParams },
     },
     async ({ actor, params }, reply) =>
@@ -75,7 +80,7 @@ export function registerAgreementRoutes(api: Api, dependencies: Dependencies): v
     {
       config: {
         access: 'staff',
-        maxConcurrency: MAX_CONCURRENT_UPLOADS,
+        ...UPLOAD_LIMITS,
         multipartFields: SignatureFields,
       },
       schema: {

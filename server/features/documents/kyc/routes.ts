@@ -10,7 +10,12 @@ import {
 import { assertOwnerOrStaff } from '../../../utils/authorization';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
-import { MAX_CONCURRENT_UPLOADS, receiveUpload, sendStoredFile } from '../../../http/fileTransfer';
+import {
+  DOWNLOAD_LIMITS,
+  receiveUpload,
+  sendStoredFile,
+  UPLOAD_LIMITS,
+} from '../../../http/fileTransfer';
 import { getDocument } from './repository';
 import { listVisibleDocuments } from './reviewQueue';
 import {
@@ -27,7 +32,7 @@ export function registerDocumentRoutes(api: Api, dependencies: Dependencies): vo
     {
       config: {
         access: 'user',
-        maxConcurrency: MAX_CONCURRENT_UPLOADS,
+        ...UPLOAD_LIMITS,
         multipartFields: DocumentUploadFields,
       },
       schema: {
@@ -74,7 +79,7 @@ export function registerDocumentRoutes(api: Api, dependencies: Dependencies): vo
   api.get(
     '/documents/:id/file',
     {
-      config: { access: 'user' },
+      config: { access: 'user', ...DOWNLOAD_LIMITS },
       schema: { summary: "Download a document's file", params: IdParams },
     },
     async ({ actor, params }, reply) =>

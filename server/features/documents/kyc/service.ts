@@ -6,7 +6,7 @@ import {
 } from '../../../../contracts/documentRules';
 import type { AuditAction } from '../../../../contracts/enums';
 import { parseNote } from '../../../../contracts/fields';
-import { MAX_DOCUMENTS_PER_USER } from '../../../../contracts/limits';
+import { MAX_DOCUMENTS_PER_USER, MAX_UNVERIFIED_STORAGE_BYTES } from '../../../../contracts/limits';
 import type {
   DocumentPrecondition,
   DocumentReview,
@@ -25,7 +25,7 @@ import {
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { deleteFiles, type StoredFile } from '../../../common/files/service';
 import { runChange } from '../../../common/idempotency/runChange';
-import { lockUser, updateUser } from '../../registry/users/repository';
+import { lockUser, updateUser, type UserRow } from '../../registry/users/repository';
 import {
   deleteDocumentRow,
   getDocument,
@@ -66,6 +66,17 @@ async function reconcileUserDocuments(transaction: Executor, userId: string): Pr
   await updateUser(transaction, userId, { approvedTypeCount: countApprovedTypes(documents) });
 }
 
+/** The caller holds the lock of `owner`, which serialises concurrent uploads. */
+async function assertWithinStorageLimit(transaction: Executor, owner: UserRow): Promise<void> {
+  if (owner.role === 'staff' || owner.vehicleId) return;
+  const documents = await listOwnersDocuments(transaction, [owner.id]);
+  if (documents.some(({ status }) => status === 'approved')) return;
+  const storedBytes = documents
+    .filter(({ isFileDeleted }) => !isFileDeleted)
+    .reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
+  if (storedBytes > MAX_UNVERIFIED_STORAGE_BYTES) throw new AppError('STORAGE_LIMIT_REACHED');
+}
+
 /** Runs `applyChange` on the current state of a document, under its owner's lock. */
 function changeDocument<Result>(
   dependencies: Dependencies,
@@ -104,11 +115,12 @@ export function createDocument(
     dependencies,
     actor,
     async (transaction) => {
-      await lockUser(transaction, userId);
+      const owner = await lockUser(transaction, userId);
       const document = await getDocument(
         transaction,
         await insertDocument(transaction, { ...input, fileKey: file.fileKey }),
       );
+      await assertWithinStorageLimit(transaction, owner);
       await reconcileUserDocuments(transaction, userId);
       await auditStaffAction(transaction, actor, 'document_uploaded', document);
       return document;

@@ -108,6 +108,9 @@ export const documents = {
 };
 
 export const documentErrors = {
+  STORAGE_LIMIT_REACHED:
+    'Your 100 MB of space is full. Delete an old file, or ask the office to approve a document.',
+  TOO_MANY_TRANSFERS: 'Your other files are still on their way. Try again shortly.',
   DOCUMENT_LIMIT_REACHED: 'The limit is 40 files. Delete an old one first.',
   FILE_TOO_LARGE: 'This file is larger than 10 MB. Choose a smaller one.',
   FILE_TYPE_UNSUPPORTED:
