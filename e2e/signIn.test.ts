@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '../contracts/calendar';
+import { createStaffSignInCode } from '../server/features/registry/auth/service';
 import {
   confirmAction,
   fillFields,
@@ -118,6 +119,23 @@ test('a code whose SMS timed out is called unconfirmed, and signs in', async ({
   await findCodeField(page).fill(server.smsGateway.getLastCode(PHONE));
   await expect(page.getByText('No vehicle linked yet')).toBeVisible();
 });
+
+for (const gatewayFault of ['isFailing', 'isTimingOut'])
+  test(`staff enter a code from the admin command while the gateway ${gatewayFault}`, async ({
+    server,
+    openApp,
+  }) => {
+    server.smsGateway[gatewayFault] = true;
+    // Older than the resend delay, so that the app's request reaches the gateway.
+    server.clock.offsetMs = -MINUTE_MS;
+    const code = await createStaffSignInCode(server, server.secretKey, server.staff.phone);
+    server.clock.offsetMs = 0;
+    const page = await openSignIn(openApp);
+    await requestCode(page, server.staff.phone);
+    if (gatewayFault === 'isFailing') await findButton(page, 'I have received a code').click();
+    await findCodeField(page).fill(code);
+    await expect(page).toHaveURL(/staff/);
+  });
 
 test('an expired code says so, and the SMS limit shows the time to wait', async ({
   server,

@@ -23,7 +23,7 @@ export interface SignInFlow {
   error: ClientError | null;
   /** Verifies `code`, or without it requests a code. */
   submitStep(step: SignInStep, callbacks?: { onError(error: Error): void }): void;
-  /** Opens the code step without a request, for an SMS that arrived although the request failed. */
+  /** Opens the code step without a request, for a late SMS or a code from the admin command. */
   openCodeStep(phone: string): void;
   changeNumber(): void;
 }

@@ -60,7 +60,7 @@ export function PhoneStep({
       />
       <SignInError error={error} />
       <Button label={t('signIn.sendCode')} isBusy={isPending} onPress={submitPhone} />
-      {phone && error?.isTransient && error.code !== 'SMS_FAILED' && (
+      {phone && error?.isTransient && (
         <Button
           variant="secondary"
           label={t('signIn.haveCode')}

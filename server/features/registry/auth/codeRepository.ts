@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, SelectQueryBuilder } from 'kysely';
 import { DAY_MS, toTimestamp } from '../../../../contracts/calendar';
 import type { Executor } from '../../../database/database';
 import { acquireTransactionLock } from '../../../database/queryHelpers';
@@ -66,38 +66,47 @@ export function listCodes(
     .execute();
 }
 
-/**
- * Locks a quota and returns the creation times that count against it, newest first: those of
- * `addressHash`, or with null those of all numbers without an account.
- */
+/** Selects the codes that count against a quota. */
+export interface QuotaScope {
+  addressHash?: Buffer;
+  /** Counts only codes that were sent to numbers without an account. */
+  isNewNumbersOnly?: boolean;
+}
+
+function selectQuotaUsage(
+  executor: Executor,
+  { addressHash, isNewNumbersOnly }: QuotaScope,
+): SelectQueryBuilder<Tables, 'signInCodes', object> {
+  let query = executor.selectFrom('signInCodes');
+  if (addressHash) query = query.where('addressHash', '=', addressHash);
+  if (isNewNumbersOnly)
+    query = query.where('hasAccount', '=', false).where('status', '!=', 'unsent');
+  return query;
+}
+
+/** Locks a quota and returns the creation times that count against it, newest first. */
 export async function lockQuotaUsage(
   transaction: Executor,
-  addressHash: Buffer | null,
+  scope: QuotaScope,
   limit: number,
 ): Promise<{ createdAt: string }[]> {
   await acquireTransactionLock(
     transaction,
-    `sms-quota:${addressHash?.toString('hex') ?? 'new-numbers'}`,
+    `sms-quota:${scope.addressHash?.toString('hex') ?? 'new-numbers'}`,
   );
-  const query = transaction
-    .selectFrom('signInCodes')
+  return selectQuotaUsage(transaction, scope)
     .select('createdAt')
     .orderBy('createdAt', 'desc')
-    .limit(limit);
-  return addressHash
-    ? query.where('addressHash', '=', addressHash).execute()
-    : query.where('hasAccount', '=', false).where('status', '!=', 'unsent').execute();
+    .limit(limit)
+    .execute();
 }
 
 export async function countNewNumberCodes(executor: Executor, sinceMs: number): Promise<number> {
-  const { codeCount } = await executor
-    .selectFrom('signInCodes')
-    .select((builder) => builder.fn.countAll().as('codeCount'))
-    .where('hasAccount', '=', false)
-    .where('status', '!=', 'unsent')
+  const { codeCount } = await selectQuotaUsage(executor, { isNewNumbersOnly: true })
+    .select((builder) => builder.fn.countAll<number>().as('codeCount'))
     .where('createdAt', '>', toTimestamp(sinceMs))
     .executeTakeFirstOrThrow();
-  return Number(codeCount);
+  return codeCount;
 }
 
 export function insertCode(

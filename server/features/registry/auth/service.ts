@@ -16,9 +16,10 @@ import type {
 } from '../../../../contracts/schemas/users';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
-import { AppError, requireValid } from '../../../utils/errors';
+import { AppError, createValidationError, requireValid } from '../../../utils/errors';
 import { computeKeyedHash, deriveToken, generateToken } from '../../../utils/secrets';
 import { getSmsFailure } from '../../../adapters/smsGateway';
+import { recordAuditEvents } from '../../../common/audit/repository';
 import { sendDirectSms } from '../../../common/notifications/directSms';
 import { renderSmsMessage } from '../../../common/notifications/templates';
 import { findUserByPhone, getUser, upsertSignedInUser } from '../users/repository';
@@ -26,7 +27,6 @@ import {
   insertCode,
   listCodes,
   lockExistingSignInState,
-  lockQuotaUsage,
   lockSignInState,
   setCodeStatus,
   updateSignInState,
@@ -34,10 +34,9 @@ import {
   type SignInCode,
   type SignInState,
 } from './codeRepository';
+import { assertAddressMayRequest, assertNumberMayRequest, normaliseAddress } from './quota';
 import { createSession, hasSession } from '../sessions/repository';
 
-const MAX_UNUSED_CODES_PER_HOUR = 5;
-const MAX_UNUSED_CODES_PER_DAY = 15;
 /** How long after a code was issued its verification can be repeated with the same key. */
 const REPEAT_WINDOW_MS = HOUR_MS;
 
@@ -46,31 +45,50 @@ function assertNotLocked({ lockedUntil }: SignInState, nowMs: number): void {
     throw new AppError('SIGN_IN_LOCKED', { lockedUntil });
 }
 
-/** Applies a sliding-window limit to `usage`, which is sorted newest first. */
-function assertWithinQuota(
-  usage: { createdAt: string }[],
-  limit: number,
-  windowMs: number,
-  nowMs: number,
-): void {
-  const oldestCounted = usage[limit - 1];
-  const retryAtMs = oldestCounted ? Date.parse(oldestCounted.createdAt) + windowMs : 0;
-  if (retryAtMs > nowMs)
-    throw new AppError('CODE_LIMIT_REACHED', { retryAt: toTimestamp(retryAtMs) });
+function hashCredentials(
+  secretKey: Buffer,
+  phone: string,
+  code: string,
+): Pick<SignInCode, 'phoneHash' | 'codeHash'> {
+  return {
+    phoneHash: computeKeyedHash(secretKey, 'phone', phone),
+    codeHash: computeKeyedHash(secretKey, 'code', phone + code),
+  };
 }
 
-function assertNumberMayRequest(recentCodes: SignInCode[], nowMs: number): void {
-  const newestIssued = recentCodes.find((code) => code.status === 'issued');
-  const resendAtMs = newestIssued
-    ? Date.parse(newestIssued.createdAt) + SIGN_IN_RESEND_DELAY_MS
-    : 0;
-  if (resendAtMs > nowMs)
-    throw new AppError('RESEND_TOO_SOON', { resendAt: toTimestamp(resendAtMs) });
-  const unusedCodes = recentCodes.filter(
-    (code) => code.status === 'issued' || code.status === 'voided',
-  );
-  assertWithinQuota(unusedCodes, MAX_UNUSED_CODES_PER_DAY, DAY_MS, nowMs);
-  assertWithinQuota(unusedCodes, MAX_UNUSED_CODES_PER_HOUR, HOUR_MS, nowMs);
+function generateCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+/** Issues a code for a staff account without an SMS. It ignores the quotas and ends a lockout. */
+export async function createStaffSignInCode(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  secretKey: Buffer,
+  typedPhone: string,
+): Promise<string> {
+  const phone = requireValid('phone', parsePhone(typedPhone));
+  const user = await findUserByPhone(database, phone);
+  if (user?.role !== 'staff')
+    throw createValidationError(
+      'phone',
+      `${phone} has no staff account; create one with add-staff`,
+    );
+  const code = generateCode();
+  const { phoneHash, codeHash } = hashCredentials(secretKey, phone, code);
+  const nowMs = clock.now();
+  await database.transaction().execute(async (transaction) => {
+    await lockSignInState(transaction, phoneHash, nowMs);
+    await updateSignInState(transaction, phoneHash, { failureCount: 0, lockedUntil: null });
+    await insertCode(transaction, {
+      phoneHash,
+      codeHash,
+      addressHash: computeKeyedHash(secretKey, 'address', 'admin-command'),
+      hasAccount: true,
+      createdAt: toTimestamp(nowMs),
+    });
+    await recordAuditEvents(transaction, null, 'sign_in_code_created', { userId: user.id });
+  });
+  return code;
 }
 
 export async function sendSignInCode(
@@ -80,23 +98,20 @@ export async function sendSignInCode(
 ): Promise<CodeReceipt> {
   const { database, clock, config } = dependencies;
   const phone = requireValid('phone', parsePhone(request.phone));
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const phoneHash = computeKeyedHash(config.secretKey, 'phone', phone);
-  const codeHash = computeKeyedHash(config.secretKey, 'code', phone + code);
-  const addressHash = computeKeyedHash(config.secretKey, 'address', clientAddress);
-  const { perAddressPerHour, newNumbersPerDay } = config.smsLimits;
+  const code = generateCode();
+  const { phoneHash, codeHash } = hashCredentials(config.secretKey, phone, code);
+  const addressHash = computeKeyedHash(
+    config.secretKey,
+    'address',
+    normaliseAddress(clientAddress),
+  );
   const user = await findUserByPhone(database, phone);
   const nowMs = clock.now();
 
   const { id: codeId } = await database.transaction().execute(async (transaction) => {
     assertNotLocked(await lockSignInState(transaction, phoneHash, nowMs), nowMs);
     assertNumberMayRequest(await listCodes(transaction, phoneHash, nowMs - DAY_MS), nowMs);
-    const addressUsage = await lockQuotaUsage(transaction, addressHash, perAddressPerHour);
-    assertWithinQuota(addressUsage, perAddressPerHour, HOUR_MS, nowMs);
-    if (!user) {
-      const newNumberUsage = await lockQuotaUsage(transaction, null, newNumbersPerDay);
-      assertWithinQuota(newNumberUsage, newNumbersPerDay, DAY_MS, nowMs);
-    }
+    await assertAddressMayRequest(transaction, config, { addressHash, isNewNumber: !user }, nowMs);
     return insertCode(transaction, {
       phoneHash,
       codeHash,
@@ -170,8 +185,7 @@ export async function verifySignInCode(
 ): Promise<Session> {
   const phone = requireValid('phone', parsePhone(request.phone));
   const code = requireValid('code', parseSignInCode(request.code));
-  const phoneHash = computeKeyedHash(config.secretKey, 'phone', phone);
-  const codeHash = computeKeyedHash(config.secretKey, 'code', phone + code);
+  const { phoneHash, codeHash } = hashCredentials(config.secretKey, phone, code);
   // A repeat derives the same token, so neither the token nor `idempotencyKey` is stored.
   const getToken = ({ id }: SignInCode): string =>
     deriveToken(config.secretKey, `session:${id}:${idempotencyKey}`);
