@@ -2,6 +2,7 @@ export const REWARD_ERRORS = {
   ALREADY_REFERRED: [409, 'Already referred'],
   SELF_REFERRAL: [422, 'You cannot refer your own number'],
   REFEREE_IS_USER: [422, 'This number already has an account'],
+  REFERRAL_LIMIT_REACHED: [422, 'The limit is 20 undecided referrals and 40 attempts in 24 hours'],
   INSUFFICIENT_COINS: [422, 'Insufficient coins'],
   ALREADY_EXPORTED: [409, 'The entry is in an export; reverse it instead'],
   ENTRY_REVERSED: [409, 'The entry has been reversed'],

@@ -26,6 +26,25 @@ it('keeps referrals, and refuses a number that earned before its erasure', async
   });
 });
 
+it('releases the erased numbers that earned no coins', async () => {
+  const storage = await restoreReleaseStorage();
+  const database = new Database(storage.databaseUrl, pino({ enabled: false }));
+  onTestFinished(() => database.destroy().then(storage.deleteStorage));
+  const erasedIds = [referralIds.rejected, referralIds.submitted];
+  await database.pool.query('update referrals set referee_phone = null where id = any($1)', [
+    erasedIds,
+  ]);
+  await migrateDatabase(database, storage.secretKey);
+  expect(
+    await database
+      .selectFrom('referrals')
+      .select(['id', 'status'])
+      .where('refereePhoneHash', 'is', null)
+      .orderBy('sequenceNo')
+      .execute(),
+  ).toEqual(erasedIds.map((id) => ({ id, status: 'rejected' })));
+});
+
 it('keeps the ledger and continues its balance', async ({ server: { staff, users } }) => {
   const { driver } = users;
   expect((await driver.get('/coins')).body).toMatchObject({

@@ -27,6 +27,15 @@ export function claimKey(
   );
 }
 
+export async function hasStoredKey(executor: Executor, identity: KeyIdentity): Promise<boolean> {
+  const row = await executor
+    .selectFrom('idempotencyKeys')
+    .select('key')
+    .where((builder) => builder.and(identity))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function storeResponse(
   transaction: Executor,
   identity: KeyIdentity,

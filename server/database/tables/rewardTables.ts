@@ -7,7 +7,8 @@ export interface RewardTables {
     referrerId: string;
     refereeName: string;
     refereePhone: string | null;
-    refereePhoneHash: Buffer;
+    /** Reserves the number. Null once a referral that earned no coins is erased. */
+    refereePhoneHash: Buffer | null;
     refereeUserId: string | null;
     city: string;
     status: Generated<ReferralStatus>;
@@ -15,6 +16,7 @@ export interface RewardTables {
     decidedAt: string | null;
     rejectReason: string | null;
   };
+  referralAttempts: { userId: string; attemptHash: Buffer; createdAt: string };
   coinEntries: SequencedRow & {
     userId: string;
     type: CoinEntryType;

@@ -70,7 +70,7 @@ export function ReferralRow({ referral, isForStaff = false }: ReferralRowProps):
   const { t } = useTranslation();
   const isOwn = useAccount().user.id === referral.referrerId;
   const { hasRefereeSignedUp, status, rejectReason } = referral;
-  const isDecidable = isForStaff && status !== 'joined';
+  const isDecidable = isForStaff && status !== 'joined' && referral.refereePhone !== null;
   const referrer = joinCaption(
     referral.referrerName,
     formatPhone(referral.referrerPhone),

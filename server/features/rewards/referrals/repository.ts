@@ -8,6 +8,7 @@ import { matchAnyId } from '../../../database/queryHelpers';
 import type { Tables } from '../../../database/tables';
 import { requireFound } from '../../../utils/errors';
 import type { UserRow } from '../../registry/users/repository';
+import { deleteAttempts } from './attemptRepository';
 
 function selectReferrals(executor: Executor) {
   return executor
@@ -58,6 +59,32 @@ export function listReferrals(
   );
 }
 
+export async function countUndecidedReferrals(
+  executor: Executor,
+  referrerId: string,
+): Promise<number> {
+  const { referralCount } = await executor
+    .selectFrom('referrals')
+    .select((builder) => builder.fn.countAll<number>().as('referralCount'))
+    .where('referrerId', '=', referrerId)
+    .where('status', '=', 'submitted')
+    .executeTakeFirstOrThrow();
+  return referralCount;
+}
+
+/** Blocks the erasure of the referee, which does not take the referrer's lock. */
+export function lockReferral(
+  transaction: Executor,
+  referralId: string,
+): Promise<{ refereePhoneHash: Buffer | null }> {
+  return transaction
+    .selectFrom('referrals')
+    .select('refereePhoneHash')
+    .where('id', '=', referralId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
 /** Returns undefined when the number was referred before. */
 export async function insertReferral(
   executor: Executor,
@@ -103,16 +130,16 @@ export async function eraseReferrals(
   { id: userId, phone }: UserRow,
   erasedAt: string,
 ): Promise<string[]> {
-  // An undecided referral can no longer credit anyone, so it leaves the staff queue.
-  await transaction
-    .updateTable('referrals')
-    .set({ status: 'rejected', decidedAt: erasedAt })
-    .where('referrerId', '=', userId)
-    .where('status', '=', 'submitted')
-    .execute();
+  await deleteAttempts(transaction, userId);
   const referrals = await transaction
     .updateTable('referrals')
     .set({ refereeName: '', refereePhone: null, refereeUserId: null, city: '', rejectReason: null })
+    // A referral that earned no coins releases its number and leaves the staff queue.
+    .set({
+      refereePhoneHash: sql`case when status = 'joined' then referee_phone_hash end`,
+      status: sql`case when status = 'joined' then status else 'rejected' end`,
+      decidedAt: sql`coalesce(decided_at, ${erasedAt})`,
+    })
     .where((builder) =>
       builder.or({ referrerId: userId, refereeUserId: userId, refereePhone: phone }),
     )

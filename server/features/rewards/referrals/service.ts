@@ -1,5 +1,5 @@
 import { parseName, parseNote, parsePhone } from '../../../../contracts/fields';
-import { REFERRAL_REWARD_COINS } from '../../../../contracts/limits';
+import { MAX_UNDECIDED_REFERRALS, REFERRAL_REWARD_COINS } from '../../../../contracts/limits';
 import type {
   Referral,
   ReferralCreation,
@@ -13,9 +13,16 @@ import { recordAuditEvents } from '../../../common/audit/repository';
 import { insertCoinEntry } from '../coins/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { findUserByPhone, lockUser } from '../../registry/users/repository';
-import { getReferral, insertReferral, setReferralStatus } from './repository';
+import { recordReferralAttempt } from './attemptLimit';
+import {
+  countUndecidedReferrals,
+  getReferral,
+  insertReferral,
+  lockReferral,
+  setReferralStatus,
+} from './repository';
 
-export function createReferral(
+export async function createReferral(
   dependencies: Dependencies,
   actor: Actor,
   creation: ReferralCreation,
@@ -30,12 +37,15 @@ export function createReferral(
     'referee',
     input.refereePhone,
   );
+  await recordReferralAttempt(dependencies, actor, input.refereePhone);
   return runChange(
     dependencies,
     actor,
     async (transaction) => {
       const referrer = await lockUser(transaction, actor.id);
       if (referrer.phone === input.refereePhone) throw new AppError('SELF_REFERRAL');
+      if ((await countUndecidedReferrals(transaction, actor.id)) >= MAX_UNDECIDED_REFERRALS)
+        throw new AppError('REFERRAL_LIMIT_REACHED', { limitKind: 'undecided' });
       const referralId = await insertReferral(transaction, {
         ...input,
         refereePhoneHash,
@@ -65,13 +75,15 @@ export function decideReferral(
     assertNotOwnRecord(actor, userId);
     if (referrerPhone === null) throw new ConflictError({ subjectIds: [userId] });
     await lockUser(transaction, userId);
+    const { refereePhoneHash } = await lockReferral(transaction, referralId);
     const referral = await getReferral(transaction, referralId);
     assertPrecondition(expectedStatus, referral.status, ['referral_joined', 'referral_rejected']);
     if (referral.status === status) {
       assertRepeatAllowed(actor);
       return referral;
     }
-    if (referral.status === 'joined') throw new AppError('STATUS_CONFLICT');
+    // A released number can be referred again, so crediting it here would let it earn twice.
+    if (referral.status === 'joined' || !refereePhoneHash) throw new AppError('STATUS_CONFLICT');
 
     await setReferralStatus(transaction, referralId, status, rejectReason);
     if (status === 'joined') {

@@ -97,7 +97,7 @@ export const info = {
       },
       kept: {
         title: 'What is kept',
-        body: 'Coin entries and the record of staff actions stay without your name or number. An unreadable code of each referred number stays, so that it cannot earn twice. Backups hold your data until the fleet replaces them.',
+        body: 'Coin entries and the record of staff actions stay without your name or number. An unreadable code of each referred number that earned coins stays, so that it cannot earn twice. Backups hold your data until the fleet replaces them.',
       },
     },
   },

@@ -104,6 +104,8 @@ export const rewards = {
 };
 
 export const rewardErrors = {
+  REFERRAL_LIMIT_REACHED:
+    'You cannot refer more drivers now. Only 20 can wait for the office, and you get 40 tries a day. Ask the office, or try tomorrow.',
   ALREADY_REFERRED: 'Already referred',
   SELF_REFERRAL: 'You cannot refer your own number.',
   REFEREE_IS_USER: 'This number already has an account.',

@@ -102,6 +102,8 @@ export const rewards: typeof english.rewards = {
 };
 
 export const rewardErrors: typeof english.rewardErrors = {
+  REFERRAL_LIMIT_REACHED:
+    'अभी और नंबर नहीं भेज सकते। ऑफ़िस के फ़ैसले तक 20 नंबर ही भेज सकते हैं, और दिन में 40 बार कोशिश कर सकते हैं। ऑफ़िस से बात करें या कल कोशिश करें।',
   ALREADY_REFERRED: 'यह नंबर पहले भेजा जा चुका है',
   SELF_REFERRAL: 'आप अपना ही नंबर नहीं भेज सकते।',
   REFEREE_IS_USER: 'इस नंबर का खाता पहले से है।',
