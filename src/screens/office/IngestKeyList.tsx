@@ -15,18 +15,7 @@ import { TaskButton } from '../../components/ui/TaskButton';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useIngestKeyActions, useIngestKeys } from '../../hooks/useTrackers';
 import { formatDate, joinCaption } from '../../utils/format';
-
-function buildTraccarSettings(apiUrl: string, key: string): string {
-  const settings = {
-    url: `${apiUrl}/ingest/traccar`,
-    type: 'json',
-    header: `Authorization: Bearer ${key}`,
-    'retry.enable': 'true',
-  };
-  return Object.entries(settings)
-    .map(([name, value]) => `<entry key='forward.${name}'>${value}</entry>`)
-    .join('\n');
-}
+import { buildTraccarSettings } from './traccarSettings';
 
 function NewKeyCard({ ingestKey }: { ingestKey: string }): ReactNode {
   const { t } = useTranslation();
