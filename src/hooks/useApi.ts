@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import type { Page, PageQuery } from '../../contracts/schemas/common';
 import { useAccount } from '../contexts/AccountContext';
 import type { HttpClient } from '../services/api/httpClient';
+import { applyJitter } from '../services/backoff';
 import type { ApiQueryKey, Resource } from '../services/queryKeys';
 
 export const POLL_INTERVAL_MS = 30_000;
@@ -41,7 +42,8 @@ function useSharedOptions({
   return {
     enabled: useIsFocused() && enabled,
     meta: { isPersisted },
-    refetchInterval: ({ state }) => (isPolled || state.error !== null) && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.error ? applyJitter(POLL_INTERVAL_MS) : isPolled && POLL_INTERVAL_MS,
     gcTime: isPersisted ? Infinity : undefined,
   };
 }

@@ -4,11 +4,10 @@ import { useDevice } from '../contexts/DeviceContext';
 import { revokeSession } from '../services/api/auth';
 import { createHttpClient } from '../services/api/httpClient';
 import { updateProfile } from '../services/api/users';
+import { getRetryDelayMs } from '../services/backoff';
 import { toClientError } from '../utils/clientError';
 
-const RETRY_INTERVAL_MS = 10_000;
-
-/** Sends each unconfirmed sign-out at start, on reconnection and periodically, until it arrives. */
+/** Sends each unconfirmed sign-out at start, on reconnection and with backoff, until it arrives. */
 export function useSessionRevocation(): void {
   const { apiUrl, files, sessionStore } = useDevice();
   const pendingSignOuts = useStore(sessionStore, (state) => state.pendingSignOuts);
@@ -28,7 +27,7 @@ export function useSessionRevocation(): void {
         await sessionStore.getState().confirmRevocation(token);
         return null;
       },
-      refetchInterval: RETRY_INTERVAL_MS,
+      refetchInterval: ({ state }) => getRetryDelayMs(state.errorUpdateCount),
       gcTime: 0,
     })),
   });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { getRetryDelayMs } from './backoff';
 import { CACHE_VERSION, deserializeCache, serializeCache } from './cacheFormat';
 
 const STORAGE_KEY_PREFIX = 'tipahiya.cache.';
@@ -38,7 +39,7 @@ export function createQueryCache(ownerId: string): QueryCache {
     queryClient: new QueryClient({
       defaultOptions: {
         queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-        mutations: { networkMode: 'always', gcTime: 0 },
+        mutations: { networkMode: 'always', gcTime: 0, retryDelay: getRetryDelayMs },
       },
     }),
     persistOptions: {

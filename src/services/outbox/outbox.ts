@@ -3,10 +3,8 @@ import type { LocalFile } from '../../platform/types';
 import { useConnection } from '../../stores/connectionStore';
 import { ClientError } from '../../utils/clientError';
 import type { HttpClient } from '../api/httpClient';
+import { getRetryDelayMs } from '../backoff';
 import type { OutboxItem, OutboxStorage } from './outboxStorage';
-
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 interface OutboxState {
   items: OutboxItem[];
@@ -165,7 +163,7 @@ export class Outbox {
     if (!(error instanceof ClientError)) console.warn('Outbox pass failed:', error);
     else if (error.status === 401) this.stopSending();
     if (!this.isRunning) return;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
+    const delayMs = getRetryDelayMs(this.failureCount++);
     this.retryTimer = setTimeout(() => void this.flushItems(), delayMs);
   }
 }
