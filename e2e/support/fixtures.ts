@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { buildContextOptions } from '../../dev/harness/chromium';
 import { TEST_BUILD_DIRECTORY } from '../../dev/harness/serverProcess';
 import { startTestServer } from '../../dev/harness/testServer';
+import { postponeJobs } from './jobQueue';
 
 export const APP_DIRECTORY = path.join(TEST_BUILD_DIRECTORY, 'app');
 export const FLEET_CONFIG = {
@@ -21,6 +22,7 @@ export const test = base.extend({
       fleet: FLEET_CONFIG,
       ...serverConfig,
     });
+    await postponeJobs(server);
     await provide(server);
     await server.stopServer();
   },

@@ -7,6 +7,7 @@ import { findUserByPhone } from '../../server/features/registry/users/repository
 import { en } from '../../src/i18n/locales/en';
 import { hi } from '../../src/i18n/locales/hi';
 import { chooseFile, fillFields, findButton, findRow, requestCode } from './actions';
+import { postponeJobs } from './jobQueue';
 import { sendSkewedReports } from './trackerReports';
 
 const photo = await drawSpecimenCard('PAN').jpeg().toBuffer();
@@ -60,7 +61,7 @@ function listStops(text, server, { vehicleId, id: driverId }) {
     ],
     voltageDriver: [['home-voltage', 'home']],
     staff: [
-      ...['staff', 'fleet', 'drivers', 'month-end', 'audit', 'trackers'].map((route) => [
+      ...['staff', 'fleet', 'drivers', 'month-end', 'audit', 'trackers', 'status'].map((route) => [
         route,
         route,
       ]),
@@ -136,6 +137,7 @@ export async function seedTour(server) {
     assignedUserId: voltageDriver.id,
   });
   await sendSkewedReports(server, voltageVehicle, -330, { packVoltage: 51.2 });
+  await postponeJobs(server);
   return {
     visitor: { baseUrl: server.url },
     newDriver: await server.createUser({ name: '' }),

@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+  statfs,
+  type FileHandle,
+} from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStore } from './fileStore';
 import { AppError } from '../utils/errors';
@@ -67,6 +78,12 @@ export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffe
       } finally {
         await file?.close();
       }
+    },
+
+    async getFreeBytes() {
+      await access(rootDirectory, constants.W_OK);
+      const { bavail, bsize } = await statfs(rootDirectory);
+      return bavail * bsize;
     },
 
     async *listFileKeys(cutoffMs) {

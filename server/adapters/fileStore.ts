@@ -4,6 +4,8 @@ export interface FileStore {
   /** Fails before its last byte when the file was altered. A chunk is valid until the next is read. */
   readFile(fileKey: string): AsyncIterable<Buffer>;
   deleteFile(fileKey: string): Promise<void>;
+  /** Rejects when the store is missing or not writable. */
+  getFreeBytes(): Promise<number>;
   /** Yields batches of the keys of files, complete or partial, last written before `cutoffMs`. */
   listFileKeys(cutoffMs: number): AsyncIterable<string[]>;
 }

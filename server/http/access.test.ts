@@ -58,6 +58,7 @@ const EXPECTATIONS = new Map(
       [
         'GET /metrics',
         'GET /queue-counts',
+        'GET /status',
         'GET /audit-events',
         'GET /users',
         'POST /users',

@@ -2,6 +2,13 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Database } from '../database/database';
 import type { Api } from './api';
 
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** The features' additions to each scrape. They must resolve while the database is down. */
+    metricCollectors: (() => Promise<Registry>)[];
+  }
+}
+
 /** Registers the request log and `/metrics`. Both name the route pattern: URLs hold keys and search text. */
 export function registerObservability(api: Api, database: Database): void {
   const registry = new Registry();
@@ -19,6 +26,7 @@ export function registerObservability(api: Api, database: Database): void {
     registers: [registry],
   });
 
+  api.decorate('metricCollectors', []);
   api.addHook('onResponse', (request, reply, done) => {
     const { url: route = 'unmatched', config } = request.routeOptions;
     const labels = { method: request.method, route, status: reply.statusCode };
@@ -35,10 +43,13 @@ export function registerObservability(api: Api, database: Database): void {
   api.get(
     '/metrics',
     { config: { access: 'metrics' }, schema: { summary: 'Prometheus metrics' } },
-    (_request, reply) => {
+    async (_request, reply) => {
+      const featureRegistries = await Promise.all(
+        api.metricCollectors.map((collectMetrics) => collectMetrics()),
+      );
       queuedQueries.set(database.pool.waitingCount);
       reply.type(registry.contentType);
-      return registry.metrics();
+      return Registry.merge([registry, ...featureRegistries]).metrics();
     },
   );
 }

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { AuditEvent, AuditQuery, QueueCounts } from '../../contracts/schemas/office';
+import type { SystemStatus } from '../../contracts/schemas/status';
 import { useAccount } from '../contexts/AccountContext';
-import { fetchAuditEvents, fetchQueueCounts } from '../services/api/office';
+import { fetchAuditEvents, fetchQueueCounts, fetchSystemStatus } from '../services/api/office';
 import { useApiQuery, usePagedQuery, type PagedQuery } from './useApi';
 
 export function useQueueCounts({ isPolled = false } = {}): UseQueryResult<QueueCounts> {
@@ -17,4 +18,8 @@ export function useAuditEvents(filter: AuditQuery): PagedQuery<AuditEvent> {
     isPersisted: false,
     isPolled: false,
   });
+}
+
+export function useSystemStatus(): UseQueryResult<SystemStatus> {
+  return useApiQuery(['systemStatus'], fetchSystemStatus);
 }

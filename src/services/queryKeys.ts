@@ -23,6 +23,7 @@ export interface ResourceKeys {
   documents: ListKey | RecordKey;
   agreements: ListKey;
   queueCounts: [];
+  systemStatus: [];
   auditEvents: ListKey;
 }
 

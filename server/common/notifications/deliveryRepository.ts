@@ -182,3 +182,15 @@ export async function mergeIntoCountMessage(
       || jsonb_build_object('count', ((template_values ->> 'count')::integer + (select count(*) from merged))::text)
     where id = ${countMessageId}`.execute(transaction);
 }
+
+export async function saveGatewayOutcome(
+  executor: Executor,
+  outcome: Tables['smsGatewayOutcomes']['outcome'],
+  nowMs: number,
+): Promise<void> {
+  await sql`
+    insert into sms_gateway_outcomes as stored (outcome, occurred_at) values (${outcome}, ${toTimestamp(nowMs)})
+    on conflict (outcome) do update set occurred_at = greatest(stored.occurred_at, excluded.occurred_at)`.execute(
+    executor,
+  );
+}

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { toTimestamp } from '../../../contracts/calendar';
 import { SMS_GATEWAY_TIMEOUT_MS, type SmsMessage } from '../../adapters/smsGateway';
 import type { Dependencies } from '../../config/dependencies';
+import { callGateway } from './callGateway';
 
 const RESERVATION_POLL_INTERVAL_MS = 100;
 
@@ -10,16 +11,17 @@ const RESERVATION_POLL_INTERVAL_MS = 100;
  * Rejects with the gateway's error.
  */
 export async function sendDirectSms(
-  { database, smsGateway, clock, logger }: Dependencies,
+  dependencies: Dependencies,
   message: SmsMessage,
 ): Promise<void> {
+  const { database, clock, logger } = dependencies;
   const { id } = await database
     .insertInto('smsGatewayReservations')
     .values({ expiresAt: toTimestamp(clock.now() + SMS_GATEWAY_TIMEOUT_MS) })
     .returning('id')
     .executeTakeFirstOrThrow();
   try {
-    await smsGateway.sendMessage(message);
+    await callGateway(dependencies, message);
   } finally {
     // The reservation expires by itself, so this error must not replace the gateway's result.
     await database

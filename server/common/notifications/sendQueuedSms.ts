@@ -8,6 +8,7 @@ import { MINUTE_MS, SECOND_MS, toTimestamp } from '../../../contracts/calendar';
 import { getSmsFailure, SMS_GATEWAY_TIMEOUT_MS, type SmsFailure } from '../../adapters/smsGateway';
 import type { Dependencies, ServerConfig } from '../../config/dependencies';
 import { listSendableTemplateNames } from '../../config/smsTemplates';
+import { callGateway } from './callGateway';
 import {
   addressMigratedMessages,
   closeUndeliverableMessages,
@@ -87,13 +88,17 @@ function getRefusalRetryAt({ createdAt }: QueuedSms, nowMs: number): string {
 }
 
 async function deliverMessage(
-  { database, smsGateway, config, clock, logger }: Dependencies,
+  dependencies: Dependencies,
   message: QueuedSms,
 ): Promise<SmsFailure | undefined> {
+  const { database, config, clock, logger } = dependencies;
   const { id, templateName, templateValues, sendCount } = message;
   let failure: SmsFailure | undefined;
   try {
-    await smsGateway.sendMessage(renderSmsMessage(config, templateName, message, templateValues));
+    await callGateway(
+      dependencies,
+      renderSmsMessage(config, templateName, message, templateValues),
+    );
   } catch (error) {
     failure = getSmsFailure(error);
     logger.error({ err: error, messageId: id, failure }, 'SMS failed');

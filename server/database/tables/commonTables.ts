@@ -40,5 +40,6 @@ export interface CommonTables {
     leasedUntil: string | null;
     expiresAt: string;
   };
+  smsGatewayOutcomes: { outcome: 'success' | 'failure'; occurredAt: string };
   smsGatewayReservations: { id: Generated<string>; expiresAt: string };
 }

@@ -4,6 +4,7 @@ import { registerDeletionRoutes } from './deletion/routes';
 import { registerVehicleRoutes } from './fleet/routes';
 import { registerImportRoutes } from './imports/routes';
 import { registerQueueRoutes } from './queues/routes';
+import { registerStatusRoutes } from './status/routes';
 import { registerSystemRoutes } from './system/routes';
 
 export const OFFICE_ROUTES = [
@@ -11,6 +12,7 @@ export const OFFICE_ROUTES = [
   registerDeletionRoutes,
   registerImportRoutes,
   registerQueueRoutes,
+  registerStatusRoutes,
   registerSystemRoutes,
   registerUserRoutes,
   registerVehicleRoutes,

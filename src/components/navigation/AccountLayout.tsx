@@ -19,6 +19,7 @@ const STAFF_ROUTES = [
   'trackers',
   'month-end',
   'audit',
+  'status',
 ];
 
 function AccountNavigator(): ReactNode {

@@ -37,6 +37,7 @@ export const OFFICE_TOOLS: Destination[] = [
   { path: '/trackers', icon: 'radio-outline', labelKey: 'trackers.title' },
   { path: '/month-end', icon: 'calendar-outline', labelKey: 'monthEnd.title' },
   { path: '/audit', icon: 'list-outline', labelKey: 'audit.title' },
+  { path: '/status', icon: 'pulse-outline', labelKey: 'systemStatus.title' },
 ];
 
 export const INFO_PAGES: Destination[] = [

@@ -5,6 +5,7 @@ import type {
   FleetConfig,
   QueueCounts,
 } from '../../../contracts/schemas/office';
+import type { SystemStatus } from '../../../contracts/schemas/status';
 import type { HttpClient } from './httpClient';
 
 export function fetchFleetConfig(http: HttpClient): Promise<FleetConfig> {
@@ -17,4 +18,8 @@ export function fetchQueueCounts(http: HttpClient): Promise<QueueCounts> {
 
 export function fetchAuditEvents(http: HttpClient, query: AuditQuery): Promise<Page<AuditEvent>> {
   return http.get('/audit-events', query);
+}
+
+export function fetchSystemStatus(http: HttpClient): Promise<SystemStatus> {
+  return http.get('/status');
 }

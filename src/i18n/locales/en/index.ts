@@ -11,6 +11,7 @@ import { info } from './info';
 import { outbox } from './outbox';
 import { rewards } from './rewards';
 import { staff } from './staff';
+import { status } from './status';
 import { vehicle } from './vehicle';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   ...outbox,
   ...rewards,
   ...staff,
+  ...status,
   ...vehicle,
 };

@@ -12,6 +12,7 @@ import { info } from './info';
 import { outbox } from './outbox';
 import { rewards } from './rewards';
 import { staff } from './staff';
+import { status } from './status';
 import { vehicle } from './vehicle';
 
 /** Spoken Hindi with its English loanwords. Model-written; no native speaker has reviewed it. */
@@ -29,5 +30,6 @@ export const hi: typeof en = {
   ...outbox,
   ...rewards,
   ...staff,
+  ...status,
   ...vehicle,
 };
