@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type QueryState } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useDevice } from '../contexts/DeviceContext';
 import { revokeSession } from '../services/api/auth';
@@ -27,7 +27,8 @@ export function useSessionRevocation(): void {
         await sessionStore.getState().confirmRevocation(token);
         return null;
       },
-      refetchInterval: ({ state }) => getRetryDelayMs(state.errorUpdateCount),
+      refetchInterval: ({ state }: { state: QueryState }) =>
+        getRetryDelayMs(state.errorUpdateCount),
       gcTime: 0,
     })),
   });
