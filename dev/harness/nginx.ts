@@ -89,7 +89,11 @@ export async function startNginx(upstreamUrl: string): Promise<Nginx> {
       await sleep(20);
     }
     const url = `https://127.0.0.1:${tlsPort}`;
-    const client = await request.newContext({ baseURL: url, ignoreHTTPSErrors: true, maxRedirects: 0 });
+    const client = await request.newContext({
+      baseURL: url,
+      ignoreHTTPSErrors: true,
+      maxRedirects: 0,
+    });
     return {
       url,
       cleartextUrl: `http://127.0.0.1:${cleartextPort}`,
