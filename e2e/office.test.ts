@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import writeXlsxFile from 'write-excel-file/node';
+import { generateImportCsv } from '../dev/harness/importFiles';
 import { drawSpecimenCard } from '../dev/specimens';
+import { lockFleet } from '../server/features/registry/vehicles/repository';
 import {
   chooseFile,
   confirmAction,
@@ -106,6 +108,22 @@ test('an import names row, column and cause', async ({ server, openApp }) => {
     Buffer.from('Vehicle No,IMEI\nDL1ER1234,8.6E+14\n'),
   );
   await expect(page.getByRole('main')).toContainText(/Row 2 · Tracker ID8.6E\+14Excel has rounded/);
+});
+
+test('a long import shows progress, full counts and a truncated list', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(server.staff, 'import');
+  const screen = page.getByRole('main');
+  await server.database.transaction().execute(async (transaction) => {
+    await lockFleet(transaction);
+    await chooseFile(page, 'Choose a file', 'fleet.csv', Buffer.from(generateImportCsv(1500)));
+    await expect(screen).toContainText(/Checking the file…File sent. [1-9]\d* s so far/);
+  });
+  await expect(screen).toContainText(/1,500 new.*1,000 of 1,500 changes are listed/);
+  await findButton(page, 'Import these changes').click();
+  await expect(screen).toContainText('Imported: 1,500 new');
 });
 
 test('an import asks for the sheet, points to a moved number, and previews a changed plan again', async ({

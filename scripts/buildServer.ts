@@ -7,7 +7,12 @@ const BUNDLED_PACKAGES = ['typebox', 'kysely'];
 
 export async function buildServer(outputDirectory: string): Promise<void> {
   await build({
-    entryPoints: ['server/main.ts', 'server/cli.ts'],
+    entryPoints: [
+      'server/main.ts',
+      'server/cli.ts',
+      'server/features/office/imports/importWorker.ts',
+    ],
+    entryNames: '[name]',
     outdir: path.join(outputDirectory, 'server'),
     bundle: true,
     external: Object.keys(packageJson.dependencies).filter(

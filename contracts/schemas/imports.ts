@@ -60,9 +60,14 @@ export const ImportResult = Type.Object({
   createdCount: Type.Integer(),
   updatedCount: Type.Integer(),
   unchangedCount: Type.Integer(),
+  warningCount: Type.Integer(),
   ignoredHeaders: Type.Array(Type.String()),
-  warnings: Type.Array(ImportWarning),
-  changes: Type.Array(ImportChange),
+  warnings: Type.Array(ImportWarning, {
+    description: 'At most 1,000; those about a driver have priority',
+  }),
+  changes: Type.Array(ImportChange, {
+    description: 'At most 1,000; those that overwrite a value have priority',
+  }),
 });
 export type ImportResult = Static<typeof ImportResult>;
 

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { ImportResult } from '../../contracts/schemas/imports';
 import { useAccount } from '../contexts/AccountContext';
 import type { LocalFile } from '../platform/types';
@@ -19,6 +20,8 @@ interface FleetImport {
   outdatedPreview: ImportResult | undefined;
   previewError: Error | null;
   saveError: Error | null;
+  /** The part of the file that the pending request has sent, from 0 to 1. */
+  uploadedFraction: number;
   isPreviewing: boolean;
   isSaving: boolean;
   isSaved: boolean;
@@ -30,13 +33,16 @@ interface FleetImport {
 export function useFleetImport(): FleetImport {
   const { http } = useAccount();
   const sendImport = useChange(importVehicles, VEHICLE_RESOURCES);
+  const [uploadedFraction, setUploadedFraction] = useState(0);
   const previewMutation = useMutation({
     mutationFn: ({ file, sheetName }: ImportSource & { outdatedPreview?: ImportResult }) =>
-      importVehicles(http, file, { dryRun: true, sheetName }),
+      importVehicles(http, file, { dryRun: true, sheetName }, setUploadedFraction),
+    onMutate: () => setUploadedFraction(0),
   });
   const saveMutation = useMutation({
     mutationFn: ({ file, sheetName, preview }: ImportSource & { preview: ImportResult }) =>
-      sendImport(file, { sheetName, planHash: preview.planHash }),
+      sendImport(file, { sheetName, planHash: preview.planHash }, setUploadedFraction),
+    onMutate: () => setUploadedFraction(0),
     onError(error, { file, sheetName, preview }) {
       if (toClientError(error).isOutdated)
         previewMutation.mutate({ file, sheetName, outdatedPreview: preview });
@@ -50,6 +56,7 @@ export function useFleetImport(): FleetImport {
     outdatedPreview: isOutdated ? variables?.outdatedPreview : undefined,
     previewError: previewMutation.error,
     saveError: isOutdated ? null : saveMutation.error,
+    uploadedFraction,
     isPreviewing: previewMutation.isPending,
     isSaving: saveMutation.isPending,
     isSaved: saveMutation.isSuccess,

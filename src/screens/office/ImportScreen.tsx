@@ -18,6 +18,7 @@ import { usePickedFile } from '../../hooks/usePickedFile';
 import { toClientError } from '../../utils/clientError';
 import { formatNumber, joinCaption } from '../../utils/format';
 import { ImportList } from './ImportList';
+import { ImportProgress } from './ImportProgress';
 
 const TEMPLATE_NAME = 'fleet-template.csv';
 
@@ -29,6 +30,7 @@ export function ImportScreen(): ReactNode {
     outdatedPreview,
     previewError,
     saveError,
+    uploadedFraction,
     isPreviewing,
     isSaving,
     isSaved,
@@ -44,6 +46,7 @@ export function ImportScreen(): ReactNode {
   const hasSeveralSheets = sheetNames.length > 1;
   const needsSheet = hasSeveralSheets && !sheetName;
   const errors = needsSheet ? undefined : failureDetails.errors;
+  const changeCount = preview ? preview.createdCount + preview.updatedCount : 0;
 
   async function exportTemplate(): Promise<void> {
     const uri = await files.createTemporaryUri(
@@ -93,7 +96,12 @@ export function ImportScreen(): ReactNode {
         />
       )}
       {outdatedPreview && <Notice tone="danger" message={t('import.planChanged')} />}
-      {isPreviewing && <Notice icon="hourglass-outline" message={t('import.checking')} />}
+      {isPreviewing && (
+        <ImportProgress
+          uploadedFraction={uploadedFraction}
+          processingMessage={t('import.checking')}
+        />
+      )}
       {errors && (
         <Notice tone="danger" message={t('import.failed', { count: failureDetails.errorCount })} />
       )}
@@ -112,7 +120,12 @@ export function ImportScreen(): ReactNode {
         />
       )}
       <ErrorNotice error={saveError} />
-      {isSaving && <Notice icon="hourglass-outline" message={t('import.applying')} />}
+      {isSaving && (
+        <ImportProgress
+          uploadedFraction={uploadedFraction}
+          processingMessage={t('import.applying')}
+        />
+      )}
       {preview && preview.changes.length > 0 && !isSaving && !saveError && (
         <Notice
           tone={isSaved ? 'success' : 'brand'}
@@ -126,9 +139,24 @@ export function ImportScreen(): ReactNode {
       {preview?.warnings.length ? (
         <Notice
           tone="warning"
-          message={t('import.warningCount', { count: preview.warnings.length })}
+          message={
+            preview.warningCount > preview.warnings.length
+              ? t('import.warningsTruncated', {
+                  listed: formatNumber(preview.warnings.length),
+                  total: formatNumber(preview.warningCount),
+                })
+              : t('import.warningCount', { count: preview.warningCount })
+          }
         />
       ) : null}
+      {preview && changeCount > preview.changes.length && (
+        <AppText variant="small">
+          {t('import.changesTruncated', {
+            listed: formatNumber(preview.changes.length),
+            total: formatNumber(changeCount),
+          })}
+        </AppText>
+      )}
       {preview?.ignoredHeaders.length ? (
         <AppText variant="small">
           {t('import.ignoredHeaders', { headers: preview.ignoredHeaders.join(', ') })}

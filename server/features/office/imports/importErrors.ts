@@ -5,7 +5,8 @@ import type {
 } from '../../../../contracts/schemas/imports';
 import { AppError } from '../../../utils/errors';
 
-const MAX_REPORTED_ERRORS = 1000;
+/** The maximum length of `errors`, `warnings` and `changes` in a response. */
+export const MAX_REPORTED_ITEMS = 1000;
 const MAX_VALUE_LENGTH = 80;
 
 export function createImportFailure(
@@ -14,7 +15,7 @@ export function createImportFailure(
 ): AppError {
   const reportedErrors = errors
     .toSorted((first, second) => first.rowNumber - second.rowNumber)
-    .slice(0, MAX_REPORTED_ERRORS)
+    .slice(0, MAX_REPORTED_ITEMS)
     .map((error) => ({ ...error, value: error.value?.slice(0, MAX_VALUE_LENGTH) }));
   const failure: ImportFailure = {
     ...sheetSelection,
@@ -25,5 +26,13 @@ export function createImportFailure(
     'VALIDATION_FAILED',
     { field: 'file', ...failure },
     { message: `file has ${errors.length} errors; nothing was imported` },
+  );
+}
+
+export function createPlanConflict(): AppError {
+  return new AppError(
+    'STATUS_CONFLICT',
+    { field: 'planHash' },
+    { message: 'planHash differs from the current plan; nothing was imported' },
   );
 }

@@ -3,6 +3,7 @@ import { zipSync } from 'fflate';
 import { beforeEach, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { startSuiteServer } from '../../../../dev/harness/suiteServer';
+import { parseImportFile } from './parseRows';
 
 const { staff, database } = await startSuiteServer();
 const HEADER = ['registrationNo', 'trackerDeviceId', 'driverPhone', 'driverName'];
@@ -139,7 +140,7 @@ it('refuses too many rows and a workbook that expands beyond 100 MB', async () =
   ).toBe('IMPORT_TOO_LARGE');
 });
 
-it('answers a corrupted file with 200, 415 or 422', async () => {
+it('parses a corrupted file or refuses it with a public error code', async () => {
   const files = [
     Buffer.from(formatTable([HEADER, ...ROWS])),
     await writeXlsxFile(toSheet([HEADER, ...ROWS])).toBuffer(),
@@ -151,7 +152,13 @@ it('answers a corrupted file with 200, 415 or 422', async () => {
       async (file, edits) => {
         const content = Buffer.from(file);
         for (const [offset, byte] of edits) content[offset % content.length] = byte;
-        expect([200, 415, 422]).toContain((await importFile(content)).status);
+        const errorCode = await parseImportFile(content).then(
+          () => null,
+          (error) => error.code,
+        );
+        expect([null, 'FILE_TYPE_UNSUPPORTED', 'IMPORT_TOO_LARGE', 'VALIDATION_FAILED']).toContain(
+          errorCode,
+        );
       },
     ),
     { seed: 8, numRuns: 300 },

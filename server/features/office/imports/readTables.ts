@@ -1,8 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
+import { MAX_IMPORT_ROWS } from '../../../../contracts/limits';
 import { AppError } from '../../../utils/errors';
 import { createImportFailure } from './importErrors';
+import { unpackWorkbook } from './unpackWorkbook';
 
 /** Rows of cell texts. Row index 0 is row 1 of the spreadsheet. */
 export type Table = string[][];
@@ -14,24 +15,20 @@ export interface Sheet {
 }
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-const MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024;
+/** Leaves room for titles, repeated headers and remarks beside MAX_IMPORT_ROWS data rows. */
+const MAX_FILLED_ROWS = 2 * MAX_IMPORT_ROWS;
+const MAX_SHEET_NAME_LENGTH = 200;
+/** Shared by all empty rows, of which a spreadsheet may export a million. */
+const EMPTY_ROW: string[] = [];
 const DELIMITERS = [',', ';', '\t', '|'];
 export const MAX_HEADER_ROW = 30;
 
 async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  let uncompressedBytes = 0;
-  unzipSync(content, {
-    filter(entry) {
-      uncompressedBytes += entry.originalSize;
-      return false;
-    },
-  });
-  if (uncompressedBytes > MAX_UNCOMPRESSED_BYTES) throw new AppError('IMPORT_TOO_LARGE');
   const { default: readXlsxFile } = await import('read-excel-file/node');
-  const sheets = await readXlsxFile(content);
+  const sheets = await readXlsxFile(unpackWorkbook(content));
   // Excel keeps 15 significant digits, so a longer number is reported as rounded.
   return sheets.map(({ sheet, data }) => ({
-    name: sheet,
+    name: sheet.slice(0, MAX_SHEET_NAME_LENGTH),
     table: data.map((row) =>
       row.map((cell) =>
         typeof cell === 'number' && cell >= 1e15 ? cell.toExponential() : String(cell ?? ''),
@@ -47,14 +44,21 @@ function readDelimitedText(content: Buffer, scoreTable: (table: Table) => number
   const scores = DELIMITERS.map((delimiter) =>
     scoreTable(Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW }).data),
   );
-  const { data, errors } = Papa.parse<string[]>(text, {
+  const table: Table = [];
+  let filledRowCount = 0;
+  Papa.parse<string[]>(text, {
     delimiter: DELIMITERS[scores.indexOf(Math.max(...scores))],
+    step({ data: cells, errors }) {
+      if (errors.length > 0)
+        throw createImportFailure([
+          { rowNumber: table.length + 1, columnName: null, code: 'QUOTE_UNCLOSED' },
+        ]);
+      const isFilled = cells.some(Boolean);
+      if (isFilled && ++filledRowCount > MAX_FILLED_ROWS) throw new AppError('IMPORT_TOO_LARGE');
+      table.push(isFilled ? cells : EMPTY_ROW);
+    },
   });
-  if (errors[0])
-    throw createImportFailure([
-      { rowNumber: (errors[0].row ?? 0) + 1, columnName: null, code: 'QUOTE_UNCLOSED' },
-    ]);
-  return data;
+  return table;
 }
 
 /** Reads a CSV file as one table, or an XLSX file as one table per sheet. */

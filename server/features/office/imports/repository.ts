@@ -3,29 +3,44 @@ import type { ImportColumn } from '../../../../contracts/enums';
 import type { Executor } from '../../../database/database';
 import type { FleetState, StoredDriver, VehicleRecord } from './fleetState';
 import type { ImportRow } from './parseRows';
-import type { ImportPlan } from './planImport';
 
 /** Above this many changed rows the planner's statistics are refreshed at once. */
-const ANALYZE_THRESHOLD_ROWS = 1000;
+const ANALYZE_THRESHOLD_ROWS = 500;
+const DRIVER_COLUMNS = sql`id, phone, name, vehicle_id, role, previous_phones`;
+const VEHICLE_COLUMNS = sql`vehicles.id, registration_no, tracker_device_id, assigned_user_id`;
+
+interface SerializedPlan {
+  rowCount: number;
+  /** UTF-8 JSON arrays of `DriverRecord` and `VehicleRecord`. */
+  driversJson: Buffer;
+  vehiclesJson: Buffer;
+}
 
 export async function loadFleetState(executor: Executor, rows: ImportRow[]): Promise<FleetState> {
   const getValues = (column: ImportColumn): string[] => rows.flatMap((row) => row[column] ?? []);
   const phones = getValues('driverPhone');
   const { rows: vehicles } = await sql<VehicleRecord>`
-    select vehicles.* from unnest(${getValues('registrationNo')}::text[]) as input join vehicles on registration_no = input
-    union select vehicles.* from unnest(${getValues('trackerDeviceId')}::text[]) as input join vehicles on tracker_device_id = input
-    union select vehicles.* from unnest(${phones}::text[]) as input
+    select ${VEHICLE_COLUMNS} from unnest(${getValues('registrationNo')}::text[]) as input join vehicles on registration_no = input
+    union select ${VEHICLE_COLUMNS} from unnest(${getValues('trackerDeviceId')}::text[]) as input join vehicles on tracker_device_id = input
+    union select ${VEHICLE_COLUMNS} from unnest(${phones}::text[]) as input
       join users on phone = input join vehicles on vehicles.id = users.vehicle_id`.execute(
     executor,
   );
   const { rows: drivers } = await sql<StoredDriver>`
-    select id, phone, name, vehicle_id, role, previous_phones
+    select ${DRIVER_COLUMNS}
       from unnest(${phones}::text[]) as input join users on phone = input
-    union select id, phone, name, vehicle_id, role, previous_phones
-      from unnest(${vehicles.map((vehicle) => vehicle.assignedUserId)}::uuid[]) as input join users on id = input
-    union select id, phone, name, vehicle_id, role, previous_phones
-      from users where previous_phones is not null`.execute(executor);
+    union select ${DRIVER_COLUMNS}
+      from unnest(${vehicles.map((vehicle) => vehicle.assignedUserId)}::uuid[]) as input join users on id = input`.execute(
+    executor,
+  );
   return { drivers, vehicles };
+}
+
+/** Lists the accounts that have moved to another phone number. */
+export async function listMovedDrivers(executor: Executor): Promise<StoredDriver[]> {
+  const { rows } = await sql<StoredDriver>`
+    select ${DRIVER_COLUMNS} from users where previous_phones is not null`.execute(executor);
+  return rows;
 }
 
 /** Locks those of `drivers` whose name and role are still as given, and returns their count. */
@@ -42,9 +57,9 @@ export async function lockUnchangedDrivers(
 
 export async function applyImportPlan(
   transaction: Executor,
-  { drivers, vehicles }: ImportPlan,
+  { rowCount, driversJson, vehiclesJson }: SerializedPlan,
 ): Promise<void> {
-  const isLarge = drivers.length + vehicles.length > ANALYZE_THRESHOLD_ROWS;
+  const isLarge = rowCount > ANALYZE_THRESHOLD_ROWS;
   if (isLarge)
     await sql`set local gin_pending_list_limit = '64MB'; set local work_mem = '64MB'`.execute(
       transaction,
@@ -52,7 +67,7 @@ export async function applyImportPlan(
   // A new driver's vehicle_id is set here, which saves the link trigger one update per row.
   await sql`
     insert into users (id, phone, name, vehicle_id)
-    select * from json_to_recordset(${JSON.stringify(drivers)}) as input(id uuid, phone text, name text, "vehicleId" uuid)
+    select * from json_to_recordset(${driversJson}) as input(id uuid, phone text, name text, "vehicleId" uuid)
     on conflict (id) do update set name = excluded.name where users.phone is not null`.execute(
     transaction,
   );
@@ -60,7 +75,7 @@ export async function applyImportPlan(
   if (isLarge) await sql`analyze users`.execute(transaction);
   await sql`
     insert into vehicles (id, registration_no, tracker_device_id, assigned_user_id)
-    select * from json_to_recordset(${JSON.stringify(vehicles)})
+    select * from json_to_recordset(${vehiclesJson})
       as input(id uuid, "registrationNo" text, "trackerDeviceId" text, "assignedUserId" uuid)
     on conflict (id) do update set tracker_device_id = excluded.tracker_device_id, assigned_user_id = excluded.assigned_user_id`.execute(
     transaction,

@@ -19,6 +19,8 @@ export function registerImportRoutes(api: Api, dependencies: Dependencies): void
     },
     async (request) => {
       const { file } = await readMultipart(request, buffer);
+      // The socket is idle while the import is queued or running; the worker has its own timeout.
+      request.socket.setTimeout(0);
       return importFleet(dependencies, request.actor, file, request.query);
     },
   );

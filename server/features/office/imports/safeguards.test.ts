@@ -241,6 +241,8 @@ it('answers a repeated key with the first counts, and stores no person with the 
   expect((await importRows(ROWS, { planHash }, headers)).body.code).toBe('IDEMPOTENCY_KEY_REUSED');
   const storedKeys = await database.selectFrom('idempotencyKeys').select('response').execute();
   expect(storedKeys).toEqual([
-    { response: { planHash, createdCount: 1, updatedCount: 0, unchangedCount: 0 } },
+    {
+      response: { planHash, createdCount: 1, updatedCount: 0, unchangedCount: 0, warningCount: 0 },
+    },
   ]);
 });

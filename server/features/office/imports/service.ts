@@ -1,52 +1,54 @@
-import { hash } from 'node:crypto';
-import type { ImportError, ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
+import { subtle } from 'node:crypto';
+import type { ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
 import type { Dependencies } from '../../../config/dependencies';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { runChange } from '../../../common/idempotency/runChange';
 import type { Executor } from '../../../database/database';
 import type { Actor } from '../../../utils/authorization';
-import { AppError } from '../../../utils/errors';
+import { auditVehicleEdits } from '../../registry/vehicles/auditVehicleEdits';
 import { lockFleet } from '../../registry/vehicles/repository';
-import { auditUpdates } from './auditUpdates';
-import type { FleetState } from './fleetState';
-import { createImportFailure } from './importErrors';
-import { parseImportFile, type ParsedImport } from './parseRows';
-import { planImport, type ImportPlan } from './planImport';
-import { applyImportPlan, loadFleetState, lockUnchangedDrivers } from './repository';
+import { createPlanConflict } from './importErrors';
+import {
+  applyImportPlan,
+  listMovedDrivers,
+  loadFleetState,
+  lockUnchangedDrivers,
+} from './repository';
+import { createWorkerQueue, readBatches, type ImportWorker } from './workerClient';
 
-/** A value that is missing because no heading was recognised for it is one error, at the header. */
-function explainAbsentColumns(
-  errors: ImportError[],
-  { rowNumber, columns }: ParsedImport['header'],
-): ImportError[] {
-  const error = errors.find(({ columnName }) => columnName && !columns.includes(columnName));
-  return error ? [{ rowNumber, columnName: error.columnName, code: 'COLUMN_MISSING' }] : errors;
+const withImportWorker = createWorkerQueue();
+
+async function sendFleetState(transaction: Executor, worker: ImportWorker): Promise<void> {
+  for await (const rows of readBatches(worker, 'rows'))
+    await worker.callMethod('addFleetState', await loadFleetState(transaction, rows));
+  await worker.callMethod('addFleetState', {
+    drivers: await listMovedDrivers(transaction),
+    vehicles: [],
+  });
 }
 
-function createPlanConflict(): AppError {
-  return new AppError(
-    'STATUS_CONFLICT',
-    { field: 'planHash' },
-    { message: 'planHash differs from the current plan; nothing was imported' },
-  );
-}
-
+/** Writes the plan, and audits each change to a stored record as an edit on its own page would. */
 async function savePlan(
   transaction: Executor,
   actorId: string,
-  state: FleetState,
-  plan: ImportPlan,
+  worker: ImportWorker,
+  rowCount: number,
 ): Promise<void> {
-  // Account edits do not take the fleet lock, so one may have committed since `state` was read.
-  const plannedIds = new Set(plan.drivers.map((driver) => driver.id));
-  const renamedDrivers = state.drivers.filter((driver) => plannedIds.has(driver.id));
-  if ((await lockUnchangedDrivers(transaction, renamedDrivers)) < renamedDrivers.length)
-    throw createPlanConflict();
-  await applyImportPlan(transaction, plan);
-  await auditUpdates(transaction, actorId, state, plan);
-  await recordAuditEvents(transaction, actorId, 'vehicles_imported', {
-    details: { rowCount: plan.changes.length },
+  for await (const drivers of readBatches(worker, 'renamedDrivers')) {
+    // Account edits do not take the fleet lock, so one may have committed since `drivers` was read.
+    if ((await lockUnchangedDrivers(transaction, drivers)) < drivers.length)
+      throw createPlanConflict();
+    const subjects = drivers.map((driver) => ({ userId: driver.id }));
+    await recordAuditEvents(transaction, actorId, 'user_renamed', subjects);
+  }
+  await applyImportPlan(transaction, {
+    rowCount,
+    driversJson: await worker.callMethod('serializeRecords', 'drivers'),
+    vehiclesJson: await worker.callMethod('serializeRecords', 'vehicles'),
   });
+  for await (const edits of readBatches(worker, 'vehicleEdits'))
+    await auditVehicleEdits(transaction, actorId, edits);
+  await recordAuditEvents(transaction, actorId, 'vehicles_imported', { details: { rowCount } });
 }
 
 /**
@@ -59,34 +61,24 @@ export async function importFleet(
   content: Buffer,
   { dryRun = false, sheetName, planHash }: ImportQuery,
 ): Promise<ImportResult> {
-  const { rows, errors, header, ignoredHeaders, sheetSelection } = await parseImportFile(
-    content,
-    sheetName,
-  );
-  let rowDetails: Pick<ImportResult, 'changes' | 'warnings'> = { changes: [], warnings: [] };
-  const summary = await runChange(
-    dependencies,
-    actor,
-    async (transaction) => {
-      await lockFleet(transaction);
-      const state = await loadFleetState(transaction, rows);
-      const plan = planImport(rows, state);
-      if (planHash !== undefined && planHash !== plan.planHash) throw createPlanConflict();
-      const allErrors = [...errors, ...explainAbsentColumns(plan.errors, header)];
-      if (allErrors.length > 0) throw createImportFailure(allErrors, sheetSelection);
-
-      const { changes, warnings } = plan;
-      if (!dryRun && changes.length > 0) await savePlan(transaction, actor.id, state, plan);
-      rowDetails = { changes, warnings };
-      const createdCount = changes.filter((change) => change.action === 'create').length;
-      return {
-        planHash: plan.planHash,
-        createdCount,
-        updatedCount: changes.length - createdCount,
-        unchangedCount: rows.length - changes.length,
-      };
-    },
-    { input: { contentHash: hash('sha256', content), dryRun, sheetName, planHash } },
-  );
-  return { ...sheetSelection, ...summary, ignoredHeaders, ...rowDetails };
+  const contentHash = Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
+  return withImportWorker(async (worker) => {
+    const fileSummary = await worker.callMethod('parseFile', content, sheetName);
+    let rowDetails: Pick<ImportResult, 'changes' | 'warnings'> = { changes: [], warnings: [] };
+    const storedSummary = await runChange(
+      dependencies,
+      actor,
+      async (transaction) => {
+        await lockFleet(transaction);
+        await sendFleetState(transaction, worker);
+        const { changes, warnings, ...summary } = await worker.callMethod('createPlan', planHash);
+        const rowCount = summary.createdCount + summary.updatedCount;
+        if (!dryRun && rowCount > 0) await savePlan(transaction, actor.id, worker, rowCount);
+        rowDetails = { changes, warnings };
+        return summary;
+      },
+      { input: { contentHash, dryRun, sheetName, planHash } },
+    );
+    return { ...fileSummary, ...storedSummary, ...rowDetails };
+  });
 }

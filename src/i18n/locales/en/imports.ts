@@ -2,11 +2,16 @@ export const imports = {
   import: {
     title: 'Import',
     intro:
-      "Choose a CSV or Excel (.xlsx) list with registration number, tracker ID, driver's mobile and driver's name, in any order. You see every change before it is saved. Empty cells erase nothing. Up to 1,00,000 rows and 10 MB.",
+      "Choose a CSV or Excel (.xlsx) list with registration number, tracker ID, driver's mobile and driver's name, in any order. You see the changes before they are saved. Empty cells erase nothing. Up to 1,00,000 rows and 10 MB.",
     choose: 'Choose a file',
     template: 'Download template',
     checking: 'Checking the file…',
     applying: 'Saving the changes…',
+    uploaded: '{{percent}}% of the file sent',
+    elapsed: 'File sent. {{seconds}} s so far; a long list can take a minute.',
+    changesTruncated:
+      '{{listed}} of {{total}} changes are listed below. The import covers all of them.',
+    warningsTruncated: '{{total}} values are doubtful. Check the {{listed}} listed below.',
     preview: 'Not saved yet: {{created}} new, {{updated}} changed, {{unchanged}} unchanged.',
     applied: 'Imported: {{created}} new, {{updated}} changed, {{unchanged}} unchanged.',
     ignoredHeaders: 'Columns not used: {{headers}}',
@@ -46,6 +51,8 @@ export const imports = {
       SHEET_AMBIGUOUS: 'More than one sheet holds a list. Choose the one to import.',
       SHEET_MISSING: 'The file has no sheet with this name.',
       QUOTE_UNCLOSED: 'A quotation mark is not closed. Remove it.',
+      CELL_OUT_OF_RANGE:
+        'This cell, far outside the list, has something in it. Look for it on each sheet and delete it, or copy the list into a new file.',
       VALUE_MISSING: 'This row needs a value here.',
       VALUE_REPEATED: 'This is already in row {{otherRowNumber}}.',
       NUMBER_ROUNDED: 'Excel has rounded this number. Format the column as Text and type it again.',
@@ -70,5 +77,8 @@ export const imports = {
 };
 
 export const importErrors = {
-  IMPORT_TOO_LARGE: 'This file is too large. Split it into files of at most 1,00,000 rows.',
+  IMPORT_TOO_LARGE:
+    'This file is too large. Remove other sheets and columns, and keep to 1,00,000 rows a file.',
+  IMPORT_TOO_COMPLEX:
+    'This file is too heavy to read. Copy only the list into a new file, or split it.',
 };

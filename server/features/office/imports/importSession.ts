@@ -1,0 +1,99 @@
+import type { ImportError, ImportResult } from '../../../../contracts/schemas/imports';
+import type { FleetState, StoredDriver, VehicleRecord } from './fleetState';
+import { createImportFailure, createPlanConflict, MAX_REPORTED_ITEMS } from './importErrors';
+import { parseImportFile, type ImportRow, type ParsedImport } from './parseRows';
+import { planImport, type ImportPlan } from './planImport';
+
+/** Bounds the time for which one batch occupies the server's event loop. */
+const BATCH_SIZE = 250;
+
+type FileSummary = Pick<ImportResult, 'sheetName' | 'sheetNames' | 'ignoredHeaders'>;
+type PlanSummary = Omit<ImportResult, keyof FileSummary>;
+
+export interface BatchedLists {
+  rows: ImportRow[];
+  renamedDrivers: StoredDriver[];
+  vehicleEdits: [before: VehicleRecord, after: VehicleRecord][];
+}
+
+/** A value that is missing because no heading was recognised for it is one error, at the header. */
+function explainAbsentColumns(
+  errors: ImportError[],
+  { rowNumber, columns }: ParsedImport['header'],
+): ImportError[] {
+  const error = errors.find(({ columnName }) => columnName && !columns.includes(columnName));
+  return error ? [{ rowNumber, columnName: error.columnName, code: 'COLUMN_MISSING' }] : errors;
+}
+
+/** Truncates `items` to MAX_REPORTED_ITEMS in row order, dropping those without priority first. */
+function truncateItems<Item extends { rowNumber: number }>(
+  items: Item[],
+  hasPriority: (item: Item) => boolean,
+): Item[] {
+  return [...items.filter(hasPriority), ...items.filter((item) => !hasPriority(item))]
+    .slice(0, MAX_REPORTED_ITEMS)
+    .sort((first, second) => first.rowNumber - second.rowNumber);
+}
+
+/**
+ * The state of one import, held in the worker process. Call `parseFile`, `addFleetState` and
+ * `createPlan` in that order. Every result is either bounded in size or a single buffer.
+ */
+export class ImportSession {
+  private parsedImport!: ParsedImport;
+  private plan!: ImportPlan;
+  private readonly storedDrivers = new Map<string, StoredDriver>();
+  private readonly storedVehicles = new Map<string, VehicleRecord>();
+  private readonly lists: BatchedLists = { rows: [], renamedDrivers: [], vehicleEdits: [] };
+
+  async parseFile(content: Buffer, sheetName: string | undefined): Promise<FileSummary> {
+    this.parsedImport = await parseImportFile(content, sheetName);
+    const { rows, sheetSelection, ignoredHeaders } = this.parsedImport;
+    this.lists.rows = rows;
+    return { ...sheetSelection, ignoredHeaders };
+  }
+
+  addFleetState({ drivers, vehicles }: FleetState): void {
+    for (const driver of drivers) this.storedDrivers.set(driver.id, driver);
+    for (const vehicle of vehicles) this.storedVehicles.set(vehicle.id, vehicle);
+  }
+
+  /** Throws when the file has errors, or when `expectedHash` is given and differs from the plan's. */
+  createPlan(expectedHash: string | undefined): PlanSummary {
+    const { rows, errors, header, sheetSelection } = this.parsedImport;
+    this.plan = planImport(rows, {
+      drivers: [...this.storedDrivers.values()],
+      vehicles: [...this.storedVehicles.values()],
+    });
+    const { planHash, changes, warnings, drivers, vehicles } = this.plan;
+    if (expectedHash !== undefined && expectedHash !== planHash) throw createPlanConflict();
+    const allErrors = [...errors, ...explainAbsentColumns(this.plan.errors, header)];
+    if (allErrors.length > 0) throw createImportFailure(allErrors, sheetSelection);
+
+    this.lists.renamedDrivers = drivers.flatMap(({ id }) => this.storedDrivers.get(id) ?? []);
+    for (const after of vehicles) {
+      const before = this.storedVehicles.get(after.id);
+      if (before) this.lists.vehicleEdits.push([before, after]);
+    }
+    const createdCount = changes.filter((change) => change.action === 'create').length;
+    return {
+      planHash,
+      createdCount,
+      updatedCount: changes.length - createdCount,
+      unchangedCount: rows.length - changes.length,
+      warningCount: warnings.length,
+      changes: truncateItems(changes, ({ fields }) => fields.some(({ oldValue }) => oldValue)),
+      warnings: truncateItems(warnings, ({ columnName }) => columnName === 'driverPhone'),
+    };
+  }
+
+  /** Returns an empty array when `batchIndex` is past the end of the list. */
+  getBatch(listName: keyof BatchedLists, batchIndex: number): unknown[] {
+    return this.lists[listName].slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE);
+  }
+
+  /** Returns the planned records as UTF-8 JSON, which the server passes to PostgreSQL unparsed. */
+  serializeRecords(listName: 'drivers' | 'vehicles'): Buffer {
+    return Buffer.from(JSON.stringify(this.plan[listName]));
+  }
+}
