@@ -34,6 +34,14 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
+/** Returns `databaseUrl` with the address of a relay or pooler on the loopback `port`. */
+export function getProxiedDatabaseUrl(databaseUrl: string, port: number): string {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('host', '127.0.0.1');
+  url.searchParams.set('port', String(port));
+  return url.href;
+}
+
 function getRemedy(
   { code, message }: NodeJS.ErrnoException,
   { user, host, port }: pg.Client,

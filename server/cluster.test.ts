@@ -152,4 +152,18 @@ it('answers 503 with Retry-After during a database outage, and recovers', async 
     [503, '5'],
   ]);
   await expect.poll(async () => (await staff.get('/me')).status).toBe(200);
+  const { id, phone } = await createUser();
+  await cluster.sendReports(await cluster.createVehicle({ assignedUserId: id }), { tempC: 60 });
+  await expect.poll(() => gateway.getTexts(phone)).toHaveLength(1);
+});
+
+it('exits on an unhandled rejection that does not come from the job queue', async () => {
+  const preloadSource =
+    "process.on('SIGUSR2', () => Promise.reject(new Error('Connection terminated')))";
+  const server = await spawnProductionServer(cluster, {
+    ...gateway.settings,
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(preloadSource)}`,
+  });
+  expect(await server.stopProcess('SIGUSR2')).toBe(1);
+  expect(server.logLines.join()).toContain('unhandled rejection');
 });

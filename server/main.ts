@@ -5,11 +5,13 @@ import { createHttpSmsGateway } from './adapters/httpSmsGateway';
 import { readSettings } from './config/settings';
 import { loadEnvironment } from './config/settingsReader';
 import { createServer } from './createServer';
+import { startConnectionMonitor } from './database/connectionMonitor';
 import { Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './config/dependencies';
 import { exitWithError } from './utils/exitWithError';
 import { hasStoredFiles } from './common/files/repository';
+import { isJobQueueConnectionError } from './jobs/connectionError';
 import { createLogger } from './utils/logger';
 import { startServer } from './startServer';
 
@@ -17,6 +19,11 @@ async function runServer(): Promise<void> {
   const { databaseUrl, filesDirectory, address, smsGateway, config } =
     readSettings(loadEnvironment());
   const logger = createLogger('info');
+  process.on('unhandledRejection', (error) => {
+    if (isJobQueueConnectionError(error)) return logger.warn({ err: error }, 'job release failed');
+    logger.fatal({ err: error }, 'unhandled rejection');
+    process.exit(1);
+  });
   const dependencies: Dependencies = {
     database: new Database(databaseUrl, logger),
     smsGateway: createHttpSmsGateway(smsGateway),
@@ -25,6 +32,7 @@ async function runServer(): Promise<void> {
     config: { ...config, appDirectory: fileURLToPath(new URL('../app', import.meta.url)) },
     logger,
   };
+  const stopMonitor = startConnectionMonitor(dependencies.database, logger);
   const installationId = await migrateDatabase(dependencies.database, config.secretKey);
   await claimDirectory(filesDirectory, installationId, await hasStoredFiles(dependencies.database));
   const stopSignal = new Promise<string>((resolve) =>
@@ -34,6 +42,7 @@ async function runServer(): Promise<void> {
 
   logger.info({ signal: await stopSignal }, 'shutting down');
   await stopServer();
+  stopMonitor();
 }
 
 await runServer().catch(exitWithError);

@@ -8,7 +8,10 @@ export interface Cluster extends TestStorage, FleetFixtures {
   /** The fixtures' clients talk to process 0. `index` wraps around. */
   getProcess(index?: number): ServerProcess;
   /** Replaces process 0, on the same port, and resolves with the old process's exit code. */
-  restartProcess(signal: NodeJS.Signals): Promise<number | null>;
+  restartProcess(
+    signal: NodeJS.Signals,
+    changedSettings?: Record<string, string>,
+  ): Promise<number | null>;
   stopCluster(): Promise<void>;
 }
 
@@ -29,10 +32,11 @@ export async function startCluster(
     ...(await createFleetFixtures(storage.database, getProcess().url)),
     gateway,
     getProcess,
-    async restartProcess(signal) {
+    async restartProcess(signal, changedSettings) {
       const exitCode = await getProcess().stopProcess(signal);
       processes[0] = await spawnProductionServer(storage, {
         ...settings,
+        ...changedSettings,
         PORT: new URL(getProcess().url).port,
       });
       return exitCode;

@@ -1,7 +1,8 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { PreparingClient } from './preparedStatements';
+import { MonitoredClient } from './monitoredClient';
+import { SessionRegistry } from './sessionRegistry';
 import type { Tables } from './tables';
 
 /** The database or one of its transactions. */
@@ -11,14 +12,6 @@ const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 300_000;
 const QUERY_TIMEOUT_MS = 120_000;
-const SESSION_SETTINGS = [
-  // Statements are short index lookups: JIT compilation and parallel workers only add latency.
-  'jit=off',
-  'max_parallel_workers_per_gather=0',
-  'random_page_cost=1.1',
-  // Every search reads the whole pending list of its trigram index.
-  'gin_pending_list_limit=256kB',
-];
 
 /** Rows carry `bigint` as a number and `timestamptz` as an ISO string, as the API does. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -33,20 +26,20 @@ function createTypeParsers(): pg.CustomTypesConfig {
 export class Database extends Kysely<Tables> {
   /** For the job queue. */
   readonly pool: pg.Pool;
+  readonly sessions: SessionRegistry;
 
   constructor(databaseUrl: string, logger: Logger) {
+    const sessions = new SessionRegistry();
     const pool = new pg.Pool({
-      Client: PreparingClient,
+      Client: MonitoredClient,
       connectionString: databaseUrl,
-      application_name: 'tipahiya',
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
-      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
       // A new connection must prepare its statements and fill its catalogue caches again.
       idleTimeoutMillis: IDLE_TIMEOUT_MS,
       keepAlive: true,
-      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+      onConnect: (client) => sessions.initializeSession(client as MonitoredClient, 'pool'),
       types: createTypeParsers(),
     });
     const logConnectionError = (error: Error): void =>
@@ -59,5 +52,6 @@ export class Database extends Kysely<Tables> {
       plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
     });
     this.pool = pool;
+    this.sessions = sessions;
   }
 }

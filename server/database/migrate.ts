@@ -15,6 +15,7 @@ import { auditSubjectsSql } from './migrations/010AuditSubjects';
 import { limitsSql } from './migrations/011Limits';
 import { systemStatusSql } from './migrations/012SystemStatus';
 import { acquireTransactionLock } from './queryHelpers';
+import { assertSessionPooling } from './sessionPooling';
 
 function createMigration(statements: string): Migration {
   return {
@@ -61,6 +62,7 @@ async function verifyInstallation(database: Database, secretKey: Buffer): Promis
  * Several processes may call it at once.
  */
 export async function migrateDatabase(database: Database, secretKey: Buffer): Promise<string> {
+  await assertSessionPooling(database.pool);
   const migrator = new Migrator({
     db: database,
     provider: { getMigrations: async () => MIGRATIONS },

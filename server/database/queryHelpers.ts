@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { MAX_COUNT } from '../../contracts/limits';
 import type { Executor } from './database';
+import { prepareStatement } from './preparedStatements';
 
 /** Blocks until the advisory lock `name` is free and holds it until `transaction` ends. */
 export async function acquireTransactionLock(transaction: Executor, name: string): Promise<void> {
@@ -19,6 +20,9 @@ export function countCapped<Schema, Table extends keyof Schema>(
   return sql<number>`(select count(*) from ${query.select(sql`1`.as('one')).limit(MAX_COUNT)} as capped)`;
 }
 
+const selectConstant = prepareStatement('check_connection', 'select 1 as is_connected');
+
+/** Uses a prepared statement, so that it fails where polls and reports would. */
 export async function checkConnection(executor: Executor): Promise<void> {
-  await sql`select 1`.execute(executor);
+  await selectConstant(executor, []);
 }

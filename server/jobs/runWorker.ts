@@ -62,19 +62,25 @@ function createRunner(dependencies: Dependencies, signal: AbortSignal): Promise<
   });
 }
 
+/** Calls `listener` when polling for jobs succeeds again after it has failed. */
+function addRecoveryListener({ events }: Runner, listener: () => void): void {
+  events.on('worker:getJob:error', () =>
+    events.off('worker:getJob:empty', listener).once('worker:getJob:empty', listener),
+  );
+}
+
 /** Runs jobs until `signal` aborts. A runner that fails to start, or exits, is started again. */
 export async function runWorker(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
   const logFailure = (error: unknown): void =>
     dependencies.logger.error({ err: error }, 'background worker failed');
-  // graphile-worker does not await a job's release, so a lost connection would end the process.
-  // Its batched release handles that error, but then stops taking jobs.
-  process.on('unhandledRejection', (error) =>
-    dependencies.logger.error({ err: error }, 'unhandled rejection'),
-  );
   const stopRequest = once(signal, 'abort');
   while (!signal.aborted) {
     try {
       const runner = await createRunner(dependencies, signal);
+      // An outage can skip a cron tick, which would leave a minute without the frequent tasks.
+      addRecoveryListener(runner, () => {
+        scheduleFrequentTasks(runner.addJob).catch(logFailure);
+      });
       await scheduleFrequentTasks(runner.addJob).catch(logFailure);
       await Promise.race([runner.promise, stopRequest]);
       if (signal.aborted) await runner.stop();
