@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import type { Page, PageQuery } from '../../contracts/schemas/common';
 import { useAccount } from '../contexts/AccountContext';
 import type { HttpClient } from '../services/api/httpClient';
-import { applyJitter } from '../services/backoff';
+import { applyJitter } from '../utils/backoff';
 import type { ApiQueryKey, Resource } from '../services/queryKeys';
 
 export const POLL_INTERVAL_MS = 30_000;

@@ -4,7 +4,7 @@ import { useDevice } from '../contexts/DeviceContext';
 import { revokeSession } from '../services/api/auth';
 import { createHttpClient } from '../services/api/httpClient';
 import { updateProfile } from '../services/api/users';
-import { getRetryDelayMs } from '../services/backoff';
+import { getRetryDelayMs } from '../utils/backoff';
 import { toClientError } from '../utils/clientError';
 
 /** Sends each unconfirmed sign-out at start, on reconnection and with backoff, until it arrives. */

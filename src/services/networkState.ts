@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { SECOND_MS } from '../../contracts/calendar';
 import { useConnection } from '../stores/connectionStore';
-import { applyJitter } from './backoff';
+import { applyJitter } from '../utils/backoff';
 
 const MAX_RECONNECT_DELAY_MS = 3 * SECOND_MS;
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;

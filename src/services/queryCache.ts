@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { getRetryDelayMs } from './backoff';
+import { getRetryDelayMs } from '../utils/backoff';
 import { CACHE_VERSION, deserializeCache, serializeCache } from './cacheFormat';
 
 const STORAGE_KEY_PREFIX = 'tipahiya.cache.';

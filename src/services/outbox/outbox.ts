@@ -3,7 +3,7 @@ import type { LocalFile } from '../../platform/types';
 import { useConnection } from '../../stores/connectionStore';
 import { ClientError } from '../../utils/clientError';
 import type { HttpClient } from '../api/httpClient';
-import { getRetryDelayMs } from '../backoff';
+import { getRetryDelayMs } from '../../utils/backoff';
 import type { OutboxItem, OutboxStorage } from './outboxStorage';
 
 interface OutboxState {
