@@ -33,6 +33,10 @@ it.each([
     'an exact exponent and a total row',
     formatTable([HEADER, ...ROWS, ['Total', '3']]).replace('9100000011', '9.100000011E+09'),
   ],
+  [
+    'digits grouped by points',
+    formatTable([HEADER, ...ROWS], ';').replace('350000000000018', '350.000.000.000.018'),
+  ],
   ['tabs', formatTable([HEADER, ...ROWS], '\t')],
   ['UTF-16 text', Buffer.from(`\ufeff${formatTable([HEADER, ...ROWS], '\t')}`, 'utf16le')],
   [

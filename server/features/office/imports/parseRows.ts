@@ -57,6 +57,8 @@ function cleanCell(cell: string): string {
   // Scientific notation is exact only while it still spells out every digit.
   const [, leadingDigit, fraction, exponent] = /^(\d)\.(\d+)e\+?(\d+)$/i.exec(text) ?? [];
   if (fraction?.length === Number(exponent)) return leadingDigit + fraction;
+  // With fewer points the text may be an id in the form of an IP address.
+  if (/^\d{1,3}(?:\.\d{3}){4,}$/.test(text)) return text.replaceAll('.', '');
   return /^(?:\d+|\d{1,3}(?:,\d{2,3})+)(?:\.0{1,2})?$/.test(text)
     ? text.replace(/,|\.0+$/g, '')
     : text;
