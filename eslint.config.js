@@ -42,6 +42,19 @@ function restrictImports(files, ...patterns) {
   };
 }
 
+/** These rules need types, so `files` must belong to the TypeScript project `project`. */
+function requireHandledPromises(project, files, { ignoreVoid }) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': ['error', { ignoreVoid }],
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  };
+}
+
 export default defineConfig([
   globalIgnores(['dist', '.build', '**/.expo', '**/android', '**/ios', 'dev/public']),
   expoConfig,
@@ -83,6 +96,13 @@ export default defineConfig([
       ],
     },
   },
+  // An unhandled rejection ends a Node.js process, and `void` does not handle it.
+  requireHandledPromises(
+    'tsconfig.node.json',
+    ['{server,scripts,benchmarks}/**/*.ts', 'dev/!(index*).ts', 'dev/!(panel)/**/*.ts'],
+    { ignoreVoid: false },
+  ),
+  requireHandledPromises('tsconfig.json', ['{app,src}/**/*.{ts,tsx}'], { ignoreVoid: true }),
   restrictImports(['contracts/**/*.ts'], NO_SERVER, NO_APP),
   restrictImports(['server/**/*.ts'], NO_APP),
   restrictImports(['server/{features,common,database}/**/*.ts'], NO_APP, NO_HTTP),

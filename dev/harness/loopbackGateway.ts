@@ -1,5 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders } from 'node:http';
+import {
+  createServer,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -29,7 +34,7 @@ export interface LoopbackGateway {
 export async function startLoopbackGateway(): Promise<LoopbackGateway> {
   let queueTail = Promise.resolve();
   let queueLength = 0;
-  const server = createServer(async (request, response) => {
+  async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const body = await text(request);
     if (gateway.mode === 'hang') return;
     if (gateway.mode === 'disconnect') return void response.destroy();
@@ -48,6 +53,9 @@ export async function startLoopbackGateway(): Promise<LoopbackGateway> {
       });
     }
     response.end(gateway.mode === 'accept' ? 'accepted' : 'error: no credit');
+  }
+  const server = createServer((request, response) => {
+    handleRequest(request, response).catch(() => response.destroy());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

@@ -39,6 +39,7 @@ export class Database extends Kysely<Tables> {
       // A new connection must prepare its statements and fill its catalogue caches again.
       idleTimeoutMillis: IDLE_TIMEOUT_MS,
       keepAlive: true,
+      // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, although its type says void.
       onConnect: (client) => sessions.initializeSession(client as MonitoredClient, 'pool'),
       types: createTypeParsers(),
     });

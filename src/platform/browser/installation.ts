@@ -49,6 +49,6 @@ export function startInstallation(): StoreApi<InstallationState> {
     });
   });
   if ('serviceWorker' in navigator)
-    window.addEventListener('load', () => registerServiceWorker(store).catch(console.warn));
+    window.addEventListener('load', () => void registerServiceWorker(store).catch(console.warn));
   return store;
 }

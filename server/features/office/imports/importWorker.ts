@@ -1,5 +1,6 @@
 /** Entry point of the child process that holds the `ImportSession`. It exits when its IPC channel closes. */
 import { AppError } from '../../../utils/errors';
+import { exitWithError } from '../../../utils/exitWithError';
 import { ImportSession } from './importSession';
 
 export interface WorkerRequest {
@@ -27,5 +28,7 @@ async function handleRequest({ methodName, parameters }: WorkerRequest): Promise
 // A signal to the process group must not abort an import that the server's shutdown waits for.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 process.on('message', (request: WorkerRequest) => {
-  void handleRequest(request).then((response) => process.send?.(response));
+  handleRequest(request)
+    .then((response) => process.send?.(response))
+    .catch(exitWithError);
 });
