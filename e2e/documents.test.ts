@@ -107,7 +107,7 @@ test('staff reject a PAN as blurred, the next document opens, and the driver upl
   await expect(findText(office, 'Under review')).toBeVisible();
   await expectImageShown(office);
   await confirmAction(office, 'Reject');
-  await expect(office.getByRole('alert')).toContainText('Choose a reason');
+  await expect(office.getByRole('alert')).toContainText('Give a reason');
   await office.getByRole('textbox').fill('blurred');
   await pressDialogButton(office, 'Reject');
   await expect(office.getByRole('heading', { name: 'Driver photo' })).toBeVisible();

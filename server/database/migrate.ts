@@ -14,6 +14,10 @@ import { documentReviewSql } from './migrations/009DocumentReview';
 import { auditSubjectsSql } from './migrations/010AuditSubjects';
 import { limitsSql } from './migrations/011Limits';
 import { systemStatusSql } from './migrations/012SystemStatus';
+import { notificationsSql } from './migrations/013Notifications';
+import { loansSql } from './migrations/014Loans';
+import { chargingAlertsSql } from './migrations/015ChargingAlerts';
+import { helpRequestsSql } from './migrations/016HelpRequests';
 import { acquireTransactionLock } from './queryHelpers';
 import { assertSessionPooling } from './sessionPooling';
 
@@ -39,6 +43,10 @@ const MIGRATIONS: Record<string, Migration> = {
   '010_audit_subjects': createMigration(auditSubjectsSql),
   '011_limits': createMigration(limitsSql),
   '012_system_status': createMigration(systemStatusSql),
+  '013_notifications': createMigration(notificationsSql),
+  '014_loans': createMigration(loansSql),
+  '015_charging_alerts': createMigration(chargingAlertsSql),
+  '016_help_requests': createMigration(helpRequestsSql),
 };
 
 async function verifyInstallation(database: Database, secretKey: Buffer): Promise<string> {
