@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
-import { AUDIT_ACTIONS, ROLES } from '../enums';
+import { AUDIT_ACTIONS } from '../auditActions';
+import { ROLES } from '../enums';
 import { Id, Nullable, RawText, StringEnum, Timestamp } from './common';
 import { UserUpdate } from './users';
 

@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
-import { AUDIT_ACTIONS, DOCUMENT_TYPES } from '../enums';
+import { AUDIT_ACTIONS } from '../auditActions';
+import { DOCUMENT_TYPES } from '../enums';
 import { Id, Nullable, PageQuery, StringEnum, Timestamp } from './common';
 
 export const FleetConfig = Type.Object({

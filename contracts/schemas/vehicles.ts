@@ -1,11 +1,6 @@
 import Type, { type Static } from 'typebox';
-import {
-  IMPORT_COLUMNS,
-  TRACKER_CORRECTIONS,
-  VEHICLE_STATUSES,
-  type ImportColumn,
-  type ImportErrorCode,
-} from '../enums';
+import { TRACKER_CORRECTIONS, VEHICLE_STATUSES } from '../enums';
+import { IMPORT_COLUMNS, type ImportColumn, type ImportErrorCode } from '../importRules';
 import { MAX_ODOMETER_KM } from '../telemetryRules';
 import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
 

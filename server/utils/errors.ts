@@ -1,4 +1,4 @@
-import type { AuditAction } from '../../contracts/enums';
+import type { AuditAction } from '../../contracts/auditActions';
 import { ERROR_DEFINITIONS, type ErrorCode } from '../../contracts/errorCodes';
 
 /** A refusal with a public error code. `details` become fields of the response body. */

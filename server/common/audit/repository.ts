@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { AuditAction } from '../../../contracts/enums';
+import type { AuditAction } from '../../../contracts/auditActions';
 import type { ConflictingChange } from '../../../contracts/schemas/changes';
 import type { Page } from '../../../contracts/schemas/common';
 import type { AuditDetails, AuditEvent, AuditQuery } from '../../../contracts/schemas/office';

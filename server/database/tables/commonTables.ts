@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
-import type { AuditAction, SmsStatus } from '../../../contracts/enums';
+import type { AuditAction } from '../../../contracts/auditActions';
+import type { SmsStatus } from '../../../contracts/enums';
 import type { AuditDetails } from '../../../contracts/schemas/office';
 import type { SequencedRow } from './sequencedRow';
 

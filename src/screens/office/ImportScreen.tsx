@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IMPORT_COLUMNS } from '../../../contracts/enums';
+import { IMPORT_COLUMNS } from '../../../contracts/importRules';
 import type { ImportFailure } from '../../../contracts/schemas/imports';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';

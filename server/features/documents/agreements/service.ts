@@ -1,5 +1,5 @@
+import type { AuditAction } from '../../../../contracts/auditActions';
 import { getDayStartMs, MINUTE_MS, toTimestamp } from '../../../../contracts/calendar';
-import type { AuditAction } from '../../../../contracts/enums';
 import { parseCalendarDate, parseTitle } from '../../../../contracts/fields';
 import type {
   Agreement,

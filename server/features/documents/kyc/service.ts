@@ -1,10 +1,10 @@
+import type { AuditAction } from '../../../../contracts/auditActions';
 import {
   countApprovedTypes,
   findSideDocument,
   hasBackSide,
   isAwaitingDecision,
 } from '../../../../contracts/documentRules';
-import type { AuditAction } from '../../../../contracts/enums';
 import { parseNote } from '../../../../contracts/fields';
 import { MAX_DOCUMENTS_PER_USER, MAX_UNVERIFIED_STORAGE_BYTES } from '../../../../contracts/limits';
 import type {

@@ -1,4 +1,4 @@
-import { IMPORT_COLUMNS, type ImportColumn } from '../../../../contracts/enums';
+import { IMPORT_COLUMNS, type ImportColumn } from '../../../../contracts/importRules';
 import { MAX_HEADER_ROW, type Table } from './readTables';
 
 /** Words that qualify a header without changing its meaning. Hindi is spelled without nukta. */

@@ -1,15 +1,15 @@
 import {
-  IMPORT_COLUMNS,
-  type ImportColumn,
-  type ImportErrorCode,
-} from '../../../../contracts/enums';
-import {
   isScientificNotation,
   parseDeviceId,
   parseName,
   parsePhone,
   parseRegistrationNo,
 } from '../../../../contracts/fields';
+import {
+  IMPORT_COLUMNS,
+  type ImportColumn,
+  type ImportErrorCode,
+} from '../../../../contracts/importRules';
 import { MAX_IMPORT_ROWS } from '../../../../contracts/limits';
 import type { ImportError, SheetSelection } from '../../../../contracts/schemas/imports';
 import { AppError } from '../../../utils/errors';

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { ImportColumn } from '../../../../contracts/enums';
+import type { ImportColumn } from '../../../../contracts/importRules';
 import type {
   ImportChange,
   ImportError,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { ImportColumn } from '../../../../contracts/enums';
+import type { ImportColumn } from '../../../../contracts/importRules';
 import type { Executor } from '../../../database/database';
 import type { FleetState, StoredDriver, VehicleRecord } from './fleetState';
 import type { ImportRow } from './parseRows';

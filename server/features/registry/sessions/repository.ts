@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import type { AuditAction } from '../../../../contracts/auditActions';
 import { toTimestamp } from '../../../../contracts/calendar';
-import type { AuditAction } from '../../../../contracts/enums';
 import { SESSION_LIFETIME_MS } from '../../../../contracts/limits';
 import { prepareStatement } from '../../../database/preparedStatements';
 import type { Actor } from '../../../utils/authorization';

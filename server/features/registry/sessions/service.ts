@@ -1,4 +1,4 @@
-import type { AuditAction } from '../../../../contracts/enums';
+import type { AuditAction } from '../../../../contracts/auditActions';
 import type { SessionEndReason } from '../../../../contracts/errors/signInErrors';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Actor } from '../../../utils/authorization';

@@ -6,6 +6,7 @@ import { documents } from './documents';
 import { errors } from './errors';
 import { fleet } from './fleet';
 import { forms } from './forms';
+import { history } from './history';
 import { imports } from './imports';
 import { info } from './info';
 import { outbox } from './outbox';
@@ -23,6 +24,7 @@ export const en = {
   ...errors,
   ...fleet,
   ...forms,
+  ...history,
   ...imports,
   ...info,
   ...outbox,

@@ -41,24 +41,6 @@ export const vehicle = {
     chargeUnknown: 'Battery charge is not known.',
     range: 'About {{km}} kilometres left.',
   },
-  history: {
-    title: 'History',
-    periods: {
-      day: '24 hours',
-      month: '30 days',
-      year: '1 year',
-    },
-    series: {
-      socPct: 'Battery charge',
-      tempC: 'Battery temperature',
-      distanceKm: 'Kilometres per day',
-      runHours: 'Hours per day',
-      sohPct: 'Battery health',
-    },
-    lowestHighest: 'Lowest {{lowest}} · highest {{highest}}',
-    total: 'Total {{total}}',
-    empty: 'The vehicle sent no data in this period.',
-  },
   map: {
     title: 'Map',
     states: {

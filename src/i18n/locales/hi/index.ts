@@ -7,6 +7,7 @@ import { documents } from './documents';
 import { errors } from './errors';
 import { fleet } from './fleet';
 import { forms } from './forms';
+import { history } from './history';
 import { imports } from './imports';
 import { info } from './info';
 import { outbox } from './outbox';
@@ -25,6 +26,7 @@ export const hi: typeof en = {
   ...errors,
   ...fleet,
   ...forms,
+  ...history,
   ...imports,
   ...info,
   ...outbox,

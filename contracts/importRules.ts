@@ -1,0 +1,31 @@
+export const IMPORT_COLUMNS = [
+  'registrationNo',
+  'trackerDeviceId',
+  'driverPhone',
+  'driverName',
+] as const;
+export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
+
+export const IMPORT_ERROR_CODES = [
+  'COLUMN_MISSING',
+  'COLUMN_AMBIGUOUS',
+  'SHEET_AMBIGUOUS',
+  'SHEET_MISSING',
+  'QUOTE_UNCLOSED',
+  'CELL_OUT_OF_RANGE',
+  'VALUE_MISSING',
+  'VALUE_REPEATED',
+  'NUMBER_ROUNDED',
+  'TEXT_ENCODING_LOST',
+  'REGISTRATION_INVALID',
+  'DEVICE_ID_INVALID',
+  'LEADING_ZERO_LOST',
+  'PHONE_INVALID',
+  'PHONE_RETIRED',
+  'PHONE_CHANGED',
+  'STAFF_ACCOUNT',
+  'NAME_INVALID',
+  'TRACKER_IN_USE',
+  'DRIVER_HAS_VEHICLE',
+] as const;
+export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
