@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import Value from 'typebox/value';
-import { AUDIT_ACTIONS, type AuditAction } from '../../contracts/enums';
+import { AUDIT_ACTIONS, type AuditAction } from '../../contracts/auditActions';
 import type { ConflictingChange } from '../../contracts/schemas/changes';
 import { Id, IdempotencyHeaders } from '../../contracts/schemas/common';
 import { findLatestAuditEvent } from '../common/audit/repository';
