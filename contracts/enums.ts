@@ -50,7 +50,7 @@ export const SMS_STATUSES = [
 ] as const;
 export type SmsStatus = (typeof SMS_STATUSES)[number];
 
-export const HISTORY_PERIODS = ['day', 'month', 'year'] as const;
+export const HISTORY_PERIODS = ['day', 'week', 'month', 'year'] as const;
 export type HistoryPeriod = (typeof HISTORY_PERIODS)[number];
 
 export const REFERRAL_STATUSES = ['submitted', 'joined', 'rejected'] as const;

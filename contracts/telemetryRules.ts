@@ -18,6 +18,8 @@ export const STALE_AFTER_MS = 10 * MINUTE_MS;
 export const WARNING_TEMP_C = 45;
 export const CRITICAL_TEMP_C = 55;
 export const LOW_CHARGE_PCT = 20;
+/** Charging that stops below this at night notifies the driver. */
+export const SUFFICIENT_CHARGE_PCT = 80;
 
 export type TemperatureLevel = 'normal' | 'warning' | 'critical';
 

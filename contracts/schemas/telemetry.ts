@@ -32,7 +32,13 @@ export const Telemetry = Type.Object({
   }),
   isCharging: Nullable(Type.Boolean()),
   estimatedRangeKm: NullableNumber,
+  safeRangeKm: Nullable(
+    Type.Integer({ description: 'The estimated range less a margin and a reserve' }),
+  ),
   estimatedMinutesToFull: NullableNumber,
+  inboxRevision: Type.Optional(
+    Type.Integer({ description: "For the caller's own vehicle. Each notification increments it" }),
+  ),
 });
 export type Telemetry = Static<typeof Telemetry>;
 

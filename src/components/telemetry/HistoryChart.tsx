@@ -39,7 +39,12 @@ const CHARTS: Record<SeriesName, ChartDefinition> = {
   distanceKm: { unit: 'km' },
   runHours: { unit: 'hours' },
 };
-const AXIS_DATE_STYLES = { day: 'time', month: 'dayMonth', year: 'month' } as const;
+const AXIS_DATE_STYLES = {
+  day: 'time',
+  week: 'dayMonth',
+  month: 'dayMonth',
+  year: 'month',
+} as const;
 const AXIS_LABEL_WIDTH_PX = 84;
 const SPARSE_POINT_COUNT = 3;
 const HEIGHT_PX = 140;

@@ -10,7 +10,7 @@ import type { Sample } from '../state/sample';
 import { loadDailyTotals, loadSamples, type DailyTotals } from './repository';
 import { getBucketStartMs, selectSamplesWith } from './sampleCodec';
 
-const PERIOD_DAYS = { month: 30, year: 365 };
+const PERIOD_DAYS = { week: 7, month: 30, year: 365 };
 
 function buildBucketSeries(
   samples: Sample[],
@@ -90,11 +90,11 @@ export async function getHistory(
   const fromMs = getDayStartMs(nowMs) - (PERIOD_DAYS[period] - 1) * DAY_MS;
   const days = await loadDaysFrom(executor, vehicleId, Math.max(fromMs, visibleFromMs));
   const series =
-    period === 'month'
-      ? {
+    period === 'year'
+      ? { sohPct: buildDailySeries(days, 'sohPct') }
+      : {
           distanceKm: buildDailySeries(days, 'distanceKm'),
           runHours: buildDailySeries(days, 'runHours'),
-        }
-      : { sohPct: buildDailySeries(days, 'sohPct') };
+        };
   return { period, from: toTimestamp(fromMs), to, stepSeconds: DAY_MS / 1000, series };
 }

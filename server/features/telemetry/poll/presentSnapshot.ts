@@ -1,5 +1,6 @@
 import { getDayStartMs, toTimestamp } from '../../../../contracts/calendar';
 import type { Telemetry } from '../../../../contracts/schemas/telemetry';
+import { getSafeRangeKm } from '../state/range';
 import type { Snapshot } from './repository';
 
 function roundToTenth(value: number): number {
@@ -22,6 +23,7 @@ export function presentSnapshot(
   nowMs: number,
 ): Telemetry {
   const { vehicleId, socPct, kmPerPct, chargePctPerMinute, isCharging } = snapshot;
+  const hasRange = socPct !== null && kmPerPct !== null;
 
   // Most times in a snapshot are equal, and formatting them dominates the cost of a poll.
   let lastTimeMs: number | null = null;
@@ -56,7 +58,8 @@ export function presentSnapshot(
       packVoltage: formatTime(snapshot.packVoltageAtMs),
     },
     isCharging,
-    estimatedRangeKm: socPct !== null && kmPerPct !== null ? roundToTenth(socPct * kmPerPct) : null,
+    estimatedRangeKm: hasRange ? roundToTenth(socPct * kmPerPct) : null,
+    safeRangeKm: hasRange ? getSafeRangeKm(socPct, kmPerPct) : null,
     estimatedMinutesToFull:
       isCharging && socPct !== null && chargePctPerMinute
         ? Math.ceil((100 - socPct) / chargePctPerMinute)

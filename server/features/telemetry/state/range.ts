@@ -23,6 +23,9 @@ const MAX_PCT_PER_KM = 5;
 /** A change of one point across a stop is the rounding of what the drive used. */
 const MAX_ROUNDING_PCT = 1;
 const MAX_ROUNDING_KM = 1;
+/** Allows for a day of heavier loads, and for a controller that cuts off before the gauge shows 0. */
+const SAFE_RANGE_FACTOR = 0.97;
+const RESERVE_PCT = 5;
 
 export interface RangeState {
   /** The reading at which the odometer last advanced. */
@@ -124,6 +127,11 @@ export function getKmPerPct({
   return longWeight < MIN_WEIGHT_PCT
     ? null
     : Math.min(longKmPerPct, shortKmPerPct * SHORT_AVERAGE_MARGIN);
+}
+
+/** Returns whole kilometres, rounded down. */
+export function getSafeRangeKm(socPct: number, kmPerPct: number): number {
+  return Math.max(0, Math.floor((socPct - RESERVE_PCT) * kmPerPct * SAFE_RANGE_FACTOR));
 }
 
 /** Returns a state that has already learned `kmPerPct`. */

@@ -3,6 +3,7 @@ export const history = {
     title: 'History',
     periods: {
       day: '24 hours',
+      week: '7 days',
       month: '30 days',
       year: '1 year',
     },

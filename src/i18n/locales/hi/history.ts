@@ -5,6 +5,7 @@ export const history: typeof english.history = {
     title: 'पिछला रिकॉर्ड',
     periods: {
       day: '24 घंटे',
+      week: '7 दिन',
       month: '30 दिन',
       year: '1 साल',
     },
