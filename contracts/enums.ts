@@ -37,6 +37,9 @@ export type ReportRejectionCode = (typeof REPORT_REJECTION_CODES)[number];
 export const ALERT_KINDS = ['heat_critical', 'heat_spike'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+export const HELP_REASONS = ['breakdown', 'battery_empty', 'accident', 'theft'] as const;
+export type HelpReason = (typeof HELP_REASONS)[number];
+
 export const ALERT_STATUSES = ['open', 'acknowledged'] as const;
 export type AlertStatus = (typeof ALERT_STATUSES)[number];
 

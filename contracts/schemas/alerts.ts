@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { ALERT_KINDS, ALERT_STATUSES, SMS_STATUSES } from '../enums';
+import { ALERT_KINDS, ALERT_STATUSES, HELP_REASONS, SMS_STATUSES } from '../enums';
 import { Id, Nullable, PageQuery, StringEnum, Timestamp } from './common';
 
 export const Alert = Type.Object({
@@ -29,3 +29,20 @@ export const AlertQuery = Type.Object({
   status: Type.Optional(StringEnum(ALERT_STATUSES)),
 });
 export type AlertQuery = Static<typeof AlertQuery>;
+
+export const HelpRequestCreation = Type.Object({ reason: StringEnum(HELP_REASONS) });
+
+/** An alert of kind `help_request`, as its driver sees it. */
+export const HelpRequest = Type.Object({
+  id: Id,
+  reason: StringEnum(HELP_REASONS),
+  status: StringEnum(ALERT_STATUSES),
+  raisedAt: Timestamp,
+  /** Later than `raisedAt` once a repeat has joined the request. */
+  lastRequestedAt: Timestamp,
+  acknowledgedAt: Nullable(Timestamp),
+});
+export type HelpRequest = Static<typeof HelpRequest>;
+
+export const HelpRequestList = Type.Object({ items: Type.Array(HelpRequest) });
+export type HelpRequestList = Static<typeof HelpRequestList>;
