@@ -2,6 +2,7 @@ import Type, { type Static } from 'typebox';
 import { COIN_ENTRY_STATUSES, COIN_ENTRY_TYPES, REFERRAL_STATUSES } from '../enums';
 import { MAX_CONVERSION_ENTRIES } from '../limits';
 import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
+import { Loan, NextEmi } from './loans';
 
 export const Referral = Type.Object({
   id: Id,
@@ -71,6 +72,8 @@ export type LedgerEntry = Static<typeof LedgerEntry>;
 export const LedgerQuery = Type.Object({ ...PageQuery.properties, userId: Type.Optional(Id) });
 
 export const Ledger = Type.Object({
+  ...Loan.properties,
+  nextEmi: Nullable(NextEmi),
   balance: Type.Integer(),
   totalEarned: Type.Integer(),
   totalRedeemed: Type.Integer(),

@@ -1,6 +1,7 @@
 import Type, { type Static } from 'typebox';
 import { LANGUAGES, ONBOARDING_FILTERS, ROLES } from '../enums';
 import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
+import { Loan, LoanUpdate } from './loans';
 
 const OptionalLanguage = Type.Optional(StringEnum(LANGUAGES));
 
@@ -17,6 +18,7 @@ export const User = Type.Object({
   createdAt: Timestamp,
   deletionRequestedAt: Nullable(Timestamp),
   deletionDueAt: Nullable(Timestamp),
+  ...Loan.properties,
 });
 export type User = Static<typeof User>;
 
@@ -42,6 +44,7 @@ export const UserCreation = Type.Object({
   phone: RawText,
   name: RawText,
   role: Type.Optional(StringEnum(ROLES)),
+  ...LoanUpdate.properties,
 });
 export type UserCreation = Static<typeof UserCreation>;
 
@@ -50,6 +53,7 @@ export const UserUpdate = Type.Object({
   name: Type.Optional(RawText),
   role: Type.Optional(StringEnum(ROLES)),
   replaceEmptyAccount: Type.Optional(Type.Boolean()),
+  ...LoanUpdate.properties,
 });
 export type UserUpdate = Static<typeof UserUpdate>;
 

@@ -1,3 +1,6 @@
+import { MINUTE_MS } from '../../contracts/calendar';
+import { computeNextEmi } from '../../contracts/emiRules';
+import type { NextEmi } from '../../contracts/schemas/loans';
 import type {
   Ledger,
   LedgerEntry,
@@ -10,6 +13,7 @@ import * as api from '../services/api/rewards';
 import type { Resource } from '../services/queryKeys';
 import { usePagedQuery, type PagedQuery } from './useApi';
 import { useChange, type Changes } from './useChange';
+import { useServerTime } from './useServerTime';
 
 export const REDEMPTION_RESOURCES: Resource[] = [
   'ledger',
@@ -20,6 +24,12 @@ export const REDEMPTION_RESOURCES: Resource[] = [
 
 export function useLedger(userId: string): PagedQuery<LedgerEntry, Ledger> {
   return usePagedQuery('ledger', api.fetchLedger, { userId });
+}
+
+/** Follows the clock, so the result is also correct for a `ledger` cached before the due date. */
+export function useNextEmi(ledger: Ledger | undefined): NextEmi | null {
+  const nowMs = useServerTime(MINUTE_MS);
+  return ledger ? computeNextEmi(ledger, nowMs) : null;
 }
 
 export function useReferrals(filter: ReferralQuery): PagedQuery<Referral> {

@@ -15,6 +15,11 @@ export interface RegistryTables {
     hasSignedAgreements: Generated<boolean>;
     createdAt: Generated<string>;
     deletionRequestedAt: string | null;
+    loanNumber: string | null;
+    emiAmount: number | null;
+    emiDueDay: number | null;
+    inboxRevision: Generated<number>;
+    isChargingAlertEnabled: Generated<boolean>;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   revokedSessions: RegistryTables['sessions'] & { revokedAt: Generated<string> };

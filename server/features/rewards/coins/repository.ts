@@ -1,5 +1,7 @@
 import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
+import { EMPTY_LOAN } from '../../../../contracts/emiRules';
 import type { Page, PageQuery } from '../../../../contracts/schemas/common';
+import type { Loan } from '../../../../contracts/schemas/loans';
 import type {
   CoinEntry,
   Ledger,
@@ -73,8 +75,42 @@ export function markEntryReversed(
     .executeTakeFirstOrThrow();
 }
 
+/** Sums the redemptions of `userId` that are not reversed, by month. */
+export function listEmiMonths(
+  executor: Executor,
+  userId: string,
+): Promise<{ emiMonth: string; coins: number; pendingCoins: number }[]> {
+  return executor
+    .selectFrom('coinEntries')
+    .select([
+      'emiMonth',
+      sql<number>`sum(coins)`.as('coins'),
+      sql<number>`coalesce(sum(coins) filter (where status = 'pending'), 0)`.as('pendingCoins'),
+    ])
+    .where('userId', '=', userId)
+    .where('type', '=', 'redeem')
+    .where('reversedAt', 'is', null)
+    .groupBy('emiMonth')
+    .orderBy('emiMonth', 'desc')
+    .$narrowType<{ emiMonth: NotNull }>()
+    .execute();
+}
+
+async function getLoan(executor: Executor, userId: string): Promise<Loan> {
+  const loan = await executor
+    .selectFrom('users')
+    .select(['loanNumber', 'emiAmount', 'emiDueDay'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return loan ?? EMPTY_LOAN;
+}
+
 /** Reads totals and entries from one snapshot, so that they always agree. */
-export function getLedger(database: Database, userId: string, page: PageQuery): Promise<Ledger> {
+export function getLedger(
+  database: Database,
+  userId: string,
+  page: PageQuery,
+): Promise<Omit<Ledger, 'nextEmi'>> {
   return database
     .transaction()
     .setIsolationLevel('repeatable read')
@@ -85,20 +121,8 @@ export function getLedger(database: Database, userId: string, page: PageQuery): 
         .where('userId', '=', userId)
         .executeTakeFirst();
       const { totalEarned = 0, totalRedeemed = 0 } = totals ?? {};
-      const emiMonths = await transaction
-        .selectFrom('coinEntries')
-        .select([
-          'emiMonth',
-          sql<number>`sum(coins)`.as('coins'),
-          sql<number>`coalesce(sum(coins) filter (where status = 'pending'), 0)`.as('pendingCoins'),
-        ])
-        .where('userId', '=', userId)
-        .where('type', '=', 'redeem')
-        .where('reversedAt', 'is', null)
-        .groupBy('emiMonth')
-        .orderBy('emiMonth', 'desc')
-        .$narrowType<{ emiMonth: NotNull }>()
-        .execute();
+      const emiMonths = await listEmiMonths(transaction, userId);
+      const loan = await getLoan(transaction, userId);
       const entriesQuery = transaction
         .selectFrom('coinEntries')
         .leftJoin('referrals', 'referrals.id', 'coinEntries.referralId')
@@ -112,6 +136,7 @@ export function getLedger(database: Database, userId: string, page: PageQuery): 
       );
       const pendingCoins = emiMonths.reduce((total, month) => total + month.pendingCoins, 0);
       return {
+        ...loan,
         balance: totalEarned - totalRedeemed,
         totalEarned,
         totalRedeemed,

@@ -1,3 +1,4 @@
+import { computeNextEmi } from '../../../../contracts/emiRules';
 import { IdParams, Nullable, PageOf } from '../../../../contracts/schemas/common';
 import {
   BulkConversion,
@@ -19,7 +20,7 @@ import { getLedger, listRedemptions } from './repository';
 import { convertRedemptions, createRedemption, normaliseFilter } from './service';
 
 export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
 
   api.get(
     '/coins',
@@ -31,7 +32,10 @@ export function registerCoinRoutes(api: Api, dependencies: Dependencies): void {
         response: { 200: Ledger },
       },
     },
-    ({ actor, query }) => getLedger(database, scopeQuery(actor, query).userId ?? actor.id, query),
+    async ({ actor, query }) => {
+      const ledger = await getLedger(database, scopeQuery(actor, query).userId ?? actor.id, query);
+      return { ...ledger, nextEmi: computeNextEmi(ledger, clock.now()) };
+    },
   );
 
   api.post(
