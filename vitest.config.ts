@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contracts,server,src,dev}/**/*.test.ts'],
+    include: ['{contracts,server,src,dev,scripts}/**/*.test.ts'],
     globalSetup: 'dev/harness/vitestSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

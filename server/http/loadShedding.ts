@@ -2,7 +2,7 @@ import type { Database } from '../database/database';
 import { AppError } from '../utils/errors';
 import { limitAccountConcurrency } from './accountSlots';
 import type { Api } from './api';
-import { monitorTransfer } from './transferMonitor';
+import { createTransferMonitor } from './transferMonitor';
 
 const MAX_QUEUED_QUERIES = 500;
 
@@ -11,10 +11,12 @@ const MAX_QUEUED_QUERIES = 500;
  * keeps one account or a slow client from holding that capacity.
  */
 export function registerLoadShedding(api: Api, database: Database): void {
+  const monitorTransfer = createTransferMonitor();
   api.addHook('onRequest', (request, reply, done) => {
-    monitorTransfer(request, reply);
+    monitorTransfer(reply);
     done(
-      database.pool.waitingCount > MAX_QUEUED_QUERIES
+      database.pool.waitingCount > MAX_QUEUED_QUERIES &&
+        request.routeOptions.config.access !== 'metrics'
         ? new AppError('SERVICE_UNAVAILABLE')
         : undefined,
     );

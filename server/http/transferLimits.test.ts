@@ -6,6 +6,7 @@ import { MAX_FILE_BYTES } from '../../contracts/limits';
 import { startStreamedUpload } from '../../dev/harness/streamedUpload';
 import { startSuiteServer } from '../../dev/harness/suiteServer';
 import { createSpecimenPdf, padFile } from '../../dev/specimens';
+import { START_DELAY_MS } from './transferMonitor';
 
 const { api, url, staff, createUser, listFilePaths } = await startSuiteServer();
 const pdf = padFile(await createSpecimenPdf('PAN'), 10_000);
@@ -19,10 +20,17 @@ async function waitUntil(isSatisfied) {
   while (!(await isSatisfied())) await sleep(2);
 }
 
+async function waitForMonitoredRequest() {
+  const [incoming] = await once(api.server, 'request');
+  // This timer is started after the monitor's start delay, so it also fires after it.
+  await sleep(START_DELAY_MS);
+  return incoming;
+}
+
 /** `sendFor` simulates `seconds` of a link that carries `bytesPerSecond`. */
 async function startSlowUpload(driver) {
   const upload = startStreamedUpload(driver, pdf);
-  const [incoming] = await once(api.server, 'request');
+  const incoming = await waitForMonitoredRequest();
   const { socket } = incoming;
   await waitUntil(countPartialFiles);
   async function sendFor(seconds, bytesPerSecond) {
@@ -80,7 +88,7 @@ it.each(['/auth/code', '/referrals', '/unknown'])('aborts a slow JSON body to %s
   request(url + path, { method: 'POST', headers })
     .on('error', () => {})
     .write('{');
-  const [incoming] = await once(api.server, 'request');
+  const incoming = await waitForMonitoredRequest();
   await waitUntil(() => incoming.readableFlowing && incoming.readableLength === 0);
   vi.advanceTimersByTime(55_000);
   expect(incoming.socket.destroyed).toBe(false);

@@ -24,6 +24,8 @@ const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
 
 interface WriteOptions {
   idempotencyKey?: string;
+  /** How long the server may work on a complete upload. */
+  responseTimeoutMs?: number;
   /** Aborts an upload. */
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
@@ -122,18 +124,18 @@ export function createHttpClient({
     if (options.signal?.aborted) controller.abort();
     options.signal?.addEventListener('abort', () => controller.abort());
     let stallTimer: ReturnType<typeof setTimeout> | undefined;
-    function restartStallTimer(): void {
+    function restartStallTimer(timeoutMs = TRANSFER_STALL_TIMEOUT_MS): void {
       clearTimeout(stallTimer);
-      stallTimer = setTimeout(() => controller.abort(), TRANSFER_STALL_TIMEOUT_MS);
+      stallTimer = setTimeout(() => controller.abort(), timeoutMs);
     }
     restartStallTimer();
     const transferConfig: AxiosRequestConfig = {
       ...config,
       timeout: 0,
       signal: controller.signal,
-      onDownloadProgress: restartStallTimer,
+      onDownloadProgress: () => restartStallTimer(),
       onUploadProgress({ progress = 0 }) {
-        restartStallTimer();
+        restartStallTimer(progress === 1 ? options.responseTimeoutMs : undefined);
         options.onProgress?.(progress);
       },
     };
