@@ -4,6 +4,7 @@ export const AUDIT_ACTIONS = [
   'user_created',
   'user_renamed',
   'user_phone_changed',
+  'user_loan_changed',
   'user_replaced',
   'staff_added',
   'staff_removed',
@@ -40,5 +41,8 @@ export const AUDIT_ACTIONS = [
   'agreement_signed',
   'agreement_read',
   'agreement_deleted',
+  'invitation_sent',
+  'document_reminder_sent',
+  'notice_sent',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -49,6 +49,7 @@ export async function startDevServer({
   const fleet = {
     fleetName: 'Demo Fleet',
     officePhone: '0000000000',
+    publicUrl: 'https://fleet.example/app',
     mapTileUrl: `${apiUrl}/dev/tiles/{z}/{x}/{y}`,
     mapAttribution: 'Demo map: invented streets',
   };

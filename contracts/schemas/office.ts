@@ -6,6 +6,8 @@ import { Id, Nullable, PageQuery, StringEnum, Timestamp } from './common';
 export const FleetConfig = Type.Object({
   fleetName: Nullable(Type.String()),
   officePhone: Nullable(Type.String()),
+  /** The address in invitations. */
+  publicUrl: Nullable(Type.String()),
   mapTileUrl: Nullable(Type.String()),
   mapAttribution: Nullable(Type.String()),
 });

@@ -1,4 +1,5 @@
 import Type, { type Static } from 'typebox';
+import { SMS_TEMPLATE_NAMES } from '../notificationKinds';
 import { Nullable, StringEnum, Timestamp } from './common';
 
 /** In descending order of severity. */
@@ -20,9 +21,7 @@ export const SystemStatus = Type.Object({
   lastGatewaySuccessAt: Nullable(Timestamp),
   lastGatewayFailureAt: Nullable(Timestamp),
   oldestUnsentSmsAt: Nullable(Timestamp),
-  missingTemplateNames: Type.Array(
-    StringEnum(['signInCode', 'heatCritical', 'heatSpike', 'alertCount']),
-  ),
+  missingTemplateNames: Type.Array(StringEnum(SMS_TEMPLATE_NAMES)),
   droppedSmsCount: Type.Integer({
     description: 'Messages of the last 24 hours that had no registered template',
   }),

@@ -4,13 +4,14 @@ import type { FileStore } from '../adapters/fileStore';
 import type { SmsGateway } from '../adapters/smsGateway';
 import type { Database } from '../database/database';
 import type { FieldMap } from './fieldMap';
+import type { NotificationSmsConfig } from './notificationSms';
 import type { SmsTemplateConfig } from './smsTemplates';
 
 export interface Clock {
   now(): number;
 }
 
-export interface ServerConfig extends SmsTemplateConfig {
+export interface ServerConfig extends SmsTemplateConfig, NotificationSmsConfig {
   secretKey: Buffer;
   fleet: FleetConfig;
   smsLimits: { perAddressPerHour: number; newNumbersPerDay: number };

@@ -6,6 +6,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Type, { type Static, type TSchema } from 'typebox';
 import Value from 'typebox/value';
 import { parsePhone, removeSeparators } from '../../contracts/fields';
+import { NOTIFICATION_KINDS, type NotificationKind } from '../../contracts/notificationKinds';
 import { SmsTemplates } from './smsTemplates';
 
 function assertSetting(condition: unknown, expectation: string): asserts condition {
@@ -70,6 +71,17 @@ export function parseMobileNumbers(text: string): string[] {
     '10-digit Indian mobile numbers, separated by commas',
   );
   return [...new Set(phones)];
+}
+
+export function parseNotificationKinds(text: string): NotificationKind[] {
+  if (text.toLowerCase() === 'none') return [];
+  const names = new Set(text.toLowerCase().match(/[^\s,]+/g));
+  const kinds = NOTIFICATION_KINDS.filter((kind) => names.has(kind));
+  assertSetting(
+    kinds.length > 0 && kinds.length === names.size,
+    `none, or some of these, separated by commas: ${NOTIFICATION_KINDS.join(', ')}`,
+  );
+  return kinds;
 }
 
 /** An office may have a landline or a toll-free number. */

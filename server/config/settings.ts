@@ -3,6 +3,7 @@ import { createSecureContext } from 'node:tls';
 import type { HttpSmsGatewayOptions } from '../adapters/httpSmsGateway';
 import type { ServerConfig } from './dependencies';
 import { FieldMap } from './fieldMap';
+import { DEFAULT_SMS_NOTIFICATION_KINDS } from './notificationSms';
 import * as parsers from './settingParsers';
 import { SettingsReader, type Environment } from './settingsReader';
 import { listSendableTemplateNames, type SmsTemplateConfig } from './smsTemplates';
@@ -48,12 +49,16 @@ export function readFeatureConfig(reader: SettingsReader): Omit<ServerConfig, 's
     fleet: {
       fleetName: reader.readOptional('FLEET_NAME', String) ?? null,
       officePhone: reader.readOptional('OFFICE_PHONE', parsers.parseDialNumber) ?? null,
+      publicUrl: reader.readOptional('PUBLIC_URL', parsers.parseSecureUrl) ?? null,
       mapTileUrl: reader.readOptional('MAP_TILE_URL', parsers.parseSecureUrl) ?? null,
       mapAttribution: reader.readOptional('MAP_ATTRIBUTION', String) ?? null,
     },
     alertPhones: reader.readOptional('ALERT_PHONE', parsers.parseMobileNumbers) ?? [],
     metricsToken: reader.readOptional('METRICS_TOKEN', String),
     ...readSmsTemplateConfig(reader),
+    smsNotificationKinds:
+      reader.readOptional('SMS_NOTIFICATION_KINDS', parsers.parseNotificationKinds) ??
+      DEFAULT_SMS_NOTIFICATION_KINDS,
     smsLimits: {
       perAddressPerHour:
         reader.readOptional('SMS_HOURLY_LIMIT_PER_ADDRESS', parsers.parsePositiveInteger) ?? 200,

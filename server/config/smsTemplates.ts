@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
 import { LANGUAGES, type Language } from '../../contracts/enums';
+import { SMS_TEMPLATE_NAMES, type SmsTemplateName } from '../../contracts/notificationKinds';
 
 const STRICT = { additionalProperties: false };
 const Template = Type.Object(
@@ -12,18 +13,13 @@ const Translations = Type.Optional(
 
 /** The content of `SMS_TEMPLATES_FILE`. Each entry replaces one default text. */
 export const SmsTemplates = Type.Object(
-  {
-    signInCode: Translations,
-    heatCritical: Translations,
-    heatSpike: Translations,
-    alertCount: Translations,
-  },
+  Object.fromEntries(SMS_TEMPLATE_NAMES.map((name) => [name, Translations])) as Record<
+    SmsTemplateName,
+    typeof Translations
+  >,
   STRICT,
 );
 export type SmsTemplates = Static<typeof SmsTemplates>;
-export type SmsTemplateName = keyof SmsTemplates;
-
-const SMS_TEMPLATE_NAMES = Object.keys(SmsTemplates.properties) as SmsTemplateName[];
 
 export interface SmsTemplateConfig {
   smsTemplates: SmsTemplates;

@@ -30,6 +30,8 @@ const EXPECTATIONS = new Map(
         'PATCH /me',
         'POST /me/deletion-request',
         'DELETE /me/deletion-request',
+        'GET /notifications',
+        'POST /notifications/read',
         'GET /coins',
         'POST /referrals',
         'GET /referrals',

@@ -1,4 +1,5 @@
 import { deleteExpiredKeys } from '../common/idempotency/repository';
+import { deleteExpiredNotifications } from '../common/notifications/inboxRepository';
 import { deleteExpiredSms } from '../common/notifications/smsOutbox';
 import type { Dependencies } from '../config/dependencies';
 import { deleteExpiredCodes } from '../features/registry/auth/codeRepository';
@@ -13,6 +14,7 @@ const RETENTION_TASKS = [
   deleteExpiredRejections,
   deleteExpiredAlerts,
   deleteExpiredSms,
+  deleteExpiredNotifications,
 ];
 
 export async function deleteExpiredRecords({ database, clock }: Dependencies): Promise<void> {

@@ -4,6 +4,7 @@ import { Logger, run, type AddJobFunction, type Runner } from 'graphile-worker';
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
 import type { Dependencies } from '../config/dependencies';
 import { deleteOrphanedFiles } from '../common/files/service';
+import { incrementInboxRevisions } from '../common/notifications/inboxRevisions';
 import { sendQueuedSms } from '../common/notifications/sendQueuedSms';
 import { maintainHistoryPartitions } from '../features/telemetry/history/partitions';
 import { deleteExpiredSummaries } from '../features/telemetry/history/repository';
@@ -53,6 +54,8 @@ function createRunner(dependencies: Dependencies, signal: AbortSignal): Promise<
     taskList: {
       scheduleFrequentTasks: (_payload, { addJob }) => scheduleFrequentTasks(addJob),
       sendQueuedSms: () => sendQueuedSms(dependencies, signal),
+      incrementInboxRevisions: (payload) =>
+        incrementInboxRevisions(database, (payload as { userIds: string[] }).userIds),
       replayLateReports: () => replayLateReports(dependencies),
       deleteExpiredRecords: () => deleteExpiredRecords(dependencies),
       deleteExpiredSummaries: () => deleteExpiredSummaries(database, clock.now()),

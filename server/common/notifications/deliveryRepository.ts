@@ -2,18 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 import { toTimestamp } from '../../../contracts/calendar';
 import type { Language } from '../../../contracts/enums';
-import type { SmsTemplateName } from '../../config/smsTemplates';
+import type { SmsTemplateName } from '../../../contracts/notificationKinds';
 import type { Executor } from '../../database/database';
 import { acquireTransactionLock } from '../../database/queryHelpers';
 import type { Tables } from '../../database/tables';
 
 export interface QueuedSms {
   id: string;
+  userId: string | null;
   phone: string;
   language: Language;
   templateName: SmsTemplateName;
   templateValues: Record<string, string>;
   topic: string | null;
+  priority: number;
   sendCount: number;
   createdAt: string;
 }
@@ -87,7 +89,16 @@ export function findNextMessage(
 ): Promise<QueuedSms | undefined> {
   return transaction
     .selectFrom('smsMessages')
-    .select(['id', 'templateName', 'templateValues', 'topic', 'sendCount', 'createdAt'])
+    .select([
+      'id',
+      'userId',
+      'templateName',
+      'templateValues',
+      'topic',
+      'priority',
+      'sendCount',
+      'createdAt',
+    ])
     .$narrowType<{ templateName: SmsTemplateName }>()
     .select(RECIPIENT_PHONE.as('phone'))
     .select(

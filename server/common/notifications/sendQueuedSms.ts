@@ -22,6 +22,7 @@ import {
 import { waitForDirectSms } from './directSms';
 import { renderSmsMessage } from './templates';
 import { mergeExcessMessage } from './topicLimit';
+import { mergeRepeatedMessage } from './userLimit';
 
 const MAX_BATCH_SIZE = 8;
 const TARGET_BATCH_DURATION_MS = 3 * SECOND_MS;
@@ -69,6 +70,7 @@ function leaseBatch(
       const message = await findNextMessage(transaction, criteria);
       if (!message) break;
       if (await mergeExcessMessage(transaction, message, nowMs)) continue;
+      if (await mergeRepeatedMessage(transaction, message, nowMs)) continue;
       const sendCount = message.sendCount + 1;
       await updateMessage(transaction, message.id, {
         sendCount,

@@ -2,12 +2,17 @@
 import { sql, type RawBuilder } from 'kysely';
 import { DAY_MS, toTimestamp } from '../../../contracts/calendar';
 import type { SmsStatus } from '../../../contracts/enums';
-import type { SmsTemplateName } from '../../config/smsTemplates';
+import type { SmsTemplateName } from '../../../contracts/notificationKinds';
 import type { Executor } from '../../database/database';
 import { matchAnyId } from '../../database/queryHelpers';
 
 /** Stored values; the lowest is sent first. Sign-in codes precede all of them: see `sendDirectSms`. */
-export const SMS_PRIORITIES = { driverSafety: 1, officeAlert: 2, notification: 3 } as const;
+export const SMS_PRIORITIES = {
+  driverSafety: 1,
+  officeAlert: 2,
+  notification: 3,
+  bulk: 4,
+} as const;
 
 const RETENTION_MS = 400 * DAY_MS;
 
@@ -22,8 +27,8 @@ export type NewSms = SmsRecipient & {
   templateName: Exclude<SmsTemplateName, 'signInCode'>;
   templateValues: Record<string, string>;
   priority: (typeof SMS_PRIORITIES)[keyof typeof SMS_PRIORITIES];
-  /** The record that caused the message. */
-  sourceId: string;
+  /** The alert that caused the message. */
+  sourceId?: string;
   expiresAt: string;
 };
 

@@ -1,6 +1,8 @@
 import type { Generated } from 'kysely';
 import type { AuditAction } from '../../../contracts/auditActions';
 import type { SmsStatus } from '../../../contracts/enums';
+import type { NotificationKind } from '../../../contracts/notificationKinds';
+import type { NotificationValues } from '../../../contracts/schemas/notifications';
 import type { AuditDetails } from '../../../contracts/schemas/office';
 import type { SequencedRow } from './sequencedRow';
 
@@ -23,6 +25,14 @@ export interface CommonTables {
     recordId: string | null;
     details: Generated<AuditDetails>;
     createdAt: Generated<string>;
+  };
+  notifications: SequencedRow & {
+    userId: string;
+    kind: NotificationKind;
+    templateValues: NotificationValues;
+    recordId: string | null;
+    createdAt: string;
+    readAt: string | null;
   };
   smsMessages: SequencedRow & {
     userId: string | null;

@@ -3,6 +3,7 @@ import { registerAuditRoutes } from './audit/routes';
 import { registerDeletionRoutes } from './deletion/routes';
 import { registerVehicleRoutes } from './fleet/routes';
 import { registerImportRoutes } from './imports/routes';
+import { registerInboxRoutes } from './inbox/routes';
 import { registerQueueRoutes } from './queues/routes';
 import { registerStatusRoutes } from './status/routes';
 import { registerSystemRoutes } from './system/routes';
@@ -11,6 +12,7 @@ export const OFFICE_ROUTES = [
   registerAuditRoutes,
   registerDeletionRoutes,
   registerImportRoutes,
+  registerInboxRoutes,
   registerQueueRoutes,
   registerStatusRoutes,
   registerSystemRoutes,

@@ -18,6 +18,7 @@ import {
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { deleteFiles, type StoredFile } from '../../../common/files/service';
 import { runChange } from '../../../common/idempotency/runChange';
+import { notifyUsers } from '../../../common/notifications/notifyUsers';
 import { lockUser } from '../../registry/users/repository';
 import {
   deleteAgreementRow,
@@ -98,6 +99,12 @@ export function advanceAgreement(
         throw new AppError('STATUS_CONFLICT');
       await updateAgreement(transaction, agreementId, change);
       await recordChange(transaction, actor, `agreement_${change.status}`, agreement);
+      await notifyUsers(transaction, dependencies, {
+        userId: agreement.userId,
+        kind: `agreement_${change.status}`,
+        values: { title: agreement.title },
+        recordId: agreementId,
+      });
       return { ...agreement, ...change };
     },
     { input },

@@ -5,6 +5,7 @@ import {
   hasBackSide,
   isAwaitingDecision,
 } from '../../../../contracts/documentRules';
+import { DOCUMENT_TYPES } from '../../../../contracts/enums';
 import { parseNote } from '../../../../contracts/fields';
 import { MAX_DOCUMENTS_PER_USER, MAX_UNVERIFIED_STORAGE_BYTES } from '../../../../contracts/limits';
 import type {
@@ -25,6 +26,7 @@ import {
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { deleteFiles, type StoredFile } from '../../../common/files/service';
 import { runChange } from '../../../common/idempotency/runChange';
+import { notifyUsers } from '../../../common/notifications/notifyUsers';
 import { lockUser, updateUser, type UserRow } from '../../registry/users/repository';
 import {
   deleteDocumentRow,
@@ -56,14 +58,25 @@ function isObsoleteRejection(document: KycDocument, documents: KycDocument[]): b
   return findSideDocument(decidedDocuments, document.docType, document.documentSide) !== document;
 }
 
-/** Enforces the file limit, deletes obsolete rejections and stores the KYC progress. */
-async function reconcileUserDocuments(transaction: Executor, userId: string): Promise<void> {
+/**
+ * Enforces the file limit, deletes obsolete rejections, stores the KYC progress and notifies its
+ * completion. `owner` is the locked row from before the change.
+ */
+async function reconcileUserDocuments(
+  transaction: Executor,
+  dependencies: Dependencies,
+  owner: UserRow,
+): Promise<void> {
+  const userId = owner.id;
   const documents = await listOwnersDocuments(transaction, [userId]);
   if (documents.filter(({ isFileDeleted }) => !isFileDeleted).length > MAX_DOCUMENTS_PER_USER)
     throw new AppError('DOCUMENT_LIMIT_REACHED');
   for (const document of documents)
     if (isObsoleteRejection(document, documents)) await deleteDocumentRow(transaction, document.id);
-  await updateUser(transaction, userId, { approvedTypeCount: countApprovedTypes(documents) });
+  const approvedTypeCount = countApprovedTypes(documents);
+  await updateUser(transaction, userId, { approvedTypeCount });
+  if (approvedTypeCount === DOCUMENT_TYPES.length && owner.approvedTypeCount < approvedTypeCount)
+    await notifyUsers(transaction, dependencies, { userId, kind: 'kyc_completed', values: {} });
 }
 
 /** The caller holds the lock of `owner`, which serialises concurrent uploads. */
@@ -87,9 +100,9 @@ function changeDocument<Result>(
   return runChange(dependencies, actor, async (transaction) => {
     const { userId } = await getDocument(transaction, documentId);
     assertOwnerOrStaff(actor, userId);
-    await lockUser(transaction, userId);
+    const owner = await lockUser(transaction, userId);
     const result = await applyChange(transaction, await getDocument(transaction, documentId));
-    await reconcileUserDocuments(transaction, userId);
+    await reconcileUserDocuments(transaction, dependencies, owner);
     return result;
   });
 }
@@ -121,7 +134,7 @@ export function createDocument(
         await insertDocument(transaction, { ...input, fileKey: file.fileKey }),
       );
       await assertWithinStorageLimit(transaction, owner);
-      await reconcileUserDocuments(transaction, userId);
+      await reconcileUserDocuments(transaction, dependencies, owner);
       await auditStaffAction(transaction, actor, 'document_uploaded', document);
       return document;
     },
@@ -181,6 +194,17 @@ export function reviewDocument(
     assertReviewable(actor, document);
     await updateDocument(transaction, documentId, changes);
     await auditStaffAction(transaction, actor, `document_${changes.status}`, document);
+    if (changes.status === 'rejected')
+      await notifyUsers(transaction, dependencies, {
+        userId: document.userId,
+        kind: 'document_rejected',
+        values: {
+          docType: document.docType,
+          reasonCode: review.reasonCode,
+          reason: rejectReason ?? undefined,
+        },
+        recordId: documentId,
+      });
     return { ...document, ...changes };
   });
 }

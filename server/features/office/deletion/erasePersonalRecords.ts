@@ -1,4 +1,5 @@
 import { eraseStoredResponses } from '../../../common/idempotency/repository';
+import { eraseNotifications } from '../../../common/notifications/inboxRepository';
 import { deleteUserSms } from '../../../common/notifications/smsOutbox';
 import type { Executor } from '../../../database/database';
 import { deleteUserAgreements } from '../../documents/agreements/repository';
@@ -17,11 +18,9 @@ export async function erasePersonalRecords(
   await unlinkDriver(transaction, user.id);
   await deleteUserSms(transaction, user.id, [user.phone, ...(user.previousPhones ?? [])]);
   await eraseLedgerNotes(transaction, user.id);
-  await eraseStoredResponses(
-    transaction,
-    user.id,
-    await eraseReferrals(transaction, user, erasedAt),
-  );
+  const referralIds = await eraseReferrals(transaction, user, erasedAt);
+  await eraseStoredResponses(transaction, user.id, referralIds);
+  await eraseNotifications(transaction, user.id, referralIds);
   const files = [
     ...(await deleteUserDocuments(transaction, user.id)),
     ...(await deleteUserAgreements(transaction, user.id)),

@@ -5,11 +5,8 @@ import {
   type SystemStatus,
 } from '../../../../contracts/schemas/status';
 import type { Dependencies } from '../../../config/dependencies';
-import {
-  listSendableTemplateNames,
-  SmsTemplates,
-  type SmsTemplateName,
-} from '../../../config/smsTemplates';
+import { listUsedTemplateNames } from '../../../config/notificationSms';
+import { listSendableTemplateNames } from '../../../config/smsTemplates';
 import { getNewNumberQuota } from '../../registry/auth/quota';
 import { getActivity } from './repository';
 
@@ -53,7 +50,7 @@ export async function getSystemStatus(dependencies: Dependencies): Promise<Syste
     ...(await getActivity(database, nowMs)),
     signUpQuota: await getNewNumberQuota(database, config, nowMs),
     freeStorageBytes: await getFreeStorageBytes(dependencies),
-    missingTemplateNames: (Object.keys(SmsTemplates.properties) as SmsTemplateName[]).filter(
+    missingTemplateNames: listUsedTemplateNames(config, config.fleet.publicUrl).filter(
       (name) => !sendableNames.includes(name),
     ),
   };

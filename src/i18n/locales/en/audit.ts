@@ -10,6 +10,7 @@ export const audit = {
       user_created: 'Driver added',
       user_renamed: 'Name changed',
       user_phone_changed: 'Number changed',
+      user_loan_changed: 'Loan details changed',
       user_replaced: 'Empty account replaced',
       staff_added: 'Staff added',
       sign_in_code_created: 'Sign-in code created on the server',
@@ -46,6 +47,9 @@ export const audit = {
       agreement_signed: 'Agreement signed',
       agreement_read: 'Agreement viewed',
       agreement_deleted: 'Agreement deleted',
+      invitation_sent: 'Invitation to the app sent',
+      document_reminder_sent: 'Reminder about documents sent',
+      notice_sent: 'Notice sent',
     },
   },
 };

@@ -12,6 +12,7 @@ export const audit: typeof english.audit = {
       user_created: 'ड्राइवर जोड़ा',
       user_renamed: 'नाम बदला',
       user_phone_changed: 'नंबर बदला',
+      user_loan_changed: 'लोन की जानकारी बदली',
       user_replaced: 'खाली खाता हटाया',
       staff_added: 'स्टाफ़ जोड़ा',
       sign_in_code_created: 'सर्वर पर OTP बनाया',
@@ -48,6 +49,9 @@ export const audit: typeof english.audit = {
       agreement_signed: 'एग्रीमेंट का साइन दर्ज किया',
       agreement_read: 'एग्रीमेंट देखा',
       agreement_deleted: 'एग्रीमेंट मिटाया',
+      invitation_sent: 'ऐप का लिंक भेजा',
+      document_reminder_sent: 'कागज़ात की याद दिलाई',
+      notice_sent: 'सूचना भेजी',
     },
   },
 };
