@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { HistoryPeriod, Language } from '../../contracts/enums';
+import type { BroadcastAudience } from '../../contracts/schemas/broadcasts';
 import type { PageQuery } from '../../contracts/schemas/common';
 
 export type ListKey = [filter: PageQuery];
@@ -22,6 +23,8 @@ export interface ResourceKeys {
   redemptionExports: ListKey;
   documents: ListKey | RecordKey;
   agreements: ListKey;
+  notifications: ListKey;
+  broadcastPreview: [audience: BroadcastAudience];
   queueCounts: [];
   systemStatus: [];
   auditEvents: ListKey;

@@ -5,6 +5,7 @@ export type ClientErrorCode =
   | 'UNREACHABLE'
   | 'TIMEOUT'
   | 'POSSIBLE_DUPLICATE'
+  | 'RECIPIENTS_CHANGED'
   | 'CAMERA_DENIED'
   | 'STORAGE_FAILED'
   | 'LOCAL_FILE_MISSING';

@@ -8,6 +8,7 @@ import { useOfflineData } from '../../hooks/useOfflineData';
 import { useQueueCounts } from '../../hooks/useOffice';
 import { useBackgroundProfileSync } from '../../hooks/useProfile';
 import { useVehicleCachePruning } from '../../hooks/useTelemetry';
+import { InboxSync } from '../inbox/InboxSync';
 import { Row } from '../ui/Layout';
 import { SideBar } from './SideBar';
 
@@ -32,6 +33,7 @@ function AccountNavigator(): ReactNode {
   useVehicleCachePruning();
   return (
     <Row grows gap="none" style={{ alignItems: 'stretch' }}>
+      <InboxSync />
       {isWide && <SideBar />}
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screen } }}

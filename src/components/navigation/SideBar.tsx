@@ -6,11 +6,11 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useFleetConfig } from '../../hooks/useFleetConfig';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
 import { Touchable } from '../ui/Touchable';
-import { CountBadge } from './CountBadge';
 import { useNavigationItems, type NavigationItem } from './useNavigationItems';
 
 function SideBarLink({ item }: { item: NavigationItem }): ReactNode {
@@ -27,7 +27,7 @@ function SideBarLink({ item }: { item: NavigationItem }): ReactNode {
       <AppText variant={item.isActive ? 'label' : 'small'} tone={tone} style={styles.label}>
         {item.label}
       </AppText>
-      <CountBadge item={item} />
+      <CountBadge count={item.badgeCount} tone={item.badgeTone} />
     </Touchable>
   );
 }

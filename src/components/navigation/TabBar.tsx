@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { CountBadge } from './CountBadge';
 import { useNavigationItems } from './useNavigationItems';
 
 export function TabBar(): ReactNode {
@@ -44,7 +44,7 @@ export function TabBar(): ReactNode {
           >
             {item.label}
           </AppText>
-          <CountBadge item={item} style={styles.badge} />
+          <CountBadge count={item.badgeCount} tone={item.badgeTone} style={styles.badge} />
         </Touchable>
       ))}
     </View>

@@ -1,9 +1,13 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NOTIFICATION_KINDS } from '../../../contracts/notificationKinds';
 import { useAccount } from '../../contexts/AccountContext';
+import { useInbox } from '../../hooks/useInbox';
 import { useQueueCounts } from '../../hooks/useOffice';
 import { useOutboxItems } from '../../hooks/useOutbox';
+import { getKindDefinition } from '../inbox/notificationKinds';
+import type { CountBadgeProps } from '../ui/CountBadge';
 import {
   DRIVER_TABS,
   OFFICE_TOOLS,
@@ -17,6 +21,7 @@ export interface NavigationItem extends Destination {
   label: string;
   isActive: boolean;
   badgeCount: number;
+  badgeTone: CountBadgeProps['tone'];
   openDestination(): void;
 }
 
@@ -47,11 +52,18 @@ export function useNavigationItems(): { tabs: NavigationItem[]; tools: Navigatio
     const path = resource === 'referrals' ? '/rewards' : '/documents';
     if (errorCode) badgeCounts[path] = (badgeCounts[path] ?? 0) + 1;
   }
+  const unreadCounts = useInbox().firstPage?.unreadCountByKind;
+  for (const kind of NOTIFICATION_KINDS) {
+    const { tabPath } = getKindDefinition(kind);
+    if (tabPath) badgeCounts[tabPath] = (badgeCounts[tabPath] ?? 0) + (unreadCounts?.[kind] ?? 0);
+  }
   const buildItem = (destination: Destination): NavigationItem => ({
     ...destination,
     label: t(destination.labelKey),
     isActive: isCurrent(destination),
     badgeCount: badgeCounts[destination.path] ?? 0,
+    // The staff queue is routine work.
+    badgeTone: destination === QUEUE_TAB ? 'brand' : 'danger',
     openDestination() {
       if (isCurrent(destination)) return;
       // The tab navigator ignores `dismissTo`.

@@ -16,6 +16,8 @@ export interface HeaderProps {
   title: string;
   hasBackButton: boolean;
   hasRefreshButton?: boolean;
+  /** Icon buttons beside the language button. */
+  headerActions?: ReactNode;
 }
 
 function LanguageButton(): ReactNode {
@@ -39,7 +41,12 @@ function LanguageButton(): ReactNode {
   );
 }
 
-export function Header({ title, hasBackButton, hasRefreshButton }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  hasBackButton,
+  hasRefreshButton,
+  headerActions,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -80,6 +87,7 @@ export function Header({ title, hasBackButton, hasRefreshButton }: HeaderProps):
           onPress={refreshScreen}
         />
       )}
+      {headerActions}
       <LanguageButton />
     </Row>
   );

@@ -12,6 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useUserActions } from '../../hooks/useUsers';
 import { toClientError } from '../../utils/clientError';
 import { formatPerson, formatPhone } from '../../utils/format';
+import { BroadcastButton } from './BroadcastButton';
 
 interface PhoneDialogProps {
   user: User;
@@ -67,6 +68,10 @@ export function AccountActions({ user, onDeleted }: { user: User; onDeleted(): v
   const role = user.role === 'staff' ? 'driver' : 'staff';
   return (
     <Column gap="sm">
+      <BroadcastButton
+        filter={{ userId: user.id }}
+        audienceName={formatPerson(t, user.name, user.phone)}
+      />
       <DialogButton
         variant="secondary"
         icon="create-outline"

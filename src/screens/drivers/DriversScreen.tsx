@@ -9,6 +9,7 @@ import { Chip } from '../../components/ui/Chip';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { DialogButton } from '../../components/ui/ConfirmDialog';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -16,6 +17,8 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SplitView } from '../../components/ui/SplitView';
 import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useUserActions, useUsers } from '../../hooks/useUsers';
+import { joinCaption } from '../../utils/format';
+import { BroadcastButton } from './BroadcastButton';
 import { DriverDetail } from './DriverDetail';
 
 const FILTERS = ['all', ...ONBOARDING_FILTERS, 'staff'] as const;
@@ -49,31 +52,46 @@ export function DriversScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
-  const users = useUsers({ query, ...toUserQuery(filter) });
+  const userFilter = { query, ...toUserQuery(filter) };
+  const users = useUsers(userFilter);
   const { createUser } = useUserActions();
   const { selectedId, selectItem } = useDetailSelection('/driver');
   const role = filter === 'staff' ? 'staff' : 'driver';
 
   const header = (
     <>
-      <DialogButton
-        icon="add"
-        label={t(`drivers.add.${role}`)}
-        renderDialog={(closeDialog) => (
-          <FormDialog
-            title={t(`drivers.add.${role}`)}
-            fields={{
-              name: { kind: 'name', label: t('fields.name') },
-              phone: { kind: 'phone', label: t('fields.phone'), errorCodes: ['PHONE_IN_USE'] },
-            }}
-            onSubmit={(values) => createUser({ ...values, role }).then(({ id }) => selectItem(id))}
-            onClose={closeDialog}
-          >
-            {role === 'staff' && <Notice tone="warning" message={t('driver.roleQuestion.staff')} />}
-            {role === 'staff' && <Notice message={t('drivers.promoteHint')} />}
-          </FormDialog>
-        )}
-      />
+      <Row wraps>
+        <DialogButton
+          grows
+          icon="add"
+          label={t(`drivers.add.${role}`)}
+          renderDialog={(closeDialog) => (
+            <FormDialog
+              title={t(`drivers.add.${role}`)}
+              fields={{
+                name: { kind: 'name', label: t('fields.name') },
+                phone: { kind: 'phone', label: t('fields.phone'), errorCodes: ['PHONE_IN_USE'] },
+              }}
+              onSubmit={(values) =>
+                createUser({ ...values, role }).then(({ id }) => selectItem(id))
+              }
+              onClose={closeDialog}
+            >
+              {role === 'staff' && (
+                <Notice tone="warning" message={t('driver.roleQuestion.staff')} />
+              )}
+              {role === 'staff' && <Notice message={t('drivers.promoteHint')} />}
+            </FormDialog>
+          )}
+        />
+        <BroadcastButton
+          filter={userFilter}
+          audienceName={joinCaption(
+            filter === 'all' ? !query && t('broadcast.allDrivers') : t(`drivers.filters.${filter}`),
+            query && t('broadcast.search', { query }),
+          )}
+        />
+      </Row>
       <SearchField label={t('drivers.search')} onSearch={setQuery} />
       <ChoiceGroup
         label={t('common.filter')}

@@ -11,6 +11,7 @@ export const errors = {
     TIMEOUT: 'The network is slow. Try again.',
     POSSIBLE_DUPLICATE:
       'Not sent: you sent the same earlier, and it may have been saved. Check first. To send it as a new one, press again.',
+    RECIPIENTS_CHANGED: 'Not sent: the number of people has changed. Check the new count.',
     CAMERA_DENIED: 'Allow the camera in settings to take a photo.',
     STORAGE_FAILED: 'Could not save on this phone. Free some space and try again.',
     LOCAL_FILE_MISSING: 'The file is no longer on this phone. Upload it again.',

@@ -8,6 +8,7 @@ import { fleet } from './fleet';
 import { forms } from './forms';
 import { history } from './history';
 import { imports } from './imports';
+import { inbox } from './inbox';
 import { info } from './info';
 import { outbox } from './outbox';
 import { rewards } from './rewards';
@@ -26,6 +27,7 @@ export const en = {
   ...forms,
   ...history,
   ...imports,
+  ...inbox,
   ...info,
   ...outbox,
   ...rewards,

@@ -60,19 +60,23 @@ export const info = {
     sections: {
       account: {
         title: 'What is kept about you',
-        body: "Your mobile number, name, language, documents, agreements, coins, and the name, number and city of people you refer. They stay on the fleet's own server until your account is deleted.",
+        body: "Your mobile number, name, language, documents, agreements, loan number, EMI and its due day, coins, and the name, number and city of people you refer. They stay on the fleet's own server until your account is deleted.",
       },
       vehicle: {
         title: 'What is kept about the vehicle',
-        body: 'Its latest location only, never its route. Battery readings stay for 35 days; daily totals and heat alerts for 400 days.',
+        body: 'Its latest location only, never its route. Battery readings stay for 35 days; daily totals and alerts for 400 days. When you ask for help, the office sees your name, your number and where the vehicle was, and that alert keeps the place.',
+      },
+      inbox: {
+        title: 'Your inbox',
+        body: 'Messages, and whether you have read them, are kept for 90 days. Some also come by SMS. You can switch the charging message off in Settings.',
       },
       phone: {
         title: 'What stays on your phone',
-        body: "Your phone's location is never uploaded, though the map's provider sees which area the map shows. A copy of your own data, and anything unsent, stays on the phone until you sign out.",
+        body: "Your phone's location is never uploaded, even when you ask for help, though the map's provider sees which area the map shows. A copy of your own data, and anything unsent, stays on the phone until you sign out.",
       },
       access: {
         title: 'Who can see it',
-        body: "You and the fleet's staff. Each time staff open your document, that is recorded. Files are encrypted on the way and in storage. The fleet's SMS provider receives your number to deliver codes and alerts. There is no advertising or tracking.",
+        body: "You and the fleet's staff. Each time staff open your document, that is recorded. Files are encrypted on the way and in storage. The fleet's SMS provider receives your number and the text to deliver codes, alerts and messages. There is no advertising or tracking.",
       },
       signIn: {
         title: 'Sign-in records',
@@ -93,7 +97,7 @@ export const info = {
       },
       erased: {
         title: 'What is erased',
-        body: 'Your name, number, documents, agreements, their files, the link to your vehicle, and the names and numbers in referrals by or of you.',
+        body: 'Your name, number, documents, agreements, their files, your loan details, your inbox, the link to your vehicle, and the names and numbers in referrals by or of you.',
       },
       kept: {
         title: 'What is kept',

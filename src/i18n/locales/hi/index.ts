@@ -9,6 +9,7 @@ import { fleet } from './fleet';
 import { forms } from './forms';
 import { history } from './history';
 import { imports } from './imports';
+import { inbox } from './inbox';
 import { info } from './info';
 import { outbox } from './outbox';
 import { rewards } from './rewards';
@@ -28,6 +29,7 @@ export const hi: typeof en = {
   ...forms,
   ...history,
   ...imports,
+  ...inbox,
   ...info,
   ...outbox,
   ...rewards,
