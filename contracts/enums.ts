@@ -34,7 +34,7 @@ export const REPORT_REJECTION_CODES = [
 export type ReportRejectionCode = (typeof REPORT_REJECTION_CODES)[number];
 
 /** Sorted by severity, worst first. */
-export const ALERT_KINDS = ['heat_critical', 'heat_spike'] as const;
+export const ALERT_KINDS = ['heat_critical', 'help_request', 'heat_spike'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 export const HELP_REASONS = ['breakdown', 'battery_empty', 'accident', 'theft'] as const;

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { listClippedTexts } from './support/listClippedTexts';
 import { seedTour, tourScreens } from './support/screenTour';
 
 const PERMITTED_LATIN_WORDS = /^(OTP|EMI|PDF|JPG|PNG|CSV|SMS|MB|C|English)$/;
@@ -24,20 +25,6 @@ async function listEnglishWords(page) {
   return (text.replace(SEEDED_USER_TEXT, '').match(/[A-Za-z]+/g) ?? []).filter(
     (word) => !PERMITTED_LATIN_WORDS.test(word),
   );
-}
-
-function listClippedTexts(page) {
-  return page
-    .locator('[dir="auto"]:not([aria-hidden]):not(input)')
-    .evaluateAll((elements) =>
-      elements
-        .filter(
-          (element) =>
-            element.getBoundingClientRect().right > window.innerWidth ||
-            element.scrollWidth > element.clientWidth + 1,
-        )
-        .map((element) => element.textContent),
-    );
 }
 
 for (const [language, themeMode, width, textSize] of [

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { getPastTimestamp } from '../dev/harness/testData';
 import { findButton, findRow, findText, openTab } from './support/actions';
 import { FLEET_CONFIG, test } from './support/fixtures';
+import { expectSpokenText, installVoice } from './support/speech';
 
 const MUMBAI_PHONE = {
   permissions: ['geolocation'],
@@ -27,17 +28,6 @@ async function expectCentredOn(page, markerName) {
       ),
     ).toBeLessThan(4);
   }).toPass({ timeout: 20_000 });
-}
-
-function installVoice() {
-  window.SpeechSynthesisUtterance = class {};
-  speechSynthesis.getVoices = () => [{ lang: 'en-IN', voiceURI: 'local', localService: true }];
-  speechSynthesis.speak = (utterance) => (window.spokenText = utterance.text);
-}
-
-async function expectSpokenText(page, pattern) {
-  await findButton(page, 'Read aloud').click();
-  await expect.poll(() => page.evaluate(() => window.spokenText ?? '')).toMatch(pattern);
 }
 
 const readStoredCache = (page) =>
@@ -84,7 +74,7 @@ test('each card has its own age by the server clock, and the pull gesture refres
     ['touchmove', 250],
     ['touchend', 250],
   ]) {
-    await page.getByRole('heading', { level: 2 }).dispatchEvent(type, {
+    await page.getByRole('heading', { name: vehicle.registrationNo }).dispatchEvent(type, {
       touches: [{ identifier: 0, clientY }],
       changedTouches: [{ identifier: 0, clientY }],
     });
@@ -208,6 +198,7 @@ test('telemetry in the shape that 1.0.0 cached renders without a voltage', async
   delete telemetry.packVoltage;
   delete telemetry.measuredAt.packVoltage;
   delete telemetry.todayDistanceKm;
+  delete telemetry.safeRangeKm;
   const page = await openApp(driver, 'settings');
   await page.route('**/telemetry', (route) => route.fulfill({ json: telemetry }));
   await openTab(page, 'Home');

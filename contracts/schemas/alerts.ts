@@ -5,8 +5,9 @@ import { Id, Nullable, PageQuery, StringEnum, Timestamp } from './common';
 export const Alert = Type.Object({
   id: Id,
   kind: StringEnum(ALERT_KINDS),
-  vehicleId: Id,
-  registrationNo: Type.String(),
+  /** Null for the help request of a driver without a vehicle. */
+  vehicleId: Nullable(Id),
+  registrationNo: Nullable(Type.String()),
   /** The vehicle's driver at `raisedAt`. */
   driverName: Nullable(Type.String()),
   driverPhone: Nullable(Type.String()),
@@ -15,6 +16,12 @@ export const Alert = Type.Object({
   tempC: Nullable(Type.Number()),
   currentTempC: Nullable(Type.Number()),
   currentTempAt: Nullable(Timestamp),
+  /** These five belong to a help request. The position is the vehicle's at `lastRequestedAt`. */
+  reason: Nullable(StringEnum(HELP_REASONS)),
+  lastRequestedAt: Nullable(Timestamp),
+  lat: Nullable(Type.Number()),
+  lng: Nullable(Type.Number()),
+  fixAt: Nullable(Timestamp),
   status: StringEnum(ALERT_STATUSES),
   acknowledgedAt: Nullable(Timestamp),
   acknowledgedByName: Nullable(Type.String()),

@@ -10,3 +10,7 @@ export const useConnection = create<ConnectionState>(() => ({
   hasNetwork: true,
   isServerReachable: true,
 }));
+
+export function useIsOffline(): boolean {
+  return useConnection((state) => !state.hasNetwork || !state.isServerReachable);
+}

@@ -21,6 +21,7 @@ export const solidColors = {
   warning: '#d97706',
   danger: '#dc2626',
   onSolid: '#ffffff',
+  bolt: '#fde047',
   brandOutline: 'rgba(94, 97, 238, 0.25)',
   scrim: 'rgba(10, 11, 20, 0.6)',
 } as const;

@@ -1,14 +1,19 @@
 import type { TFunction } from 'i18next';
+import { getDayStartMs } from '../../contracts/calendar';
 import type { Telemetry } from '../../contracts/schemas/telemetry';
 import {
   getDisplayValue,
   getTemperatureLevel,
-  isLowCharge,
   isStale,
   type Metric,
   type TemperatureLevel,
 } from '../../contracts/telemetryRules';
 import { formatAge, formatDuration, formatNumber } from './format';
+
+const LOW_GAUGE_PCT = 30;
+const CRITICAL_GAUGE_PCT = 15;
+
+export type ChargeLevel = 'normal' | 'low' | 'critical';
 
 export interface MetricReading {
   value: number | null;
@@ -48,16 +53,34 @@ export function getHeatLevel({
   return isTempOverRange ? 'critical' : getTemperatureLevel(getDisplayValue('tempC', tempC) ?? 0);
 }
 
-export function getChargeState(telemetry: Telemetry, nowMs: number): 'charging' | 'low' | 'normal' {
-  const charge = readMetric(telemetry, 'socPct', nowMs);
-  if (telemetry.isCharging && !charge.isStale) return 'charging';
-  return charge.value !== null && isLowCharge(charge.value) ? 'low' : 'normal';
+export function getChargeLevel({ socPct }: Telemetry): ChargeLevel {
+  const value = getDisplayValue('socPct', socPct);
+  if (value === null || value > LOW_GAUGE_PCT) return 'normal';
+  return value > CRITICAL_GAUGE_PCT ? 'low' : 'critical';
 }
 
-export function describeRange(t: TFunction, { estimatedRangeKm }: Telemetry): string | null {
-  return estimatedRangeKm === null
-    ? null
-    : t('home.range', { km: formatNumber(Math.round(estimatedRangeKm)) });
+export function getChargeState(telemetry: Telemetry, nowMs: number): ChargeLevel | 'charging' {
+  const isCharging = telemetry.isCharging && !readMetric(telemetry, 'socPct', nowMs).isStale;
+  return isCharging ? 'charging' : getChargeLevel(telemetry);
+}
+
+/** A cache written by 1.0.0 lacks `safeRangeKm`. */
+function getSafeRangeKm({ safeRangeKm }: Telemetry): number | null {
+  return safeRangeKm ?? null;
+}
+
+export function describeRange(t: TFunction, telemetry: Telemetry): string | null {
+  const rangeKm = getSafeRangeKm(telemetry);
+  return rangeKm === null ? null : t('home.range', { km: formatNumber(rangeKm) });
+}
+
+/** Returns null without a report of today, so that a cached distance never outlives its day. */
+export function getTodayDistanceKm(
+  { todayDistanceKm, receivedAt }: Telemetry,
+  nowMs: number,
+): number | null {
+  const hasReportedToday = receivedAt !== null && Date.parse(receivedAt) >= getDayStartMs(nowMs);
+  return hasReportedToday ? getDisplayValue('odometerKm', todayDistanceKm ?? null) : null;
 }
 
 export function describeCharging(
@@ -70,7 +93,7 @@ export function describeCharging(
   return t('home.chargingUntilFull', { duration });
 }
 
-/** The text that Home reads aloud: the age of old values first, then any warning, charge and range. */
+/** The text that Home reads aloud: the age of old values first, then any warning, charge and distances. */
 export function buildSpokenSummary(t: TFunction, telemetry: Telemetry, nowMs: number): string {
   const charge = readMetric(telemetry, 'socPct', nowMs);
   const temperature = readMetric(telemetry, 'tempC', nowMs);
@@ -79,6 +102,9 @@ export function buildSpokenSummary(t: TFunction, telemetry: Telemetry, nowMs: nu
     (reading) => reading.isStale,
   )?.measuredAt;
   const level = getHeatLevel(telemetry);
+  const chargeState = getChargeState(telemetry, nowMs);
+  const rangeKm = getSafeRangeKm(telemetry);
+  const todayKm = getTodayDistanceKm(telemetry, nowMs);
   const sentences = [
     staleSince && t('speech.stale', { age: formatAge(t, staleSince, nowMs) }),
     level !== 'normal' && t(`home.heatAdvice.${level}`),
@@ -88,9 +114,11 @@ export function buildSpokenSummary(t: TFunction, telemetry: Telemetry, nowMs: nu
     charge.value === null &&
       voltage.value !== null &&
       t('speech.voltage', { volts: formatNumber(voltage.value) }),
-    telemetry.estimatedRangeKm !== null &&
-      t('speech.range', { km: Math.round(telemetry.estimatedRangeKm) }),
-    getChargeState(telemetry, nowMs) === 'low' && t('home.lowCharge'),
+    rangeKm !== null && t('speech.range', { km: rangeKm }),
+    chargeState === 'charging'
+      ? t('speech.sentence', { text: t(charge.value === 100 ? 'home.full' : 'home.charging') })
+      : chargeState !== 'normal' && t(`home.chargeAdvice.${chargeState}`),
+    todayKm !== null && t('speech.today', { km: todayKm }),
   ];
   return sentences.filter(Boolean).join(' ');
 }

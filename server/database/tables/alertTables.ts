@@ -1,13 +1,19 @@
 import type { GeneratedAlways } from 'kysely';
-import type { AlertKind } from '../../../contracts/enums';
+import type { AlertKind, HelpReason } from '../../../contracts/enums';
 import type { SequencedRow } from './sequencedRow';
 
 export interface AlertTables {
   alerts: SequencedRow & {
     kind: AlertKind;
-    vehicleId: string;
+    vehicleId: string | null;
     driverId: string | null;
     tempC: number | null;
+    helpReason: HelpReason | null;
+    lat: number | null;
+    lng: number | null;
+    fixAt: string | null;
+    lastRequestedAt: string | null;
+    lastAnnouncedAt: string | null;
     raisedAt: string;
     acknowledgedBy: string | null;
     acknowledgedAt: string | null;

@@ -2,19 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useFleetConfig } from '../../hooks/useFleetConfig';
+import type { ButtonProps } from '../ui/Button';
 import { TaskButton } from '../ui/TaskButton';
 
-export function CallButton({
-  phone,
-  label,
-}: {
+interface CallOfficeButtonProps {
+  variant?: ButtonProps['variant'];
+}
+
+interface CallButtonProps extends CallOfficeButtonProps {
   phone: string | null | undefined;
   label?: string;
-}): ReactNode {
+}
+
+export function CallButton({ phone, label, variant = 'secondary' }: CallButtonProps): ReactNode {
   const { t } = useTranslation();
   return phone ? (
     <TaskButton
-      variant="secondary"
+      variant={variant}
       icon="call-outline"
       label={label ?? t('common.call')}
       onPress={() => Linking.openURL(`tel:${phone}`)}
@@ -22,7 +26,13 @@ export function CallButton({
   ) : null;
 }
 
-export function CallOfficeButton(): ReactNode {
+export function CallOfficeButton({ variant }: CallOfficeButtonProps): ReactNode {
   const { t } = useTranslation();
-  return <CallButton phone={useFleetConfig().officePhone} label={t('common.callOffice')} />;
+  return (
+    <CallButton
+      variant={variant}
+      phone={useFleetConfig().officePhone}
+      label={t('common.callOffice')}
+    />
+  );
 }

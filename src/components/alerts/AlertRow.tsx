@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import type { SmsStatus } from '../../../contracts/enums';
 import type { Alert } from '../../../contracts/schemas/alerts';
+import { useDevice } from '../../contexts/DeviceContext';
 import { useAlertActions } from '../../hooks/useAlerts';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatAge, formatDate, formatPhone, joinCaption } from '../../utils/format';
@@ -30,22 +32,27 @@ function SmsStatusChip({ alert: { smsStatus } }: AlertProps): ReactNode {
 }
 
 interface OpenAlertRowProps extends AlertProps {
-  onPress?(): void;
+  onSelect?(vehicleId: string): void;
 }
 
-export function OpenAlertRow({ alert, onPress }: OpenAlertRowProps): ReactNode {
+export function OpenAlertRow({ alert, onSelect }: OpenAlertRowProps): ReactNode {
   const { t } = useTranslation();
   const nowMs = useServerTime();
+  const { getMapsAppUrl } = useDevice();
+  const { vehicleId, lat, lng, lastRequestedAt } = alert;
   const { acknowledgeAlert } = useAlertActions();
   const { icon, describeAlert, CurrentValueChip } = ALERT_KIND_DEFINITIONS[alert.kind];
   return (
     <ListRow
       icon={icon}
       tone="danger"
-      title={alert.registrationNo}
+      title={alert.registrationNo ?? t('map.noVehicle')}
       caption={joinCaption(
         alert.driverName || formatPhone(alert.driverPhone),
         formatAge(t, alert.raisedAt, nowMs),
+        lastRequestedAt &&
+          lastRequestedAt !== alert.raisedAt &&
+          t('alerts.repeated', { age: formatAge(t, lastRequestedAt, nowMs) }),
       )}
       chips={
         <>
@@ -54,10 +61,19 @@ export function OpenAlertRow({ alert, onPress }: OpenAlertRowProps): ReactNode {
           <SmsStatusChip alert={alert} />
         </>
       }
-      onPress={onPress}
+      onPress={onSelect && vehicleId ? () => onSelect(vehicleId) : undefined}
     >
       <Row wraps>
         <CallButton phone={alert.driverPhone} />
+        {lat !== null && lng !== null && (
+          <TaskButton
+            isIconOnly
+            variant="secondary"
+            icon="navigate-outline"
+            label={t('alerts.openPosition')}
+            onPress={() => Linking.openURL(getMapsAppUrl({ lat, lng }))}
+          />
+        )}
         <TaskButton
           grows
           variant="danger"

@@ -5,6 +5,7 @@ import type { Alert } from '../../../contracts/schemas/alerts';
 import { formatTemperature } from '../../utils/format';
 import type { IconName } from '../ui/Icon';
 import { CurrentTemperatureChip, type CurrentValueChipProps } from './CurrentTemperatureChip';
+import { PositionChip } from './PositionChip';
 
 interface AlertKindDefinition {
   icon: IconName;
@@ -21,5 +22,11 @@ const HEAT_ALERT: Omit<AlertKindDefinition, 'icon'> = {
 
 export const ALERT_KIND_DEFINITIONS: Record<AlertKind, AlertKindDefinition> = {
   heat_critical: { ...HEAT_ALERT, icon: 'flame-outline' },
+  help_request: {
+    icon: 'hand-left-outline',
+    describeAlert: (t, { reason }) =>
+      t('alerts.kinds.help_request', { value: reason && t(`help.reasons.${reason}`) }),
+    CurrentValueChip: PositionChip,
+  },
   heat_spike: { ...HEAT_ALERT, icon: 'trending-up-outline' },
 };

@@ -8,6 +8,7 @@ import { formatNumber, MISSING_VALUE } from '../../utils/format';
 import {
   describeCharging,
   describeRange,
+  getChargeLevel,
   getChargeState,
   readMetric,
   readVoltage,
@@ -15,12 +16,14 @@ import {
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import type { TelemetryCardProps } from './MetricCard';
 import { ReadingAge } from './ReadingAge';
 
-const STATE_TONES = { charging: 'success', low: 'warning', normal: 'brand' } as const;
+const LEVEL_TONES = { normal: 'success', low: 'warning', critical: 'danger' } as const;
+const ADVICE_ICONS = { low: 'battery-half-outline', critical: 'battery-dead-outline' } as const;
 
 interface BatteryGaugeProps {
   socPct: number;
@@ -51,6 +54,8 @@ export function ChargeCard({ telemetry, nowMs, onPress }: TelemetryCardProps): R
   const hasSecondaryVoltage =
     charge.value !== null && voltage.value !== null && (charge.isStale || !voltage.isStale);
   const state = getChargeState(telemetry, nowMs);
+  const levelTone = LEVEL_TONES[getChargeLevel(telemetry)];
+  const tone = charge.isStale ? 'neutral' : levelTone;
   const range = describeRange(t, telemetry);
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -70,15 +75,12 @@ export function ChargeCard({ telemetry, nowMs, onPress }: TelemetryCardProps): R
           <AppText variant="display">
             {charge.value === null ? MISSING_VALUE : `${charge.value}%`}
           </AppText>
-          <BatteryGauge
-            socPct={charge.value ?? 0}
-            tone={charge.isStale ? 'neutral' : STATE_TONES[state]}
-          />
+          <BatteryGauge socPct={charge.value ?? 0} tone={tone} />
         </Row>
       )}
       <Row wraps gap="xs" style={styles.spacedRow}>
         {range !== null && (
-          <AppText variant="title" tone={charge.isStale ? 'neutral' : 'brand'}>
+          <AppText variant="title" tone={tone}>
             {range}
           </AppText>
         )}
@@ -87,8 +89,13 @@ export function ChargeCard({ telemetry, nowMs, onPress }: TelemetryCardProps): R
       {state === 'charging' && (
         <Chip tone="success" icon="flash-outline" label={describeCharging(t, telemetry)} />
       )}
-      {state === 'low' && (
-        <Chip tone="warning" icon="battery-dead-outline" label={t('home.lowCharge')} />
+      {(state === 'low' || state === 'critical') && (
+        <Row>
+          <Icon name={ADVICE_ICONS[state]} tone={levelTone} />
+          <AppText variant="label" tone={levelTone}>
+            {t(`home.chargeAdvice.${state}`)}
+          </AppText>
+        </Row>
       )}
     </Card>
   );

@@ -6,13 +6,12 @@ import type { Telemetry } from '../../../contracts/schemas/telemetry';
 import type { Metric } from '../../../contracts/telemetryRules';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatAge, joinCaption } from '../../utils/format';
-import { buildSpokenSummary, getHeatLevel, readMetric } from '../../utils/telemetrySummary';
-import { AppText } from '../ui/AppText';
+import { getHeatLevel, readMetric } from '../../utils/telemetrySummary';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { SpeakButton } from '../ui/SpeakButton';
 import { ChargeCard } from './ChargeCard';
 import { MetricCard, type TelemetryCardProps } from './MetricCard';
+import { TodayCard } from './TodayCard';
 
 const CARD_ROWS = [
   ['tempC', 'sohPct'],
@@ -26,27 +25,23 @@ const METRIC_PERIODS: Record<Metric, HistoryPeriod> = {
   sohPct: 'year',
 };
 
-export function TelemetryCards({ telemetry }: { telemetry: Telemetry }): ReactNode {
+interface TelemetryCardsProps {
+  telemetry: Telemetry;
+}
+
+export function TelemetryCards({ telemetry }: TelemetryCardsProps): ReactNode {
   const { t } = useTranslation();
   const nowMs = useServerTime();
   const { measuredAt, isStale } = readMetric(telemetry, 'tempC', nowMs);
   const level = getHeatLevel(telemetry);
-  const getCardProps = (metric: Metric): TelemetryCardProps => ({
+  const getCardProps = (metric: Metric, period = METRIC_PERIODS[metric]): TelemetryCardProps => ({
     telemetry,
     nowMs,
     onPress: () =>
-      router.navigate(
-        `/history/${telemetry.vehicleId}?period=${METRIC_PERIODS[metric]}&metric=${metric}`,
-      ),
+      router.navigate(`/history/${telemetry.vehicleId}?period=${period}&metric=${metric}`),
   });
   return (
     <Column gap="sm">
-      <Row>
-        <AppText variant="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
-          {telemetry.registrationNo}
-        </AppText>
-        <SpeakButton isIconOnly text={buildSpokenSummary(t, telemetry, nowMs)} />
-      </Row>
       {level !== 'normal' && (
         <Notice
           tone={level === 'critical' ? 'danger' : 'warning'}
@@ -64,6 +59,7 @@ export function TelemetryCards({ telemetry }: { telemetry: Telemetry }): ReactNo
           ))}
         </Row>
       ))}
+      <TodayCard {...getCardProps('odometerKm', 'week')} />
     </Column>
   );
 }

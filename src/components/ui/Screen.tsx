@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
 import { endAttempt } from '../../stores/attemptStore';
-import { useConnection } from '../../stores/connectionStore';
+import { useIsOffline } from '../../stores/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { DialogHost } from './DialogHost';
@@ -29,8 +29,7 @@ export function Screen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isOffline =
-    useConnection((state) => !state.hasNetwork || !state.isServerReachable) || hasFailedPoll;
+  const isOffline = useIsOffline() || hasFailedPoll;
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? () => endAttempt('screen') : undefined), [isFocused]);
   // An inactive tab stays mounted; hiding it keeps it out of the keyboard's focus order.

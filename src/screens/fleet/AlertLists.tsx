@@ -21,11 +21,7 @@ export function OpenAlertList({ vehicleId, onSelect }: OpenAlertListProps): Reac
   return (
     <Column gap="sm">
       {query.data.map((alert) => (
-        <OpenAlertRow
-          key={alert.id}
-          alert={alert}
-          onPress={onSelect && (() => onSelect(alert.vehicleId))}
-        />
+        <OpenAlertRow key={alert.id} alert={alert} onSelect={onSelect} />
       ))}
       <MoreButton query={query} />
       {shiftGuard}

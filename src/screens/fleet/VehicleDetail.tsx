@@ -125,6 +125,9 @@ export function VehicleDetail({
       <QueryView query={useVehicle(vehicleId)}>
         {(vehicle) => (
           <>
+            <AppText variant="heading" role="heading" aria-level={2}>
+              {vehicle.registrationNo}
+            </AppText>
             <QueryView query={telemetryQuery}>
               {(telemetry) => <TelemetryCards telemetry={telemetry} />}
             </QueryView>

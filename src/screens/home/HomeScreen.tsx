@@ -1,20 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../../contracts/calendar';
 import { CallOfficeButton } from '../../components/account/CallButton';
 import { DeletionNotice } from '../../components/account/DeletionNotice';
 import { InstallPrompt } from '../../components/account/InstallNotices';
 import { NameDialog } from '../../components/account/NameDialog';
+import { HelpStatusNotice } from '../../components/help/HelpStatusNotice';
+import { InboxButton } from '../../components/inbox/InboxButton';
 import { TelemetryCards } from '../../components/telemetry/TelemetryCards';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
 import { DialogButton } from '../../components/ui/ConfirmDialog';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
+import { Logo } from '../../components/ui/Logo';
 import { Notice } from '../../components/ui/Notice';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useAccount } from '../../contexts/AccountContext';
+import { useDriverRecords } from '../../hooks/useDriverRecords';
+import { useHelpRequests } from '../../hooks/useHelpRequests';
 import { useProfileActions } from '../../hooks/useProfile';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useOwnTelemetry } from '../../hooks/useTelemetry';
+import { listDriverTasks } from '../../utils/driverTasks';
+import { HomeHeading } from './HomeHeading';
+import { OnboardingSteps } from './OnboardingSteps';
+import { TaskSection } from './TaskSection';
 
 const BATTERY_FIELDS = ['socPct', 'tempC', 'packVoltage'] as const;
 
@@ -23,9 +36,20 @@ export function HomeScreen(): ReactNode {
   const { user } = useAccount();
   const { query } = useOwnTelemetry();
   const { updateProfile } = useProfileActions();
+  const records = useDriverRecords();
+  const tasks = listDriverTasks(records, useServerTime(MINUTE_MS));
+  const [helpRequest] = useHelpRequests({ isPolled: false });
   return (
-    <Screen kind="tab" title={t('home.title')} hasRefreshButton hasFailedPoll={query.isError}>
+    <Screen
+      kind="tab"
+      title={t('home.title')}
+      hasRefreshButton
+      headerActions={<InboxButton />}
+      hasFailedPoll={query.isError}
+    >
       <ScrollBody>
+        <HomeHeading telemetry={query.data} helpRequest={helpRequest} tasks={tasks} />
+        {helpRequest && <HelpStatusNotice request={helpRequest} />}
         <DeletionNotice />
         {query.data && !BATTERY_FIELDS.some((field) => query.data.measuredAt[field]) && (
           <Notice tone="neutral" icon="radio-outline" message={t('home.neverReported')}>
@@ -37,10 +61,18 @@ export function HomeScreen(): ReactNode {
             {(telemetry) => <TelemetryCards telemetry={telemetry} />}
           </QueryView>
         ) : (
-          <EmptyState icon="link-outline" title={t('home.noVehicle')}>
-            <CallOfficeButton />
-          </EmptyState>
+          <>
+            <Card>
+              <Row gap="md">
+                <Logo size={56} />
+                <AppText variant="strong">{t('home.noVehicle')}</AppText>
+              </Row>
+              <CallOfficeButton />
+            </Card>
+            <OnboardingSteps records={records} />
+          </>
         )}
+        <TaskSection tasks={tasks} />
         {user.name === '' && (
           <ListRow icon="person-outline" title={t('home.askName')} caption={t('home.askNameHint')}>
             <DialogButton

@@ -1,4 +1,10 @@
-import type { Alert, AlertQuery } from '../../../contracts/schemas/alerts';
+import type { HelpReason } from '../../../contracts/enums';
+import type {
+  Alert,
+  AlertQuery,
+  HelpRequest,
+  HelpRequestList,
+} from '../../../contracts/schemas/alerts';
 import type { Page } from '../../../contracts/schemas/common';
 import type { HttpClient } from './httpClient';
 
@@ -8,4 +14,12 @@ export function fetchAlerts(http: HttpClient, query: AlertQuery): Promise<Page<A
 
 export function acknowledgeAlert(http: HttpClient, alertId: string): Promise<void> {
   return http.post(`/alerts/${alertId}/acknowledge`);
+}
+
+export function fetchHelpRequests(http: HttpClient): Promise<HelpRequestList> {
+  return http.get('/help-requests');
+}
+
+export function requestHelp(http: HttpClient, reason: HelpReason): Promise<HelpRequest> {
+  return http.post('/help-requests', { reason });
 }

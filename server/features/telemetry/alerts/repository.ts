@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
 import Type from 'typebox';
 import { DAY_MS, toTimestamp } from '../../../../contracts/calendar';
-import { ALERT_KINDS, type AlertKind, type AlertStatus } from '../../../../contracts/enums';
+import {
+  ALERT_KINDS,
+  type AlertKind,
+  type AlertStatus,
+  type HelpReason,
+} from '../../../../contracts/enums';
 import { DEFAULT_PAGE_SIZE } from '../../../../contracts/limits';
 import type { Alert, AlertQuery } from '../../../../contracts/schemas/alerts';
 import type { Page } from '../../../../contracts/schemas/common';
@@ -17,16 +22,19 @@ import {
 const RETENTION_MS = 400 * DAY_MS;
 const OpenAlertCursor = Type.Tuple([Type.Enum(ALERT_KINDS), Type.Number(), CursorInteger]);
 
+/** The kinds that a vehicle's reports raise. */
+export type VehicleAlertKind = Exclude<AlertKind, 'help_request'>;
+
 export interface AlertEvent {
   vehicleId: string;
-  kind: AlertKind;
+  kind: VehicleAlertKind;
   atMs: number;
   tempC?: number;
 }
 
 export interface RaisedAlert {
   id: string;
-  kind: AlertKind;
+  kind: VehicleAlertKind;
   driverId: string | null;
   registrationNo: string;
   tempC: number | null;
@@ -55,13 +63,14 @@ export async function insertAlerts(
 function selectAlerts(executor: Executor, status: AlertStatus, vehicleId: string | undefined) {
   const query = executor
     .selectFrom('alerts')
-    .innerJoin('vehicles', 'vehicles.id', 'alerts.vehicleId')
+    .leftJoin('vehicles', 'vehicles.id', 'alerts.vehicleId')
     .leftJoin('telemetrySnapshots as snapshot', 'snapshot.vehicleId', 'alerts.vehicleId')
     .leftJoin('users as driver', 'driver.id', 'alerts.driverId')
     .leftJoin('users as acknowledger', 'acknowledger.id', 'alerts.acknowledgedBy')
     .selectAll('alerts')
     .select([
       'vehicles.registrationNo',
+      'alerts.helpReason as reason',
       'driver.phone as driverPhone',
       'snapshot.tempC as currentTempC',
       sql<string | null>`to_timestamp(snapshot.temp_at_ms / 1000::float8)`.as('currentTempAt'),
@@ -97,20 +106,27 @@ async function listOpenAlerts(
   return buildPage(rows, limit, (row) => [row.kind, row.severity, row.sequenceNo]);
 }
 
-/** Lists open alerts by kind, then hottest, then newest first; acknowledged ones newest first. */
+/** Lists open alerts by kind, then severity, then newest first; acknowledged ones newest first. */
 export function listAlerts(executor: Executor, query: AlertQuery): Promise<Page<Alert>> {
   return query.status === 'acknowledged'
     ? fetchSequencePage(selectAlerts(executor, 'acknowledged', query.vehicleId), 'alerts', query)
     : listOpenAlerts(executor, query);
 }
 
+interface LockedAlert {
+  vehicleId: string | null;
+  driverId: string | null;
+  helpReason: HelpReason | null;
+  acknowledgedAt: string | null;
+}
+
 export function lockAlert(
   transaction: Executor,
   alertId: string,
-): Promise<{ vehicleId: string; acknowledgedAt: string | null } | undefined> {
+): Promise<LockedAlert | undefined> {
   return transaction
     .selectFrom('alerts')
-    .select(['vehicleId', 'acknowledgedAt'])
+    .select(['vehicleId', 'driverId', 'helpReason', 'acknowledgedAt'])
     .where('id', '=', alertId)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -136,15 +152,25 @@ export async function deleteExpiredAlerts(executor: Executor, nowMs: number): Pr
     .execute();
 }
 
-/** Deletes the alerts raised from `fromMs` on, and returns their ids. */
+/**
+ * Deletes the alerts that reports raised from `fromMs` on, and returns their ids. A help request
+ * came from the driver, so it loses only its position.
+ */
 export async function deleteVehicleAlerts(
   transaction: Executor,
   vehicleId: string,
   fromMs: number,
 ): Promise<string[]> {
+  await transaction
+    .updateTable('alerts')
+    .set({ lat: null, lng: null, fixAt: null })
+    .where('vehicleId', '=', vehicleId)
+    .where('lastRequestedAt', '>=', toTimestamp(fromMs))
+    .execute();
   const alerts = await transaction
     .deleteFrom('alerts')
     .where('vehicleId', '=', vehicleId)
+    .where('kind', '!=', 'help_request')
     .where('raisedAt', '>=', toTimestamp(fromMs))
     .returning('id')
     .execute();

@@ -1,7 +1,15 @@
 import { IdParams, NoContent, PageOf } from '../../../../contracts/schemas/common';
-import { Alert, AlertQuery } from '../../../../contracts/schemas/alerts';
+import {
+  Alert,
+  AlertQuery,
+  HelpRequest,
+  HelpRequestCreation,
+  HelpRequestList,
+} from '../../../../contracts/schemas/alerts';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Api } from '../../../http/api';
+import { listHelpRequests } from './helpRepository';
+import { requestHelp } from './helpService';
 import { listAlerts } from './repository';
 import { acknowledgeAlert } from './service';
 
@@ -33,5 +41,31 @@ export function registerAlertRoutes(api: Api, dependencies: Dependencies): void 
       await acknowledgeAlert(dependencies, actor, params.id);
       return reply.code(204).send(null);
     },
+  );
+
+  api.post(
+    '/help-requests',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Ask the office for help, or join the open request of the same reason',
+        body: HelpRequestCreation,
+        response: { 201: HelpRequest },
+      },
+    },
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await requestHelp(dependencies, actor, body.reason)),
+  );
+
+  api.get(
+    '/help-requests',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: "List the caller's latest help requests, newest first",
+        response: { 200: HelpRequestList },
+      },
+    },
+    async ({ actor }) => ({ items: await listHelpRequests(dependencies.database, actor.id) }),
   );
 }

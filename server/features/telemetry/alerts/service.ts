@@ -1,14 +1,36 @@
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
+import { notifyUsers, type NewNotification } from '../../../common/notifications/notifyUsers';
 import { enqueueSms } from '../../../common/notifications/smsOutbox';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Executor } from '../../../database/database';
 import type { Actor } from '../../../utils/authorization';
 import { requireFound } from '../../../utils/errors';
 import { buildAlertMessages } from './alertMessages';
-import { insertAlerts, lockAlert, markAcknowledged, type AlertEvent } from './repository';
+import {
+  insertAlerts,
+  lockAlert,
+  markAcknowledged,
+  type AlertEvent,
+  type RaisedAlert,
+} from './repository';
 
-/** Stores an alert for each of `events` and queues its messages, which fixes their recipients. */
+function buildDriverNotifications(alerts: RaisedAlert[]): NewNotification[] {
+  return alerts.flatMap(({ id, kind, driverId, registrationNo, tempC }) =>
+    driverId
+      ? [
+          {
+            userId: driverId,
+            kind,
+            recordId: id,
+            values: { registrationNo, tempC: tempC ?? undefined },
+          },
+        ]
+      : [],
+  );
+}
+
+/** Stores an alert for each of `events` with its messages and notification, which fixes their recipients. */
 export async function raiseAlerts(
   transaction: Executor,
   { config, clock }: Dependencies,
@@ -17,6 +39,7 @@ export async function raiseAlerts(
   const alerts = await insertAlerts(transaction, events);
   const messages = alerts.flatMap((alert) => buildAlertMessages(alert, config.alertPhones));
   await enqueueSms(transaction, messages, clock.now());
+  await notifyUsers(transaction, { config, clock }, buildDriverNotifications(alerts));
 }
 
 /** A repeat keeps the first acknowledgement. */
@@ -26,12 +49,23 @@ export function acknowledgeAlert(
   alertId: string,
 ): Promise<void> {
   return runChange(dependencies, actor, async (transaction) => {
-    const { vehicleId, acknowledgedAt } = requireFound(await lockAlert(transaction, alertId));
+    const { vehicleId, driverId, helpReason, acknowledgedAt } = requireFound(
+      await lockAlert(transaction, alertId),
+    );
     if (acknowledgedAt) return assertRepeatAllowed(actor);
     await markAcknowledged(transaction, alertId, actor.id, dependencies.clock.now());
+    const requesterId = helpReason && driverId;
     await recordAuditEvents(transaction, actor.id, 'alert_acknowledged', {
       vehicleId,
+      userId: requesterId,
       recordId: alertId,
     });
+    if (requesterId)
+      await notifyUsers(transaction, dependencies, {
+        userId: requesterId,
+        kind: 'help_acknowledged',
+        recordId: alertId,
+        values: {},
+      });
   });
 }

@@ -21,7 +21,12 @@ export const vehicle = {
     charging: 'Charging',
     full: 'Fully charged',
     chargingUntilFull: 'Charging · full in about {{duration}}',
-    lowCharge: 'Low charge. Charge soon.',
+    chargeAdvice: {
+      low: 'Low charge. Charge soon.',
+      critical: 'Almost empty. Charge now.',
+    },
+    today: 'Driven today',
+    openWeek: 'See the week',
     heatLevel: {
       warning: 'Hot',
       critical: 'Very hot',
@@ -40,6 +45,52 @@ export const vehicle = {
     voltage: 'Battery voltage is {{volts}} volts.',
     chargeUnknown: 'Battery charge is not known.',
     range: 'About {{km}} kilometres left.',
+    today: 'Driven today: {{km}} kilometres.',
+    sentence: '{{text}}.',
+  },
+  tasks: {
+    title: 'Things to do',
+    documents: {
+      rejected: 'Send again: {{name}}',
+      front_missing: 'Send the front: {{name}}',
+      missing: 'Send: {{name}}',
+    },
+    agreement: 'Sign your agreement',
+    instalment: '{{amount}} to pay by {{date}}',
+  },
+  vehicleSteps: {
+    title: 'Steps to your vehicle',
+    documents: 'Get your papers approved',
+    agreement: 'Sign the agreement',
+    vehicle: 'Collect it from the office',
+    agreementStatus: {
+      pending: 'The office will prepare it',
+      sent: 'Ready to sign',
+      signed: 'Signing is done',
+    },
+  },
+  help: {
+    title: 'Help',
+    callEmergency: 'Emergency: call {{phone}}',
+    instruction: 'Or tap a picture to tell the office.',
+    offline: 'Without internet no message can be sent. Please call.',
+    positionHint: "The office gets your vehicle's location, never your phone's.",
+    sent: 'Sent to the office',
+    failed: 'The office may not have got it. Please call.',
+    reasons: {
+      breakdown: 'Breakdown',
+      battery_empty: 'Battery empty',
+      accident: 'Accident',
+      theft: 'Theft',
+    },
+    status: {
+      open: '{{reason}}: waiting for the office.',
+      acknowledged: '{{reason}}: the office has seen it.',
+    },
+    shortStatus: {
+      open: 'Sent',
+      acknowledged: 'Office has seen it',
+    },
   },
   map: {
     title: 'Map',

@@ -4,11 +4,15 @@ export const alerts: typeof english.alerts = {
   alerts: {
     kinds: {
       heat_critical: 'गर्मी का अलर्ट: {{value}}',
+      help_request: 'मदद चाहिए: {{value}}',
       heat_spike: 'तेज़ी से गर्म: {{value}}',
     },
     currentValue: 'अब {{value}}',
     lastValue: 'आखिरी बार {{value}}',
     noReading: 'सेंसर अब कुछ नहीं बता रहा',
+    position: 'लोकेशन: {{age}}',
+    openPosition: 'यह लोकेशन मैप ऐप में खोलें',
+    repeated: '{{age}} फिर माँगी',
     sms: {
       queued: 'SMS जाना बाकी',
       sent: 'SMS चला गया',

@@ -22,7 +22,12 @@ export const vehicle: typeof english.vehicle = {
     charging: 'चार्ज हो रही है',
     full: 'पूरी चार्ज हो गई',
     chargingUntilFull: 'चार्ज हो रही है · लगभग {{duration}} में फ़ुल',
-    lowCharge: 'चार्ज कम है। जल्दी चार्ज करें।',
+    chargeAdvice: {
+      low: 'चार्ज कम है। जल्दी चार्ज करें।',
+      critical: 'बहुत कम है। अभी चार्ज करें।',
+    },
+    today: 'आज चली',
+    openWeek: 'हफ़्ता देखें',
     heatLevel: {
       warning: 'गर्म',
       critical: 'बहुत गर्म',
@@ -41,6 +46,52 @@ export const vehicle: typeof english.vehicle = {
     voltage: 'बैटरी में {{volts}} वोल्ट हैं।',
     chargeUnknown: 'बैटरी चार्ज का पता नहीं है।',
     range: 'गाड़ी लगभग {{km}} किलोमीटर और चलेगी।',
+    today: 'गाड़ी आज {{km}} किलोमीटर चली।',
+    sentence: '{{text}}।',
+  },
+  tasks: {
+    title: 'आपके काम',
+    documents: {
+      rejected: '{{name}} फिर से भेजें',
+      front_missing: '{{name}} का आगे का हिस्सा भेजें',
+      missing: '{{name}} भेजें',
+    },
+    agreement: 'एग्रीमेंट साइन करें',
+    instalment: '{{date}} तक {{amount}} भरने हैं',
+  },
+  vehicleSteps: {
+    title: 'गाड़ी ऐसे मिलेगी',
+    documents: 'कागज़ात पास कराएँ',
+    agreement: 'एग्रीमेंट साइन करें',
+    vehicle: 'ऑफ़िस से गाड़ी लें',
+    agreementStatus: {
+      pending: 'ऑफ़िस इसे तैयार करेगा',
+      sent: 'साइन के लिए तैयार है',
+      signed: 'साइन हो गया',
+    },
+  },
+  help: {
+    title: 'मदद',
+    callEmergency: 'इमरजेंसी: {{phone}} मिलाएँ',
+    instruction: 'या तस्वीर दबाकर ऑफ़िस को बताएँ।',
+    offline: 'नेट के बिना मैसेज नहीं जाएगा। फ़ोन करें।',
+    positionHint: 'ऑफ़िस को गाड़ी की लोकेशन जाती है, आपके फ़ोन की नहीं।',
+    sent: 'ऑफ़िस को भेज दिया',
+    failed: 'शायद ऑफ़िस तक नहीं पहुँचा। फ़ोन करें।',
+    reasons: {
+      breakdown: 'गाड़ी खराब हो गई',
+      battery_empty: 'बैटरी खत्म',
+      accident: 'एक्सीडेंट',
+      theft: 'चोरी',
+    },
+    status: {
+      open: '{{reason}}: ऑफ़िस को भेज दिया।',
+      acknowledged: '{{reason}}: ऑफ़िस ने देख लिया।',
+    },
+    shortStatus: {
+      open: 'भेज दिया',
+      acknowledged: 'ऑफ़िस ने देखा',
+    },
   },
   map: {
     title: 'मैप',

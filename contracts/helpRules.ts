@@ -1,0 +1,19 @@
+import { DAY_MS, HOUR_MS } from './calendar';
+import type { HelpReason } from './enums';
+import type { HelpRequest } from './schemas/alerts';
+
+export const EMERGENCY_PHONE = '112';
+
+export function isEmergency(reason: HelpReason): boolean {
+  return reason === 'accident' || reason === 'theft';
+}
+
+/** A driver sees an open request for a day after its last repeat, and an acknowledged one for an hour. */
+export function isCurrentHelpRequest(
+  { lastRequestedAt, acknowledgedAt }: HelpRequest,
+  nowMs: number,
+): boolean {
+  return acknowledgedAt
+    ? nowMs - Date.parse(acknowledgedAt) < HOUR_MS
+    : nowMs - Date.parse(lastRequestedAt) < DAY_MS;
+}

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { HELP_REASONS, type HelpReason } from '../../../contracts/enums';
+import { EMERGENCY_PHONE } from '../../../contracts/helpRules';
+import type { HelpRequest } from '../../../contracts/schemas/alerts';
+import { CallButton, CallOfficeButton } from '../../components/account/CallButton';
+import { HelpDrawing } from '../../components/help/HelpDrawing';
+import {
+  describeHelpRequest,
+  HELP_STATUS_APPEARANCES,
+} from '../../components/help/HelpStatusNotice';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { Column, Row } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { SpeakButton } from '../../components/ui/SpeakButton';
+import { useAccount } from '../../contexts/AccountContext';
+import { useHelpRequestAction, useHelpRequests } from '../../hooks/useHelpRequests';
+import { useTask } from '../../hooks/useTask';
+import { useIsOffline } from '../../stores/connectionStore';
+import { showFailure } from '../../stores/failureStore';
+import { showToast } from '../../stores/toastStore';
+import { solidColors } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
+
+interface ReasonCardProps {
+  reason: HelpReason;
+  request: HelpRequest | undefined;
+}
+
+function ReasonCard({ reason, request }: ReasonCardProps): ReactNode {
+  const { t } = useTranslation();
+  const requestHelp = useHelpRequestAction();
+  const sendRequest = (): Promise<void> =>
+    requestHelp(reason).then(() => showToast(t('help.sent')));
+  const { runTask, isPending } = useTask(sendRequest, (error) =>
+    showFailure({ title: t('help.failed'), error, retryTask: sendRequest }),
+  );
+  const appearance = request && HELP_STATUS_APPEARANCES[request.status];
+  return (
+    <Card tone={appearance?.tone} onPress={() => runTask()} style={styles.card}>
+      <HelpDrawing reason={reason} />
+      <AppText variant="strong" isCentered>
+        {t(`help.reasons.${reason}`)}
+      </AppText>
+      {isPending && (
+        <ActivityIndicator aria-label={t('common.loading')} color={solidColors.brand} />
+      )}
+      {!isPending && appearance && (
+        <Row gap="xs" style={styles.status}>
+          <Icon name={appearance.icon} tone={appearance.tone} size={16} />
+          <AppText variant="label" tone={appearance.tone}>
+            {t(`help.shortStatus.${request.status}`)}
+          </AppText>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+/** A request is never queued: one that arrives hours late would mislead both the driver and staff. */
+export function HelpScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { vehicleId } = useAccount().user;
+  const isOffline = useIsOffline();
+  const requests = useHelpRequests({ isPolled: true });
+  const instruction = t(isOffline ? 'help.offline' : 'help.instruction');
+  const spokenText = [...requests.map((request) => describeHelpRequest(t, request)), instruction];
+  return (
+    <Screen title={t('help.title')} hasRefreshButton>
+      <ScrollBody>
+        <CallOfficeButton variant="primary" />
+        <CallButton
+          variant="danger"
+          phone={EMERGENCY_PHONE}
+          label={t('help.callEmergency', { phone: EMERGENCY_PHONE })}
+        />
+        <Row>
+          <Column grows>
+            {isOffline ? (
+              <Notice tone="warning" icon="call-outline" message={instruction} />
+            ) : (
+              <AppText variant="strong">{instruction}</AppText>
+            )}
+          </Column>
+          <SpeakButton isIconOnly text={spokenText.join(' ')} />
+        </Row>
+        {!isOffline && (
+          <Row wraps style={styles.grid}>
+            {HELP_REASONS.map((reason) => (
+              <ReasonCard
+                key={reason}
+                reason={reason}
+                request={requests.find((request) => request.reason === reason)}
+              />
+            ))}
+          </Row>
+        )}
+        {!isOffline && vehicleId !== null && (
+          <AppText variant="small">{t('help.positionHint')}</AppText>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  card: { flexGrow: 1, flexBasis: '40%', padding: spacing.sm, gap: spacing.xs },
+  status: { justifyContent: 'center' },
+});
