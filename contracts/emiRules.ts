@@ -4,7 +4,13 @@ import type { Ledger } from './schemas/rewards';
 
 const EMI_REMINDER_DAYS = 5;
 
+export const LOAN_FIELDS = ['loanNumber', 'emiAmount', 'emiDueDay'] as const;
 export const EMPTY_LOAN: Loan = { loanNumber: null, emiAmount: null, emiDueDay: null };
+
+/** True when a defined value of `update` differs from that of `loan`. */
+export function hasLoanChanges(loan: Loan, update: Partial<Loan>): boolean {
+  return LOAN_FIELDS.some((field) => update[field] !== undefined && update[field] !== loan[field]);
+}
 
 export function getRedeemedCoins(emiMonths: Ledger['emiMonths'], emiMonth: string): number {
   return emiMonths.find((month) => month.emiMonth === emiMonth)?.coins ?? 0;

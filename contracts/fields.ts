@@ -1,6 +1,6 @@
 /** Parsers for typed input. Each returns the normalised value, or null when the input is invalid. */
 import { getCalendarDate } from './calendar';
-import { MAX_COINS_PER_ENTRY } from './limits';
+import { MAX_COINS_PER_ENTRY, MAX_EMI_AMOUNT } from './limits';
 import { isInRange } from './telemetryRules';
 
 /** Direction marks, zero-width space and BOM. ZWJ and ZWNJ are excluded: they shape Devanagari. */
@@ -10,6 +10,13 @@ const SEPARATORS = /[\s().\u200c\u2010-\u2015\u2212-]|\u200d/g;
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/u;
 /** Plain digits, or digits in Indian or international groups. */
 const WHOLE_NUMBER = /^(?:\d+|\d{1,3}(?:,\d{2,3})*,\d{3})$/;
+const CURRENCY = '(?:₹|(?:rs|inr|rupees?|रुपये|रुपए|रु|रू)[.॰]?)';
+const RUPEE_AMOUNT = new RegExp(
+  String.raw`^${CURRENCY}? ?(\d[\d, ]*?)(?:\.00?)? ?(?:/ ?[-–=])? ?${CURRENCY}?$`,
+  'i',
+);
+const DAY_OF_MONTH =
+  /^(?:every |हर महीने (?:की )?)?(\d{1,2}) ?(?:st|nd|rd|th|तारीख\u093c?)?(?: (?:of )?(?:every|each|the) month)?\.?$/i;
 const DEVANAGARI_ZERO = 0x966;
 
 function normaliseDigits(input: string): string {
@@ -72,11 +79,35 @@ export function parseDeviceId(input: string): string | null {
   return /^\w[\w.:-]{0,63}$/.test(deviceId) && !isScientificNotation(deviceId) ? deviceId : null;
 }
 
+/** Parses whole rupees from 1 to `maxAmount`, such as `₹6,500/-` or `Rs. 6500.00`. */
+function parseRupees(input: string | number, maxAmount: number): number | null {
+  const text = normaliseDigits(String(input)).replace(/\s+/g, ' ');
+  const digits = RUPEE_AMOUNT.exec(text)?.[1]?.replace(/,? /g, ',') ?? '';
+  if (!WHOLE_NUMBER.test(digits)) return null;
+  const amount = Number(digits.replace(/,/g, ''));
+  return amount >= 1 && amount <= maxAmount ? amount : null;
+}
+
 export function parseCoins(input: string | number): number | null {
-  const text = normaliseDigits(String(input)).replace(/^₹\s*/, '');
-  if (!WHOLE_NUMBER.test(text)) return null;
-  const coins = Number(text.replace(/,/g, ''));
-  return coins >= 1 && coins <= MAX_COINS_PER_ENTRY ? coins : null;
+  return parseRupees(input, MAX_COINS_PER_ENTRY);
+}
+
+export function parseEmiAmount(input: string | number): number | null {
+  return parseRupees(input, MAX_EMI_AMOUNT);
+}
+
+/** Parses a day of the month, such as `7th`. A whole date is refused: its order is ambiguous. */
+export function parseDueDay(input: string | number): number | null {
+  const day = Number(DAY_OF_MONTH.exec(normaliseDigits(String(input)).replace(/\s+/g, ' '))?.[1]);
+  return day >= 1 && day <= 31 ? day : null;
+}
+
+/** Keeps the lender's letter case and separators. Text without a digit is a remark. */
+export function parseLoanNumber(input: string): string | null {
+  const text = normaliseDigits(input)
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+  return /^(?=.*\d)[a-z\d][\w ./-]{0,39}$/i.test(text) && !isScientificNotation(text) ? text : null;
 }
 
 /** Parses a dashboard reading such as `21,400.5 km`. Three decimals are refused as ambiguous. */

@@ -1,8 +1,11 @@
+import { LOAN_FIELDS } from './emiRules';
+
 export const IMPORT_COLUMNS = [
   'registrationNo',
   'trackerDeviceId',
   'driverPhone',
   'driverName',
+  ...LOAN_FIELDS,
 ] as const;
 export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
 
@@ -25,6 +28,9 @@ export const IMPORT_ERROR_CODES = [
   'PHONE_CHANGED',
   'STAFF_ACCOUNT',
   'NAME_INVALID',
+  'LOAN_NUMBER_INVALID',
+  'EMI_AMOUNT_INVALID',
+  'DUE_DAY_INVALID',
   'TRACKER_IN_USE',
   'DRIVER_HAS_VEHICLE',
 ] as const;

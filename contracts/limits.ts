@@ -16,6 +16,7 @@ export const REFERRAL_REWARD_COINS = 500;
 export const MAX_UNDECIDED_REFERRALS = 20;
 export const MAX_REFERRAL_ATTEMPTS_PER_DAY = 40;
 export const MAX_COINS_PER_ENTRY = 10_000_000;
+export const MAX_EMI_AMOUNT = 1_000_000;
 export const MAX_CONVERSION_ENTRIES = 200_000;
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;

@@ -25,6 +25,9 @@ export const ConditionalUserUpdate = Type.Object({
   expectedPhone: Type.Optional(RawText),
   expectedName: Type.Optional(RawText),
   expectedRole: Type.Optional(StringEnum(ROLES)),
+  expectedLoanNumber: UserUpdate.properties.loanNumber,
+  expectedEmiAmount: UserUpdate.properties.emiAmount,
+  expectedEmiDueDay: UserUpdate.properties.emiDueDay,
 });
 export type ConditionalUserUpdate = Static<typeof ConditionalUserUpdate>;
 

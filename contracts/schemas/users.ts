@@ -19,6 +19,7 @@ export const User = Type.Object({
   deletionRequestedAt: Nullable(Timestamp),
   deletionDueAt: Nullable(Timestamp),
   ...Loan.properties,
+  isChargingAlertEnabled: Type.Boolean(),
 });
 export type User = Static<typeof User>;
 
@@ -37,6 +38,7 @@ export type Session = Static<typeof Session>;
 export const ProfileUpdate = Type.Object({
   name: Type.Optional(RawText),
   language: OptionalLanguage,
+  isChargingAlertEnabled: Type.Optional(Type.Boolean()),
 });
 export type ProfileUpdate = Static<typeof ProfileUpdate>;
 

@@ -24,7 +24,7 @@ export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
     {
       config: { access: 'user' },
       schema: {
-        summary: 'Change own name or language',
+        summary: 'Change own name, language or charging alert',
         body: ProfileUpdate,
         response: { 200: User },
       },
@@ -65,7 +65,7 @@ export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Change name, phone or role',
+        summary: 'Change name, phone, role or loan',
         params: IdParams,
         body: ConditionalUserUpdate,
         response: { 200: User },

@@ -1,3 +1,4 @@
+import { EMPTY_LOAN, hasLoanChanges } from '../../../../contracts/emiRules';
 import type { Role } from '../../../../contracts/enums';
 import { parseName, parsePhone } from '../../../../contracts/fields';
 import type { ConditionalUserUpdate } from '../../../../contracts/schemas/changes';
@@ -26,6 +27,7 @@ import {
   updateUser,
   type UserRow,
 } from '../../registry/users/repository';
+import { assertLoanUnchanged, parseLoanUpdate } from './loanChanges';
 
 type UserDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
@@ -35,11 +37,12 @@ export function updateProfile(
   update: ProfileUpdate,
 ): Promise<User> {
   const name = parseOptionalField('name', update.name, parseName);
+  const { language, isChargingAlertEnabled } = update;
   return runChange(dependencies, actor, async (transaction) => {
     const user = await lockUser(transaction, actor.id);
     if (name && user.name && name !== user.name)
       await recordAuditEvents(transaction, user.id, 'user_renamed', { userId: user.id });
-    await updateUser(transaction, user.id, { name, language: update.language });
+    await updateUser(transaction, user.id, { name, language, isChargingAlertEnabled });
     return getUser(transaction, user.id);
   });
 }
@@ -51,8 +54,9 @@ export function createUser(
 ): Promise<User> {
   const phone = requireValid('phone', parsePhone(creation.phone));
   const name = requireValid('name', parseName(creation.name));
+  const loan = parseLoanUpdate(creation);
   return runChange(dependencies, actor, async (transaction) => {
-    const userId = await insertUser(transaction, { phone, name, role: creation.role });
+    const userId = await insertUser(transaction, { phone, name, role: creation.role, ...loan });
     await recordAuditEvents(
       transaction,
       actor?.id ?? null,
@@ -77,6 +81,7 @@ export async function eraseIdentity(transaction: Executor, userId: string): Prom
     name: '',
     role: 'driver',
     deletionRequestedAt: null,
+    ...EMPTY_LOAN,
   });
 }
 
@@ -93,6 +98,7 @@ async function releasePhone(
   const isReplaceable =
     holder.role === 'driver' &&
     holder.vehicleId === null &&
+    !hasLoanChanges(EMPTY_LOAN, holder) &&
     !(await hasAnyRecords(transaction, holder.id));
   if (!isReplaceable || !isConfirmed) throw new AppError('PHONE_IN_USE', { isReplaceable });
   await eraseIdentity(transaction, holder.id);
@@ -122,6 +128,7 @@ function assertUserUnchanged(update: ConditionalUserUpdate, user: UserRow): void
   assertPrecondition(expectedPhone, user.phone, ['user_phone_changed']);
   assertPrecondition(update.expectedName, user.name, ['user_renamed']);
   assertPrecondition(update.expectedRole, user.role, ['staff_added', 'staff_removed']);
+  assertLoanUnchanged(update, user);
 }
 
 export function editUser(
@@ -132,6 +139,7 @@ export function editUser(
 ): Promise<User> {
   const phone = parseOptionalField('phone', update.phone, parsePhone);
   const name = parseOptionalField('name', update.name, parseName);
+  const loan = parseLoanUpdate(update);
   const { role, replaceEmptyAccount = false } = update;
   const actorId = actor?.id ?? null;
   return runChange(dependencies, actor, async (transaction) => {
@@ -150,7 +158,9 @@ export function editUser(
       await changeRole(transaction, actorId, user, role, dependencies.clock.now());
     if (name && name !== user.name)
       await recordAuditEvents(transaction, actorId, 'user_renamed', { userId });
-    await updateUser(transaction, userId, { phone, name, role });
+    if (hasLoanChanges(user, loan))
+      await recordAuditEvents(transaction, actorId, 'user_loan_changed', { userId });
+    await updateUser(transaction, userId, { phone, name, role, ...loan });
     return getUser(transaction, userId);
   });
 }

@@ -3,7 +3,7 @@ import type {
   ImportError,
   ImportWarning,
 } from '../../../../contracts/schemas/imports';
-import type { DriverRecord, RowMatch, VehicleRecord } from './fleetState';
+import { isLoanChanged, type DriverRecord, type RowMatch, type VehicleRecord } from './fleetState';
 import type { ImportRow } from './parseRows';
 
 type RowFault = Pick<ImportError, 'code' | 'account'> & Pick<ImportWarning, 'columnName'>;
@@ -49,14 +49,18 @@ function toAccount({ id, name, phone }: DriverRecord): ImportError['account'] {
 }
 
 function findAccountFault(
-  { driverPhone, driverName, registrationNo }: ImportRow,
+  row: ImportRow,
   { linkedDriver, namedDriver, formerPhoneOwner, isLinkedDriverListed }: RowMatch,
 ): RowFault | undefined {
+  const { driverPhone, driverName, registrationNo } = row;
   if (!driverPhone) return undefined;
   const changesName = driverName !== undefined && driverName !== namedDriver?.name;
   const changesLink = registrationNo !== undefined && driverPhone !== linkedDriver?.phone;
 
-  if (formerPhoneOwner && (!namedDriver || changesName || changesLink)) {
+  if (
+    formerPhoneOwner &&
+    (!namedDriver || changesName || changesLink || isLoanChanged(row, namedDriver))
+  ) {
     // Whoever holds a lost SIM can create its account. Only staff can give that account a vehicle.
     const isPhoneReassigned =
       Boolean(namedDriver?.vehicleId) &&
@@ -83,22 +87,40 @@ function findAccountFault(
   return undefined;
 }
 
-function findValueFault(row: ImportRow, { vehicle, linkedDriver }: RowMatch): RowFault | undefined {
+/** Detects `storedId` as a spreadsheet rewrites it in a numeric cell. */
+function findNumericIdFault(
+  row: ImportRow,
+  columnName: 'trackerDeviceId' | 'loanNumber',
+  storedId: string | null | undefined,
+): RowFault | undefined {
+  const importedId = row[columnName];
+  if (!storedId || !importedId) return undefined;
+  if (storedId.startsWith('0') && importedId === storedId.replace(/^0+/, ''))
+    return { columnName, code: 'LEADING_ZERO_LOST' };
+  return isRoundedFrom(storedId, importedId) ? { columnName, code: 'NUMBER_ROUNDED' } : undefined;
+}
+
+function findValueFault(
+  row: ImportRow,
+  { vehicle, linkedDriver, namedDriver, isLinkedDriverListed }: RowMatch,
+): RowFault | undefined {
   if (row.trackerDeviceId && !row.registrationNo)
     return { columnName: 'registrationNo', code: 'VALUE_MISSING' };
   if (row.registrationNo && !vehicle && !row.trackerDeviceId)
     return { columnName: 'trackerDeviceId', code: 'VALUE_MISSING' };
   if (row.driverName && !row.driverPhone && row.driverName !== linkedDriver?.name)
     return { columnName: 'driverPhone', code: 'VALUE_MISSING' };
+  // Without a phone the loan is that of the vehicle's driver, unless another row describes them.
   if (
-    vehicle?.trackerDeviceId.startsWith('0') &&
-    row.trackerDeviceId === vehicle.trackerDeviceId.replace(/^0+/, '')
-  ) {
-    return { columnName: 'trackerDeviceId', code: 'LEADING_ZERO_LOST' };
-  }
-  if (vehicle && isRoundedFrom(vehicle.trackerDeviceId, row.trackerDeviceId ?? ''))
-    return { columnName: 'trackerDeviceId', code: 'NUMBER_ROUNDED' };
-  return undefined;
+    !row.driverPhone &&
+    isLoanChanged(row, linkedDriver) &&
+    (!linkedDriver || isLinkedDriverListed)
+  )
+    return { columnName: 'driverPhone', code: 'VALUE_MISSING' };
+  return (
+    findNumericIdFault(row, 'trackerDeviceId', vehicle?.trackerDeviceId) ??
+    findNumericIdFault(row, 'loanNumber', namedDriver?.loanNumber)
+  );
 }
 
 /** Returns the error that keeps `row` from being applied to the stored records in `match`. */

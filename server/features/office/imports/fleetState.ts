@@ -1,7 +1,9 @@
+import { EMPTY_LOAN, hasLoanChanges } from '../../../../contracts/emiRules';
 import type { Role } from '../../../../contracts/enums';
+import type { Loan } from '../../../../contracts/schemas/loans';
 import type { ImportRow } from './parseRows';
 
-export interface DriverRecord {
+export interface DriverRecord extends Loan {
   id: string;
   phone: string;
   name: string;
@@ -38,6 +40,19 @@ export interface RowMatch {
   namedDriver?: StoredDriver;
   /** Another account that has moved away from the row's phone. */
   formerPhoneOwner?: StoredDriver;
+}
+
+/** Returns `storedLoan` with the filled loan cells of `row` applied. */
+export function mergeLoan(row: ImportRow, storedLoan: Loan = EMPTY_LOAN): Loan {
+  return {
+    loanNumber: row.loanNumber ?? storedLoan.loanNumber,
+    emiAmount: row.emiAmount ? Number(row.emiAmount) : storedLoan.emiAmount,
+    emiDueDay: row.emiDueDay ? Number(row.emiDueDay) : storedLoan.emiDueDay,
+  };
+}
+
+export function isLoanChanged(row: ImportRow, storedLoan: Loan = EMPTY_LOAN): boolean {
+  return hasLoanChanges(storedLoan, mergeLoan(row, storedLoan));
 }
 
 export function createRowMatcher(

@@ -1,3 +1,4 @@
+import { LOAN_FIELDS } from '../../../../contracts/emiRules';
 import { IMPORT_COLUMNS, type ImportColumn } from '../../../../contracts/importRules';
 import { MAX_HEADER_ROW, type Table } from './readTables';
 
@@ -13,6 +14,13 @@ const DRIVER = '(?:drivers?|pilot|customer|borrower|ड्राइवर|ड्
 const TRACKER =
   '(?:tracker|tracking|device|gps|imei|iot|vltd|telematics|unit|ट्रैकर|ट्रेकर|डिवाइस|जीपीएस|आईएमईआई)';
 const PHONE = '(?:phone|ph|mobile|mob|m|मो|cell|contact|telephone|मोबाइल|मोबाईल|फोन|संपर्क|सम्पर्क)';
+const LOAN = '(?:loan|लोन|ऋण)';
+const ACCOUNT = '(?:account|acct?|ac|खाता|अकाउंट)';
+const NUMBER = '(?:no|num|number|id|नंबर|नम्बर|नं|संख्या|सं)';
+const EMI = '(?:emi|instal?lment|kisht|kist|किस्त|किश्त|ईएमआई)';
+const MONTHLY = '(?:monthly|permonth|pm|मासिक|महीनेकी)';
+const AMOUNT = '(?:amount|amt|(?:in)?(?:rs|inr|rupees)|(?:की)?(?:रकम|राशि)|रुपये|रु)';
+const DAY = '(?:day|date|dt|(?:की|का)?(?:तारीख|तिथि|दिनांक|दिन))';
 
 /** Each pattern matches a whole header, so "Guarantor Mobile" or "Vehicle Model" is ignored. */
 const HEADER_PATTERNS: Record<ImportColumn, RegExp> = {
@@ -22,7 +30,14 @@ const HEADER_PATTERNS: Record<ImportColumn, RegExp> = {
   trackerDeviceId: new RegExp(`^(?!unit$)${VEHICLE}?${TRACKER}+$`),
   driverPhone: new RegExp(`^${DRIVER}?${PHONE}+${DRIVER}?$`),
   driverName: new RegExp(`^${DRIVER}?(?:full)?(?:name|naam|नाम)${DRIVER}?$`),
+  loanNumber: new RegExp(
+    `^(?:(?:${LOAN}${ACCOUNT}|lan)${NUMBER}?|${LOAN}(?:agreement)?${NUMBER})$`,
+  ),
+  emiAmount: new RegExp(`^${MONTHLY}?${LOAN}?${EMI}+(?:${AMOUNT}|${MONTHLY})*$`),
+  emiDueDay: new RegExp(`^(?:${EMI}|due|देय)+(?:${DAY}(?:of(?:the)?month)?|on)$`),
 };
+/** Filler words change the meaning of these columns: "EMI No." is a count, and "Loan" an amount. */
+const LITERAL_COLUMNS = new Set<ImportColumn>(LOAN_FIELDS);
 const BARE_DRIVER_HEADER = new RegExp(`^${DRIVER}$`);
 
 function identifyColumn(header: string): ImportColumn | undefined {
@@ -34,16 +49,22 @@ function identifyColumn(header: string): ImportColumn | undefined {
     .toLowerCase()
     .replace(/(no|number|id)\W*$/, ' $1')
     .split(/[^\p{L}\p{M}\d]+/u);
-  if (BARE_DRIVER_HEADER.test(words.join(''))) return 'driverName';
+  const literalText = words.join('');
+  if (BARE_DRIVER_HEADER.test(literalText)) return 'driverName';
   const meaning = words.filter((word) => !FILLER_WORDS.has(word)).join('');
-  return IMPORT_COLUMNS.find((column) => HEADER_PATTERNS[column].test(meaning));
+  return IMPORT_COLUMNS.find((column) =>
+    HEADER_PATTERNS[column].test(LITERAL_COLUMNS.has(column) ? literalText : meaning),
+  );
 }
 
 /** Returns the meaning of each cell of `row`, read as a header row. `/` separates translations. */
 export function identifyColumns(row: string[]): (ImportColumn | undefined)[] {
   return row.map((cell) =>
     cell
-      .replace(/\(\d+ digits?\)|\(optional\)/i, '')
+      .replace(/\(\d+ digits?\)|\(optional\)|\(1 ?[-–] ?31\)/i, '')
+      .replace(/(?<![a-z])a ?\/ ?c(?![a-z])/i, 'account')
+      .replace(/\/ ?(day|week|month)\b/i, ' per $1')
+      .replace('#', ' no')
       .split('/', 3)
       .map(identifyColumn)
       .find(Boolean),

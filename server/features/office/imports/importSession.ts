@@ -1,5 +1,5 @@
 import type { ImportError, ImportResult } from '../../../../contracts/schemas/imports';
-import type { FleetState, StoredDriver, VehicleRecord } from './fleetState';
+import type { DriverRecord, FleetState, StoredDriver, VehicleRecord } from './fleetState';
 import { createImportFailure, createPlanConflict, MAX_REPORTED_ITEMS } from './importErrors';
 import { parseImportFile, type ImportRow, type ParsedImport } from './parseRows';
 import { planImport, type ImportPlan } from './planImport';
@@ -12,7 +12,7 @@ type PlanSummary = Omit<ImportResult, keyof FileSummary>;
 
 export interface BatchedLists {
   rows: ImportRow[];
-  renamedDrivers: StoredDriver[];
+  driverEdits: [before: StoredDriver, after: DriverRecord][];
   vehicleEdits: [before: VehicleRecord, after: VehicleRecord][];
 }
 
@@ -35,6 +35,17 @@ function truncateItems<Item extends { rowNumber: number }>(
     .sort((first, second) => first.rowNumber - second.rowNumber);
 }
 
+/** Pairs each of `plannedRecords` with the stored record that it replaces, if there is one. */
+function listEdits<Stored, Planned extends { id: string }>(
+  storedRecords: Map<string, Stored>,
+  plannedRecords: Planned[],
+): [before: Stored, after: Planned][] {
+  return plannedRecords.flatMap((after): [Stored, Planned][] => {
+    const before = storedRecords.get(after.id);
+    return before ? [[before, after]] : [];
+  });
+}
+
 /**
  * The state of one import, held in the worker process. Call `parseFile`, `addFleetState` and
  * `createPlan` in that order. Every result is either bounded in size or a single buffer.
@@ -44,7 +55,7 @@ export class ImportSession {
   private plan!: ImportPlan;
   private readonly storedDrivers = new Map<string, StoredDriver>();
   private readonly storedVehicles = new Map<string, VehicleRecord>();
-  private readonly lists: BatchedLists = { rows: [], renamedDrivers: [], vehicleEdits: [] };
+  private readonly lists: BatchedLists = { rows: [], driverEdits: [], vehicleEdits: [] };
 
   async parseFile(content: Buffer, sheetName: string | undefined): Promise<FileSummary> {
     this.parsedImport = await parseImportFile(content, sheetName);
@@ -70,11 +81,8 @@ export class ImportSession {
     const allErrors = [...errors, ...explainAbsentColumns(this.plan.errors, header)];
     if (allErrors.length > 0) throw createImportFailure(allErrors, sheetSelection);
 
-    this.lists.renamedDrivers = drivers.flatMap(({ id }) => this.storedDrivers.get(id) ?? []);
-    for (const after of vehicles) {
-      const before = this.storedVehicles.get(after.id);
-      if (before) this.lists.vehicleEdits.push([before, after]);
-    }
+    this.lists.driverEdits = listEdits(this.storedDrivers, drivers);
+    this.lists.vehicleEdits = listEdits(this.storedVehicles, vehicles);
     const createdCount = changes.filter((change) => change.action === 'create').length;
     return {
       planHash,

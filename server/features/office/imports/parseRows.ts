@@ -1,6 +1,9 @@
 import {
   isScientificNotation,
   parseDeviceId,
+  parseDueDay,
+  parseEmiAmount,
+  parseLoanNumber,
   parseName,
   parsePhone,
   parseRegistrationNo,
@@ -31,14 +34,25 @@ export interface ParsedImport {
   sheetSelection: SheetSelection;
 }
 
-const CELL_RULES: Record<
-  ImportColumn,
-  { parseValue(text: string): string | null; errorCode: ImportErrorCode }
-> = {
-  registrationNo: { parseValue: parseRegistrationNo, errorCode: 'REGISTRATION_INVALID' },
-  trackerDeviceId: { parseValue: parseDeviceId, errorCode: 'DEVICE_ID_INVALID' },
-  driverPhone: { parseValue: parsePhone, errorCode: 'PHONE_INVALID' },
+interface CellRule {
+  parseValue(text: string): string | number | null;
+  errorCode: ImportErrorCode;
+  /** True when two rows cannot hold the same value. */
+  isUnique?: boolean;
+}
+
+const CELL_RULES: Record<ImportColumn, CellRule> = {
+  registrationNo: {
+    parseValue: parseRegistrationNo,
+    errorCode: 'REGISTRATION_INVALID',
+    isUnique: true,
+  },
+  trackerDeviceId: { parseValue: parseDeviceId, errorCode: 'DEVICE_ID_INVALID', isUnique: true },
+  driverPhone: { parseValue: parsePhone, errorCode: 'PHONE_INVALID', isUnique: true },
   driverName: { parseValue: parseName, errorCode: 'NAME_INVALID' },
+  loanNumber: { parseValue: parseLoanNumber, errorCode: 'LOAN_NUMBER_INVALID' },
+  emiAmount: { parseValue: parseEmiAmount, errorCode: 'EMI_AMOUNT_INVALID' },
+  emiDueDay: { parseValue: parseDueDay, errorCode: 'DUE_DAY_INVALID' },
 };
 
 const EMPTY_MARKER = /^(?:[-–—]+|0|#?n\/?a|n\.a\.?|nil|null|none|nan)$/i;
@@ -59,7 +73,7 @@ function cleanCell(cell: string): string {
   if (fraction?.length === Number(exponent)) return leadingDigit + fraction;
   // With fewer points the text may be an id in the form of an IP address.
   if (/^\d{1,3}(?:\.\d{3}){4,}$/.test(text)) return text.replaceAll('.', '');
-  return /^(?:\d+|\d{1,3}(?:,\d{2,3})+)(?:\.0{1,2})?$/.test(text)
+  return /^(?:\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.0{1,2})?$/.test(text)
     ? text.replace(/,|\.0+$/g, '')
     : text;
 }
@@ -143,11 +157,12 @@ function parseTable(table: Table, sheetSelection: SheetSelection): ParsedImport 
       hasContent = true;
       // An identifier without a digit is a remark, such as "applied" or "pending".
       const isUsable = columnName === 'driverName' ? !LOST_TEXT.test(text) : /\p{Nd}/u.test(text);
-      const value = isUsable ? CELL_RULES[columnName].parseValue(text) : null;
+      const rule = CELL_RULES[columnName];
+      const value = isUsable ? (rule.parseValue(text)?.toString() ?? null) : null;
       const otherRowNumber = rowNumbersByValue.get(value ?? '');
       if (value !== null && otherRowNumber === undefined) {
         row[columnName] = value;
-        if (columnName !== 'driverName') rowNumbersByValue.set(value, row.rowNumber);
+        if (rule.isUnique) rowNumbersByValue.set(value, row.rowNumber);
       } else {
         errors.push({
           rowNumber: row.rowNumber,

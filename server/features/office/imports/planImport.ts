@@ -8,6 +8,8 @@ import type {
 import { findConflicts, findRowError, findWarnings } from './checkRows';
 import {
   createRowMatcher,
+  isLoanChanged,
+  mergeLoan,
   type DriverRecord,
   type FleetState,
   type VehicleRecord,
@@ -20,7 +22,7 @@ export interface ImportPlan {
   errors: ImportError[];
   warnings: ImportWarning[];
   changes: ImportChange[];
-  /** New and renamed drivers. */
+  /** New and changed drivers. */
   drivers: DriverRecord[];
   /** New and changed vehicles. */
   vehicles: VehicleRecord[];
@@ -62,6 +64,9 @@ export function planImport(rows: ImportRow[], state: FleetState): ImportPlan {
       trackerDeviceId: vehicle?.trackerDeviceId,
       driverPhone: (registrationNo ? linkedDriver : namedDriver)?.phone,
       driverName: namedDriver?.name,
+      loanNumber: namedDriver?.loanNumber ?? undefined,
+      emiAmount: namedDriver?.emiAmount?.toString(),
+      emiDueDay: namedDriver?.emiDueDay?.toString(),
     });
     if (fields.length === 0) continue;
     const isUpdate = registrationNo ? vehicle : namedDriver;
@@ -79,9 +84,10 @@ export function planImport(rows: ImportRow[], state: FleetState): ImportPlan {
     const vehicleId = vehicle?.id ?? (registrationNo ? randomUUID() : null);
     let assignedUserId = namedDriver?.id ?? null;
     const name = row.driverName ?? namedDriver?.name ?? '';
-    if (driverPhone && name !== namedDriver?.name) {
+    const phone = driverPhone ?? namedDriver?.phone;
+    if (phone && (name !== namedDriver?.name || isLoanChanged(row, namedDriver))) {
       assignedUserId ??= randomUUID();
-      drivers.push({ id: assignedUserId, phone: driverPhone, name, vehicleId });
+      drivers.push({ id: assignedUserId, phone, name, vehicleId, ...mergeLoan(row, namedDriver) });
     }
     const trackerDeviceId = row.trackerDeviceId ?? vehicle?.trackerDeviceId;
     if (vehicleId && registrationNo && trackerDeviceId)

@@ -6,7 +6,9 @@ import type { ImportRow } from './parseRows';
 
 /** Above this many changed rows the planner's statistics are refreshed at once. */
 const ANALYZE_THRESHOLD_ROWS = 500;
-const DRIVER_COLUMNS = sql`id, phone, name, vehicle_id, role, previous_phones`;
+const LOAN_COLUMNS = sql`loan_number, emi_amount, emi_due_day`;
+const LOAN_INPUT_COLUMNS = sql`"loanNumber" text, "emiAmount" integer, "emiDueDay" smallint`;
+const DRIVER_COLUMNS = sql`id, phone, name, vehicle_id, role, previous_phones, ${LOAN_COLUMNS}`;
 const VEHICLE_COLUMNS = sql`vehicles.id, registration_no, tracker_device_id, assigned_user_id`;
 
 interface SerializedPlan {
@@ -43,14 +45,15 @@ export async function listMovedDrivers(executor: Executor): Promise<StoredDriver
   return rows;
 }
 
-/** Locks those of `drivers` whose name and role are still as given, and returns their count. */
+/** Locks those of `drivers` whose name, role and loan are still as given, and returns their count. */
 export async function lockUnchangedDrivers(
   transaction: Executor,
   drivers: StoredDriver[],
 ): Promise<number> {
   const { rows } = await sql`
-    select id from json_to_recordset(${JSON.stringify(drivers)}) as input(id uuid, name text, role text)
+    select id from json_to_recordset(${JSON.stringify(drivers)}) as input(id uuid, name text, role text, ${LOAN_INPUT_COLUMNS})
     join users using (id) where users.name = input.name and users.role::text = input.role
+      and (${LOAN_COLUMNS}) is not distinct from ("loanNumber", "emiAmount", "emiDueDay")
     for no key update of users`.execute(transaction);
   return rows.length;
 }
@@ -66,11 +69,12 @@ export async function applyImportPlan(
     );
   // A new driver's vehicle_id is set here, which saves the link trigger one update per row.
   await sql`
-    insert into users (id, phone, name, vehicle_id)
-    select * from json_to_recordset(${driversJson}) as input(id uuid, phone text, name text, "vehicleId" uuid)
-    on conflict (id) do update set name = excluded.name where users.phone is not null`.execute(
-    transaction,
-  );
+    insert into users (id, phone, name, vehicle_id, ${LOAN_COLUMNS})
+    select * from json_to_recordset(${driversJson})
+      as input(id uuid, phone text, name text, "vehicleId" uuid, ${LOAN_INPUT_COLUMNS})
+    on conflict (id) do update set name = excluded.name, loan_number = excluded.loan_number,
+      emi_amount = excluded.emi_amount, emi_due_day = excluded.emi_due_day
+    where users.phone is not null`.execute(transaction);
   // Foreign key checks and the link trigger would keep a sequential plan cached for a small table.
   if (isLarge) await sql`analyze users`.execute(transaction);
   await sql`

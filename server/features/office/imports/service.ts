@@ -1,4 +1,5 @@
 import { subtle } from 'node:crypto';
+import { hasLoanChanges } from '../../../../contracts/emiRules';
 import type { ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
 import type { Dependencies } from '../../../config/dependencies';
 import { recordAuditEvents } from '../../../common/audit/repository';
@@ -8,6 +9,7 @@ import type { Actor } from '../../../utils/authorization';
 import { auditVehicleEdits } from '../../registry/vehicles/auditVehicleEdits';
 import { lockFleet } from '../../registry/vehicles/repository';
 import { createPlanConflict } from './importErrors';
+import type { BatchedLists } from './importSession';
 import {
   applyImportPlan,
   listMovedDrivers,
@@ -27,6 +29,21 @@ async function sendFleetState(transaction: Executor, worker: ImportWorker): Prom
   });
 }
 
+async function auditDriverEdits(
+  transaction: Executor,
+  actorId: string,
+  edits: BatchedLists['driverEdits'],
+): Promise<void> {
+  const editsByAction = [
+    ['user_renamed', edits.filter(([before, after]) => before.name !== after.name)],
+    ['user_loan_changed', edits.filter(([before, after]) => hasLoanChanges(before, after))],
+  ] as const;
+  for (const [action, matchingEdits] of editsByAction) {
+    const subjects = matchingEdits.map(([before]) => ({ userId: before.id }));
+    await recordAuditEvents(transaction, actorId, action, subjects);
+  }
+}
+
 /** Writes the plan, and audits each change to a stored record as an edit on its own page would. */
 async function savePlan(
   transaction: Executor,
@@ -34,12 +51,12 @@ async function savePlan(
   worker: ImportWorker,
   rowCount: number,
 ): Promise<void> {
-  for await (const drivers of readBatches(worker, 'renamedDrivers')) {
+  for await (const edits of readBatches(worker, 'driverEdits')) {
+    const drivers = edits.map(([before]) => before);
     // Account edits do not take the fleet lock, so one may have committed since `drivers` was read.
     if ((await lockUnchangedDrivers(transaction, drivers)) < drivers.length)
       throw createPlanConflict();
-    const subjects = drivers.map((driver) => ({ userId: driver.id }));
-    await recordAuditEvents(transaction, actorId, 'user_renamed', subjects);
+    await auditDriverEdits(transaction, actorId, edits);
   }
   await applyImportPlan(transaction, {
     rowCount,

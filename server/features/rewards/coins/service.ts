@@ -1,3 +1,4 @@
+import { getRedeemedCoins } from '../../../../contracts/emiRules';
 import { parseCoins, parseEmiMonth, parseNote } from '../../../../contracts/fields';
 import type {
   CoinEntry,
@@ -10,9 +11,10 @@ import type { Dependencies } from '../../../config/dependencies';
 import { AppError, ConflictError, parseOptionalField, requireValid } from '../../../utils/errors';
 import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
-import { lockUser } from '../../registry/users/repository';
+import { lockUser, type UserRow } from '../../registry/users/repository';
 import {
   insertCoinEntry,
+  listEmiMonths,
   listUserEntries,
   lockCoinEntries,
   markEntriesConverted,
@@ -24,6 +26,17 @@ export function toAuditSubject({ id, userId, coins, emiMonth }: CoinEntry): Audi
 
 export function normaliseFilter<Filter extends RedemptionFilter>(filter: Filter): Filter {
   return { ...filter, emiMonth: parseOptionalField('emiMonth', filter.emiMonth, parseEmiMonth) };
+}
+
+/** Throws when the stored redemptions of `emiMonth` exceed a known EMI. `user` must be locked. */
+async function assertWithinEmi(
+  transaction: Executor,
+  user: UserRow,
+  emiMonth: string,
+): Promise<void> {
+  const { id, emiAmount } = user;
+  if (emiAmount && getRedeemedCoins(await listEmiMonths(transaction, id), emiMonth) > emiAmount)
+    throw new AppError('EMI_EXCEEDED', { emiAmount });
 }
 
 export function createRedemption(
@@ -42,13 +55,14 @@ export function createRedemption(
     dependencies,
     actor,
     async (transaction) => {
-      await lockUser(transaction, input.userId);
+      const user = await lockUser(transaction, input.userId);
       const entry = await insertCoinEntry(transaction, {
         ...input,
         type: 'redeem',
         status: 'pending',
         createdBy: actor.id,
       });
+      await assertWithinEmi(transaction, user, input.emiMonth);
       await recordAuditEvents(transaction, actor.id, 'redemption_created', toAuditSubject(entry));
       return entry;
     },

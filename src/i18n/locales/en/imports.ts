@@ -2,7 +2,7 @@ export const imports = {
   import: {
     title: 'Import',
     intro:
-      "Choose a CSV or Excel (.xlsx) list with registration number, tracker ID, driver's mobile and driver's name, in any order. You see the changes before they are saved. Empty cells erase nothing. Up to 1,00,000 rows and 10 MB.",
+      "Choose a CSV or Excel (.xlsx) list with registration number, tracker ID, driver's mobile and driver's name, in any order. It may also have loan number, EMI and due day. You see the changes before they are saved. Empty cells erase nothing. Up to 1,00,000 rows and 10 MB.",
     choose: 'Choose a file',
     template: 'Download template',
     checking: 'Checking the file…',
@@ -70,6 +70,10 @@ export const imports = {
       STAFF_ACCOUNT:
         '{{person}} is a staff account, which a list cannot rename. Correct the number or the name.',
       NAME_INVALID: 'A name needs 2 to 60 characters.',
+      LOAN_NUMBER_INVALID: 'Use up to 40 English letters and digits, as on the loan papers.',
+      EMI_AMOUNT_INVALID: 'Use whole rupees from 1 to 10,00,000, such as 6,500.',
+      DUE_DAY_INVALID:
+        'Use only the day of the month, from 1 to 31, such as 7 or 7th. If this column is not about the EMI, rename it.',
       TRACKER_IN_USE: 'Vehicle {{otherRegistrationNo}} uses this tracker.',
       DRIVER_HAS_VEHICLE: 'This driver has vehicle {{otherRegistrationNo}}. Unlink it first.',
     },

@@ -2,7 +2,7 @@ export const rewards = {
   rewards: {
     title: 'Rewards',
     balance: 'Coin balance',
-    rupeeValue: 'Worth ₹{{rupees}} off an EMI',
+    rupeeValue: 'Worth ₹{{rupees}} off a later instalment',
     totalEarned: 'Total earned',
     totalRedeemed: 'Total redeemed',
     pendingCoins: '{{coins}} awaiting conversion',
@@ -23,6 +23,29 @@ export const rewards = {
     emptyLedger: 'No coins yet',
     emptyMonths: 'No coins used for an EMI yet',
     emptyMonthsHint: 'The office applies your coins: 1 coin is ₹1 off.',
+  },
+  emi: {
+    next: 'Next instalment',
+    dueDate: 'to pay by {{date}}',
+    dueMonth: 'to pay for {{month}}',
+    amount: 'EMI',
+    discount: 'Coins',
+    loanNumber: 'Loan {{loanNumber}}',
+    spokenPayable: '{{payable}} rupees {{due}}.',
+    spokenDiscount: 'Your coins take {{discount}} rupees off the instalment of {{amount}} rupees.',
+    addLoan: 'Add loan details',
+    editLoan: 'Edit loan details',
+    loanHint: 'Leave empty what you do not know. Day 31 means the last day of every month.',
+    excess:
+      'The coins redeemed for {{month}} are {{amount}} more than the EMI. Reverse an entry to return them.',
+  },
+  invitation: {
+    prompt: 'Now send the app to your friend.',
+    share: 'Share the app',
+    dismiss: 'Not now',
+    shareWith: 'Send the link to {{name}}',
+    copied: 'Message copied. Paste it into WhatsApp or an SMS.',
+    copyManually: 'Copy this message and send it to your friend.',
   },
   referrals: {
     refer: 'Refer a driver',
@@ -53,6 +76,7 @@ export const rewards = {
     confirm: 'Confirm redemption',
     available: 'Balance: {{coins}} coins',
     alreadyRedeemed: 'Already redeemed for this month: {{coins}} coins',
+    emiLimit: 'The EMI is {{amount}}, so this month can take {{coins}} more coins.',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     convert: 'Mark converted',
@@ -110,6 +134,8 @@ export const rewardErrors = {
   SELF_REFERRAL: 'You cannot refer your own number.',
   REFEREE_IS_USER: 'This number already has an account.',
   INSUFFICIENT_COINS: 'Insufficient coins',
+  EMI_EXCEEDED:
+    'The coins for this month would exceed the EMI. Enter fewer, or choose another month.',
   ALREADY_EXPORTED: 'Not undone: this entry has been exported. Close this and use “Reverse entry”.',
   ENTRY_REVERSED:
     'This entry arrived earlier and has since been reversed. To redeem the coins, close this and start again.',
