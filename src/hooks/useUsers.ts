@@ -27,11 +27,12 @@ export function useUser(userId: string): UseQueryResult<User> {
 
 export function useUserActions(): Changes<
   typeof api,
-  'createUser' | 'updateUser' | 'requestUserDeletion' | 'completeDeletion'
+  'createUser' | 'updateUser' | 'updateLoan' | 'requestUserDeletion' | 'completeDeletion'
 > {
   return {
     createUser: useChange(api.createUser, ['users', 'referrals']),
     updateUser: useChange(api.updateUser, USER_RESOURCES),
+    updateLoan: useChange(api.updateLoan, ['users', 'profile', 'ledger']),
     requestUserDeletion: useChange(api.requestUserDeletion, ['users', 'profile']),
     completeDeletion: useChange(api.completeDeletion, USER_RESOURCES),
   };

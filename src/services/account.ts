@@ -10,6 +10,7 @@ import { useSignInState } from '../stores/signInStore';
 import { toClientError, type ClientError } from '../utils/clientError';
 import { createHttpClient, type HttpClient } from './api/httpClient';
 import { requestOwnDeletion } from './api/users';
+import { createDraftStorage, type DraftStorage } from './draftStorage';
 import { createFileCache, type FileCache } from './fileCache';
 import { Outbox } from './outbox/outbox';
 import { OutboxStorage } from './outbox/outboxStorage';
@@ -23,10 +24,9 @@ export interface AccountServices {
   queryCache: QueryCache;
   fileCache: FileCache;
   outbox: Outbox;
-  /** Unsubmitted form values by form name. */
-  drafts: Map<string, Record<string, string>>;
+  drafts: DraftStorage;
   saveUser(user: User): Promise<void>;
-  /** Ends the session and erases the cache, the outbox and local files. */
+  /** Ends the session and erases the cache, drafts, the outbox and local files. */
   signOut(): Promise<void>;
   /** Sends the user's own deletion request, and erases the same data as `signOut`. */
   requestDeletion(http: HttpClient): Promise<void>;
@@ -59,6 +59,7 @@ export function createAccountServices(
   const { queryClient } = queryCache;
   const http = createHttpClient({ apiUrl, files, token, onErrorResponse: handleFailure });
   const fileCache = createFileCache(accountId, http, files);
+  const drafts = createDraftStorage(accountId);
   const outbox = new Outbox(
     new OutboxStorage(accountId, AsyncStorage, files),
     http,
@@ -78,12 +79,17 @@ export function createAccountServices(
   /** Keeps the outbox, which resumes when the same user signs in again. */
   async function eraseCaches(user: User): Promise<void> {
     if (outbox.store.getState().items.length > 0) await markOutboxPaused(user);
-    await Promise.all([queryCache.eraseCache(), fileCache.eraseFiles()]);
+    await Promise.all([queryCache.eraseCache(), fileCache.eraseFiles(), drafts.eraseDrafts()]);
   }
 
   async function eraseAllData(): Promise<void> {
     outbox.stopSending();
-    await Promise.all([outbox.discardAllItems(), queryCache.eraseCache(), fileCache.eraseFiles()]);
+    await Promise.all([
+      outbox.discardAllItems(),
+      queryCache.eraseCache(),
+      fileCache.eraseFiles(),
+      drafts.eraseDrafts(),
+    ]);
     await files.deletePath(accountId);
   }
 
@@ -120,7 +126,7 @@ export function createAccountServices(
     queryCache,
     fileCache,
     outbox,
-    drafts: new Map(),
+    drafts,
     async saveUser(user) {
       const { session, saveSession } = sessionStore.getState();
       if (session?.token === token && JSON.stringify(user) !== JSON.stringify(session.user))

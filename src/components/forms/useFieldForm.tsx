@@ -17,6 +17,8 @@ interface FieldDefinition {
   options?: RadioOption[];
   /** A hidden field is not validated, and its submitted value is the empty string. */
   isHidden?: boolean;
+  /** An optional field may be blank, and its submitted value is then the empty string. */
+  isOptional?: boolean;
   /** Server refusals that are shown at this field. */
   errorCodes?: ClientErrorCode[];
 }
@@ -37,6 +39,10 @@ interface FieldForm {
   isDirty: boolean;
   isPending: boolean;
   submitForm(): void;
+}
+
+function parseField({ kind, isOptional }: FieldDefinition, input = ''): string | number | null {
+  return isOptional && input.trim() === '' ? '' : FIELD_KINDS[kind].parseValue(input);
 }
 
 export function useFieldForm<Name extends string>({
@@ -76,15 +82,16 @@ export function useFieldForm<Name extends string>({
 
   const submitForm = (): void =>
     void handleSubmit((values) => {
-      const parsedEntries = entries.map(([name, { kind, isHidden }]) => [
+      const parsedEntries = entries.map(([name, field]) => [
         name,
-        isHidden ? '' : String(FIELD_KINDS[kind].parseValue(values[name] ?? '')),
+        field.isHidden ? '' : String(parseField(field, values[name])),
       ]);
       runTask(Object.fromEntries(parsedEntries));
     })();
 
   const visibleEntries = entries.filter(([, field]) => !field.isHidden);
-  const fieldInputs = visibleEntries.map(([name, { kind, label, options }], index) => {
+  const fieldInputs = visibleEntries.map(([name, definition], index) => {
+    const { kind, label, options } = definition;
     const nextName = visibleEntries.slice(index + 1).find(([, field]) => !field.options)?.[0];
     return (
       <Controller
@@ -92,8 +99,7 @@ export function useFieldForm<Name extends string>({
         name={name}
         control={control}
         rules={{
-          validate: (value) =>
-            FIELD_KINDS[kind].parseValue(value) !== null || `fieldErrors.${kind}`,
+          validate: (value) => parseField(definition, value) !== null || `fieldErrors.${kind}`,
           onChange: () => onChange?.(getValues()),
         }}
         render={({ field, fieldState }) => {

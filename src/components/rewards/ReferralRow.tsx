@@ -12,6 +12,7 @@ import { Chip, type StatusAppearance } from '../ui/Chip';
 import { ConfirmButton, DialogButton } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { InvitationButton } from './InvitationButton';
 
 const STATUS_APPEARANCES: Record<ReferralStatus, StatusAppearance> = {
   submitted: { tone: 'brand', icon: 'paper-plane-outline' },
@@ -85,6 +86,17 @@ export function ReferralRow({ referral, isForStaff = false }: ReferralRowProps):
         referral.city,
         formatDate(t, referral.createdAt),
       )}
+      trailing={
+        isOwn &&
+        !isForStaff &&
+        status === 'submitted' && (
+          <InvitationButton
+            isIconOnly
+            variant="secondary"
+            label={t('invitation.shareWith', { name: referral.refereeName })}
+          />
+        )
+      }
       chips={
         <>
           <Chip {...STATUS_APPEARANCES[status]} label={t(`referrals.status.${status}`)} />

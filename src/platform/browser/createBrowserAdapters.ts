@@ -5,6 +5,7 @@ import type { Coordinates, PlatformAdapters } from '../types';
 import { createBrowserFiles } from './browserFiles';
 import { PullToRefresh } from './PullToRefresh';
 import { ScrollZoomArea } from './ScrollZoomArea';
+import { shareText } from './shareText';
 
 const SESSION_KEY = 'tipahiya.session';
 
@@ -48,8 +49,10 @@ export function createBrowserAdapters(apiUrl: string): PlatformAdapters {
     event.target.click();
   });
 
+  const appUrl = `${window.location.origin}${process.env.EXPO_BASE_URL ?? ''}/`;
   return {
     apiUrl,
+    appUrl,
     sessionStorage: {
       readSecret: async () => localStorage.getItem(SESSION_KEY),
       writeSecret: async (value) => localStorage.setItem(SESSION_KEY, value),
@@ -58,7 +61,8 @@ export function createBrowserAdapters(apiUrl: string): PlatformAdapters {
     files: createBrowserFiles(),
     getPhonePosition: () => applyPositionTimeout(requestPosition()),
     getMapsAppUrl,
-    restartApp: () => window.location.assign(`${process.env.EXPO_BASE_URL ?? ''}/`),
+    shareText,
+    restartApp: () => window.location.assign(appUrl),
     MapView: lazy(async () => ({ default: (await import('./LeafletMap')).LeafletMap })),
     PdfView: lazy(async () => ({ default: (await import('./CanvasPdf')).CanvasPdf })),
     ZoomArea: ScrollZoomArea,

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Platform, RefreshControl } from 'react-native';
+import { Linking, Platform, RefreshControl, Share } from 'react-native';
 import { applyPositionTimeout, getAppleMapsUrl, getGeoUri } from '../geography';
 import type { Coordinates, PlatformAdapters } from '../types';
 import { NativeMap } from './NativeMap';
@@ -26,8 +26,10 @@ async function getPhonePosition(mayPrompt: boolean): Promise<Coordinates | 'deni
 }
 
 export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
+  const serverUrl = apiUrl.replace(/\/$/, '');
   return {
-    apiUrl: apiUrl.replace(/\/$/, ''),
+    apiUrl: serverUrl,
+    appUrl: `${serverUrl}/app/`,
     sessionStorage: {
       readSecret: () => SecureStore.getItemAsync(SESSION_KEY),
       writeSecret: (value) =>
@@ -40,6 +42,7 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     getPhonePosition,
     openSystemSettings: () => Linking.openSettings(),
     getMapsAppUrl: Platform.OS === 'ios' ? getAppleMapsUrl : getGeoUri,
+    shareText: (message) => Share.share({ message }).then(() => 'opened'),
     restartApp: () => void reloadAppAsync(),
     MapView: NativeMap,
     PdfView: NativePdf,

@@ -5,6 +5,7 @@ import type { User } from '../../../contracts/schemas/users';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { BalanceCard } from '../../components/rewards/BalanceCard';
 import { LedgerRow } from '../../components/rewards/LedgerRow';
+import { LoanPanel } from '../../components/rewards/LoanPanel';
 import { RedemptionDialog } from '../../components/rewards/RedemptionDialog';
 import { ReferralRow } from '../../components/rewards/ReferralRow';
 import { ReverseEntryButton } from '../../components/rewards/ReverseEntryButton';
@@ -86,6 +87,7 @@ export function CoinSection({ user }: DriverSectionProps): ReactNode {
   const isOwnAccount = useAccount().user.id === user.id;
   return (
     <>
+      {ledger.firstPage && <LoanPanel driver={user} ledger={ledger.firstPage} />}
       {ledger.firstPage && <BalanceCard ledger={ledger.firstPage} />}
       <DialogButton
         label={t('redemptions.redeem')}

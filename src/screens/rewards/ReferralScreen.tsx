@@ -8,20 +8,23 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useAccount } from '../../contexts/AccountContext';
+import { useDraft, type FormDraft } from '../../hooks/useDraft';
 import { useOutboxActions, useOutboxItems } from '../../hooks/useOutbox';
 import { showToast } from '../../stores/toastStore';
 import { ClientError } from '../../utils/clientError';
 
-/** With `itemId` the form edits a refused item of the outbox. */
-export function ReferralScreen(): ReactNode {
+interface ReferralFormProps {
+  itemId: string;
+  draft: FormDraft;
+}
+
+function ReferralForm({ itemId, draft }: ReferralFormProps): ReactNode {
   const { t } = useTranslation();
-  const { drafts, outbox, user } = useAccount();
-  const { itemId = 'new' } = useLocalSearchParams<{ itemId?: string }>();
+  const { outbox, user } = useAccount();
   const unsentItems = useOutboxItems('referrals');
   const refusedItem = unsentItems.find((item) => item.id === itemId);
   const { submitItem } = useOutboxActions('referrals');
-  const draftName = `referral:${itemId}`;
-  const initialValues = drafts.get(draftName) ?? refusedItem?.fields ?? {};
+  const initialValues = draft.storedValues ?? refusedItem?.fields ?? {};
 
   const { inputs, isPending, submitForm } = useFieldForm({
     fields: {
@@ -38,7 +41,7 @@ export function ReferralScreen(): ReactNode {
       },
       city: { kind: 'name', label: t('fields.city'), initialValue: initialValues.city },
     },
-    onChange: (typedValues) => drafts.set(draftName, typedValues),
+    onChange: draft.saveDraft,
     async onSubmit(values) {
       if (values.refereePhone === user.phone) throw new ClientError('SELF_REFERRAL');
       const isQueued = unsentItems.some(
@@ -47,22 +50,32 @@ export function ReferralScreen(): ReactNode {
       if (isQueued) throw new ClientError('ALREADY_REFERRED');
       const outcome = await submitItem(values);
       if (refusedItem) await outbox.discardItem(refusedItem.id);
-      drafts.delete(draftName);
+      await draft.deleteDraft();
       showToast(t(`referrals.outcome.${outcome}`), outcome === 'sent' ? 'success' : 'brand');
-      router.dismissTo('/rewards?segment=referrals');
+      router.dismissTo('/rewards?segment=referrals&invite=1');
     },
   });
 
   return (
+    <ScrollBody variant="form">
+      <Notice
+        icon="gift-outline"
+        message={t('referrals.offer', { coins: REFERRAL_REWARD_COINS })}
+      />
+      {inputs}
+      <Button label={t('referrals.submit')} isBusy={isPending} onPress={submitForm} />
+    </ScrollBody>
+  );
+}
+
+/** With `itemId` the form edits a refused item of the outbox. */
+export function ReferralScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { itemId = 'new' } = useLocalSearchParams<{ itemId?: string }>();
+  const draft = useDraft(`referral:${itemId}`);
+  return (
     <Screen title={t('referrals.refer')}>
-      <ScrollBody variant="form">
-        <Notice
-          icon="gift-outline"
-          message={t('referrals.offer', { coins: REFERRAL_REWARD_COINS })}
-        />
-        {inputs}
-        <Button label={t('referrals.submit')} isBusy={isPending} onPress={submitForm} />
-      </ScrollBody>
+      {!draft.isLoading && <ReferralForm itemId={itemId} draft={draft} />}
     </Screen>
   );
 }

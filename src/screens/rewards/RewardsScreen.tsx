@@ -5,12 +5,16 @@ import { REFERRAL_REWARD_COINS } from '../../../contracts/limits';
 import { OutboxRow } from '../../components/account/OutboxRow';
 import { BalanceCard } from '../../components/rewards/BalanceCard';
 import { formatRupees } from '../../components/rewards/formatRupees';
+import { InvitationButton } from '../../components/rewards/InvitationButton';
 import { LedgerRow } from '../../components/rewards/LedgerRow';
+import { NextEmiCard } from '../../components/rewards/NextEmiCard';
 import { ReferralRow } from '../../components/rewards/ReferralRow';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
+import { Column, Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useAccount } from '../../contexts/AccountContext';
@@ -24,7 +28,7 @@ const SEGMENTS = ['ledger', 'emiMonths', 'referrals'] as const;
 export function RewardsScreen(): ReactNode {
   const { t } = useTranslation();
   const userId = useAccount().user.id;
-  const params = useLocalSearchParams<{ segment?: string }>();
+  const params = useLocalSearchParams<{ segment?: string; invite?: string }>();
   const segment = SEGMENTS.find((candidate) => candidate === params.segment) ?? 'ledger';
   const ledger = useLedger(userId);
   const referrals = useReferrals({ userId });
@@ -35,6 +39,23 @@ export function RewardsScreen(): ReactNode {
 
   const header = (
     <>
+      {params.invite === '1' && (
+        <Notice icon="people-outline" message={t('invitation.prompt')}>
+          <Row>
+            <Column grows>
+              <InvitationButton label={t('invitation.share')} />
+            </Column>
+            <Button
+              isIconOnly
+              variant="plain"
+              icon="close"
+              label={t('invitation.dismiss')}
+              onPress={() => router.setParams({ invite: undefined })}
+            />
+          </Row>
+        </Notice>
+      )}
+      {ledger.firstPage && <NextEmiCard ledger={ledger.firstPage} />}
       {ledger.firstPage && <BalanceCard ledger={ledger.firstPage} />}
       <Button
         icon="person-add-outline"

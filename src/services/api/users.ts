@@ -1,5 +1,6 @@
 import type { ConditionalUserUpdate } from '../../../contracts/schemas/changes';
 import type { Page } from '../../../contracts/schemas/common';
+import type { Loan } from '../../../contracts/schemas/loans';
 import type {
   ProfileUpdate,
   User,
@@ -42,6 +43,16 @@ export function updateUser(
   update: ConditionalUserUpdate,
 ): Promise<User> {
   return http.patch(`/users/${userId}`, update);
+}
+
+/** Replaces the loan of `user`, unless it has changed since `user` was read. */
+export function updateLoan(http: HttpClient, user: User, loan: Loan): Promise<User> {
+  return updateUser(http, user.id, {
+    ...loan,
+    expectedLoanNumber: user.loanNumber,
+    expectedEmiAmount: user.emiAmount,
+    expectedEmiDueDay: user.emiDueDay,
+  });
 }
 
 export function requestUserDeletion(http: HttpClient, userId: string): Promise<User> {

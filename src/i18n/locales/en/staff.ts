@@ -35,7 +35,7 @@ export const staff = {
     sections: {
       documents: 'Documents',
       agreements: 'Agreements',
-      coins: 'Coins',
+      coins: 'Coins and EMI',
       referrals: 'Referrals',
       account: 'Account',
     },

@@ -37,7 +37,7 @@ export const staff: typeof english.staff = {
     sections: {
       documents: 'कागज़ात',
       agreements: 'एग्रीमेंट',
-      coins: 'कॉइन',
+      coins: 'कॉइन और किस्त',
       referrals: 'भेजे नाम',
       account: 'खाता',
     },
