@@ -20,6 +20,7 @@ export const User = Type.Object({
   deletionDueAt: Nullable(Timestamp),
   ...Loan.properties,
   isChargingAlertEnabled: Type.Boolean(),
+  inboxRevision: Type.Integer({ description: 'Increases when the user gets a notification' }),
 });
 export type User = Static<typeof User>;
 

@@ -32,7 +32,7 @@ interface FleetImport {
 
 export function useFleetImport(): FleetImport {
   const { http } = useAccount();
-  const sendImport = useChange(importVehicles, VEHICLE_RESOURCES);
+  const sendImport = useChange(importVehicles, [...VEHICLE_RESOURCES, 'ledger']);
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const previewMutation = useMutation({
     mutationFn: ({ file, sheetName }: ImportSource & { outdatedPreview?: ImportResult }) =>

@@ -11,6 +11,7 @@ import type { Dependencies } from '../../../config/dependencies';
 import { AppError, ConflictError, parseOptionalField, requireValid } from '../../../utils/errors';
 import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
+import { notifyUsers, type NewNotification } from '../../../common/notifications/notifyUsers';
 import { lockUser, type UserRow } from '../../registry/users/repository';
 import {
   insertCoinEntry,
@@ -22,6 +23,14 @@ import {
 
 export function toAuditSubject({ id, userId, coins, emiMonth }: CoinEntry): AuditSubject {
   return { userId, recordId: id, details: { coins, emiMonth: emiMonth ?? undefined } };
+}
+
+export function toNotification(
+  kind: 'redemption_created' | 'redemption_converted' | 'redemption_reversed' | 'credit_reversed',
+  { id, userId, coins, emiMonth, reversalReason }: CoinEntry,
+): NewNotification {
+  const values = { coins, emiMonth: emiMonth ?? undefined, reason: reversalReason ?? undefined };
+  return { kind, userId, recordId: id, values };
 }
 
 export function normaliseFilter<Filter extends RedemptionFilter>(filter: Filter): Filter {
@@ -64,6 +73,7 @@ export function createRedemption(
       });
       await assertWithinEmi(transaction, user, input.emiMonth);
       await recordAuditEvents(transaction, actor.id, 'redemption_created', toAuditSubject(entry));
+      await notifyUsers(transaction, dependencies, toNotification('redemption_created', entry));
       return entry;
     },
     { input },
@@ -72,6 +82,7 @@ export function createRedemption(
 
 export async function convertLockedEntries(
   transaction: Executor,
+  dependencies: Dependencies,
   actor: Actor,
   entries: CoinEntry[],
 ): Promise<void> {
@@ -84,6 +95,11 @@ export async function convertLockedEntries(
     actor.id,
     'redemption_converted',
     entries.map(toAuditSubject),
+  );
+  await notifyUsers(
+    transaction,
+    dependencies,
+    entries.map((entry) => toNotification('redemption_converted', entry)),
   );
 }
 
@@ -113,7 +129,7 @@ export function convertRedemptions(
       if (expectedExportId !== undefined && expectedExportId !== exportId)
         throw new ConflictError({ subjectIds: exportId ? [exportId] : [] });
 
-    await convertLockedEntries(transaction, actor, entries);
+    await convertLockedEntries(transaction, dependencies, actor, entries);
     return {
       entries: entries.map((entry) => ({ ...entry, status: 'converted' })),
       convertedCount: entries.length,

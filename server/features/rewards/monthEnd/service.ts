@@ -105,7 +105,7 @@ export function convertExport(
       throw new ConflictError(conflictFilter);
     if (pendingEntries.length === 0) assertRepeatAllowed(actor, conflictFilter);
     else if (convertibleEntries.length === 0) throw new AppError('OWN_RECORD');
-    await convertLockedEntries(transaction, actor, convertibleEntries);
+    await convertLockedEntries(transaction, dependencies, actor, convertibleEntries);
     return { convertedCount: convertibleEntries.length };
   });
 }

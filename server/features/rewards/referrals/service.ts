@@ -12,6 +12,7 @@ import { computeKeyedHash } from '../../../utils/secrets';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { insertCoinEntry } from '../coins/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
+import { notifyUsers } from '../../../common/notifications/notifyUsers';
 import { findUserByPhone, lockUser } from '../../registry/users/repository';
 import { recordReferralAttempt } from './attemptLimit';
 import {
@@ -99,6 +100,17 @@ export function decideReferral(
     await recordAuditEvents(transaction, actor.id, `referral_${status}`, {
       userId,
       recordId: referralId,
+    });
+    const refereeName = referral.refereeName || undefined;
+    await notifyUsers(transaction, dependencies, {
+      userId,
+      recordId: referralId,
+      ...(status === 'joined'
+        ? { kind: 'referral_joined', values: { refereeName, coins: REFERRAL_REWARD_COINS } }
+        : {
+            kind: 'referral_rejected',
+            values: { refereeName, reason: rejectReason ?? undefined },
+          }),
     });
     return getReferral(transaction, referralId);
   });

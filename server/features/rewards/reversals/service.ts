@@ -2,13 +2,14 @@ import { parseNote } from '../../../../contracts/fields';
 import type { CoinEntry, Reversal } from '../../../../contracts/schemas/rewards';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
+import { notifyUsers } from '../../../common/notifications/notifyUsers';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Executor } from '../../../database/database';
 import { assertNotOwnRecord, type Actor } from '../../../utils/authorization';
 import { AppError, assertPrecondition, requireFound, requireValid } from '../../../utils/errors';
 import { lockUser } from '../../registry/users/repository';
 import { getCoinEntry, lockCoinEntries, markEntryReversed } from '../coins/repository';
-import { toAuditSubject } from '../coins/service';
+import { toAuditSubject, toNotification } from '../coins/service';
 import { setReferralStatus } from '../referrals/repository';
 
 /** Locks the entry's owner, then the entry. */
@@ -21,6 +22,18 @@ async function lockEntryForReversal(
   assertNotOwnRecord(actor, userId);
   await lockUser(transaction, userId);
   return requireFound((await lockCoinEntries(transaction, [entryId]))[0]);
+}
+
+async function reverseLockedEntry(
+  transaction: Executor,
+  dependencies: Dependencies,
+  entryId: string,
+  reason: string | null,
+): Promise<CoinEntry> {
+  const entry = await markEntryReversed(transaction, entryId, reason);
+  const kind = entry.type === 'earn' ? 'credit_reversed' : 'redemption_reversed';
+  await notifyUsers(transaction, dependencies, toNotification(kind, entry));
+  return entry;
 }
 
 /** Reverses a credit or a redemption in any status. A credit's referral returns to the queue. */
@@ -40,7 +53,7 @@ export function reverseCoinEntry(
     assertPrecondition(reversal.expectedStatus, entry.status, ['redemption_converted']);
     if (entry.referralId) await setReferralStatus(transaction, entry.referralId, 'submitted');
     await recordAuditEvents(transaction, actor.id, 'coin_entry_reversed', toAuditSubject(entry));
-    return markEntryReversed(transaction, entryId, reason);
+    return reverseLockedEntry(transaction, dependencies, entryId, reason);
   });
 }
 
@@ -55,6 +68,6 @@ export function cancelRedemption(
     if (entry.reversedAt || entry.status !== 'pending') throw new AppError('STATUS_CONFLICT');
     if (entry.exportId) throw new AppError('ALREADY_EXPORTED');
     await recordAuditEvents(transaction, actor.id, 'redemption_cancelled', toAuditSubject(entry));
-    await markEntryReversed(transaction, entryId, null);
+    await reverseLockedEntry(transaction, dependencies, entryId, null);
   });
 }
