@@ -1,6 +1,5 @@
 import Type, { type Static } from 'typebox';
 import { TRACKER_CORRECTIONS, VEHICLE_STATUSES } from '../enums';
-import { IMPORT_COLUMNS, type ImportColumn, type ImportErrorCode } from '../importRules';
 import { MAX_ODOMETER_KM } from '../telemetryRules';
 import { Id, Nullable, PageQuery, RawText, StringEnum, Timestamp } from './common';
 
@@ -74,34 +73,3 @@ export const VehicleCounts = Type.Object({
   unassigned: Type.Integer(),
 });
 export type VehicleCounts = Static<typeof VehicleCounts>;
-
-const ImportChange = Type.Object({
-  rowNumber: Type.Integer(),
-  action: StringEnum(['create', 'update']),
-  registrationNo: Nullable(Type.String()),
-  createsAccount: Type.Boolean(),
-  fields: Type.Array(
-    Type.Object({
-      columnName: StringEnum(IMPORT_COLUMNS),
-      oldValue: Nullable(Type.String()),
-      newValue: Type.String(),
-    }),
-  ),
-});
-export type ImportChange = Static<typeof ImportChange>;
-
-export const ImportResult = Type.Object({
-  createdCount: Type.Integer(),
-  updatedCount: Type.Integer(),
-  unchangedCount: Type.Integer(),
-  ignoredHeaders: Type.Array(Type.String()),
-  changes: Type.Array(ImportChange),
-});
-export type ImportResult = Static<typeof ImportResult>;
-
-export interface ImportError {
-  rowNumber: number;
-  columnName: ImportColumn | null;
-  code: ImportErrorCode;
-  value?: string;
-}

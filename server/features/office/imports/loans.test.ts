@@ -38,6 +38,8 @@ it.each([
   [';;9100000011;4200', 'loanNumber', 'LEADING_ZERO_LOST'],
   [';;9100000011;1.2E+15', 'loanNumber', 'NUMBER_ROUNDED'],
   [';;9100000011;applied', 'loanNumber', 'LOAN_NUMBER_INVALID'],
+  [';;9100000011;"LN42\nclosed"', 'loanNumber', 'LOAN_NUMBER_INVALID'],
+  ['"HR38AB0001\nsold";unit-9', 'registrationNo', 'REGISTRATION_INVALID'],
   [';;9100000011;;;6.500', 'emiAmount', 'EMI_AMOUNT_INVALID'],
   [';;9100000011;;;650,00', 'emiAmount', 'EMI_AMOUNT_INVALID'],
   [';;9100000011;;;6,500.50', 'emiAmount', 'EMI_AMOUNT_INVALID'],

@@ -78,6 +78,11 @@ function cleanCell(cell: string): string {
     : text;
 }
 
+/** True for a cell without a digit, such as "pending", or with a second line after its value. */
+function hasRemark(cell: string): boolean {
+  return !/\p{Nd}/u.test(cell) || /[\t\n]/.test(cell.trim());
+}
+
 function containsList({ table }: Sheet): boolean {
   const { rowIndex, columnCount } = findHeaderRow(table);
   return columnCount >= 2 && table.length > rowIndex + 1;
@@ -152,11 +157,11 @@ function parseTable(table: Table, sheetSelection: SheetSelection): ParsedImport 
     const previousErrorCount = errors.length;
     let hasContent = false;
     for (const { columnName, index, rowNumbersByValue } of usedColumns) {
-      const text = cells[index] ? cleanCell(cells[index]) : '';
+      const cell = cells[index] ?? '';
+      const text = cell && cleanCell(cell);
       if (!text) continue;
       hasContent = true;
-      // An identifier without a digit is a remark, such as "applied" or "pending".
-      const isUsable = columnName === 'driverName' ? !LOST_TEXT.test(text) : /\p{Nd}/u.test(text);
+      const isUsable = columnName === 'driverName' ? !LOST_TEXT.test(text) : !hasRemark(cell);
       const rule = CELL_RULES[columnName];
       const value = isUsable ? (rule.parseValue(text)?.toString() ?? null) : null;
       const otherRowNumber = rowNumbersByValue.get(value ?? '');
