@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { getSafeRangeKm } from './range';
 import { buildPhaseReports, runReports } from './testing/virtualTracker';
 
 const buildDays = (dayCount, km) =>
@@ -56,4 +57,13 @@ it.each([
 ])('follows %s slowly', (_change, history) => {
   expect(estimateKmPerPct([...history, ...buildDays(1, 80)])).toBeLessThan(0.91);
   expect(estimateKmPerPct([...history, ...buildDays(12, 80)])).toBeGreaterThan(0.95);
+});
+
+it.each([
+  [100, 81],
+  [23, 11],
+  [10, 0],
+  [3, 0],
+])('keeps a reserve at a charge of %i: %i km', (socPct, expectedKm) => {
+  expect(getSafeRangeKm(socPct, 0.9)).toBe(expectedKm);
 });

@@ -24,8 +24,7 @@ const MAX_PCT_PER_KM = 5;
 const MAX_ROUNDING_PCT = 1;
 const MAX_ROUNDING_KM = 1;
 /** Allows for a day of heavier loads, and for a controller that cuts off before the gauge shows 0. */
-const SAFE_RANGE_FACTOR = 0.97;
-const RESERVE_PCT = 5;
+const RESERVE_PCT = 10;
 
 export interface RangeState {
   /** The reading at which the odometer last advanced. */
@@ -131,7 +130,7 @@ export function getKmPerPct({
 
 /** Returns whole kilometres, rounded down. */
 export function getSafeRangeKm(socPct: number, kmPerPct: number): number {
-  return Math.max(0, Math.floor((socPct - RESERVE_PCT) * kmPerPct * SAFE_RANGE_FACTOR));
+  return Math.max(0, Math.floor((socPct - RESERVE_PCT) * kmPerPct));
 }
 
 /** Returns a state that has already learned `kmPerPct`. */
