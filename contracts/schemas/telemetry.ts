@@ -33,7 +33,7 @@ export const Telemetry = Type.Object({
   isCharging: Nullable(Type.Boolean()),
   estimatedRangeKm: NullableNumber,
   safeRangeKm: Nullable(
-    Type.Integer({ description: 'The estimated range less a margin and a reserve' }),
+    Type.Integer({ description: 'The estimated range less a reserve of 10 points of charge' }),
   ),
   estimatedMinutesToFull: NullableNumber,
   inboxRevision: Type.Optional(
@@ -49,6 +49,7 @@ export type HistoryPoint = Static<typeof HistoryPoint>;
 const Series = Type.Optional(Type.Array(HistoryPoint));
 
 export const History = Type.Object({
+  registrationNo: Type.String(),
   period: StringEnum(HISTORY_PERIODS),
   from: Timestamp,
   to: Timestamp,

@@ -2,24 +2,36 @@ import type { History, HistoryPoint } from '../../contracts/schemas/telemetry';
 
 /** Trackers that report every few minutes still draw a line; a longer silence is a gap. */
 const MIN_GAP_MS = 20 * 60_000;
+/** Limits the width of a lone bar. */
+const MIN_STEP_COUNT = 7;
 
 export interface ChartScale {
   getX(timeMs: number): number;
   getY(value: number): number;
   stepMs: number;
+  fromMs: number;
+  toMs: number;
 }
 
+/** The time axis spans `points`, or the whole period when there are none. */
 export function createChartScale(
   history: Pick<History, 'from' | 'to' | 'stepSeconds'>,
+  points: HistoryPoint[],
   [minValue, maxValue]: [number, number],
   width: number,
   height: number,
 ): ChartScale {
   const stepMs = history.stepSeconds * 1000;
-  const fromMs = Date.parse(history.from);
-  const stepCount = Math.floor((Date.parse(history.to) - fromMs) / stepMs) + 1;
+  const minSpanMs = (MIN_STEP_COUNT - 1) * stepMs;
+  const firstMs = Date.parse(points[0]?.at ?? history.from);
+  const lastMs = Date.parse(points[points.length - 1]?.at ?? history.to);
+  const fromMs = Math.max(Date.parse(history.from), Math.min(firstMs, lastMs - minSpanMs));
+  const toMs = Math.max(lastMs, fromMs + minSpanMs);
+  const stepCount = Math.floor((toMs - fromMs) / stepMs) + 1;
   return {
     stepMs,
+    fromMs,
+    toMs,
     getX: (timeMs) => (((timeMs - fromMs) / stepMs + 0.5) / stepCount) * width,
     getY: (value) => (1 - (value - minValue) / (maxValue - minValue)) * height,
   };
@@ -47,4 +59,18 @@ export function buildBarPath(points: HistoryPoint[], { getX, getY }: ChartScale)
         `M${getX(Date.parse(at)).toFixed(1)} ${getY(0)}V${Math.min(getY(value), getY(0) - 1).toFixed(1)}`,
     )
     .join('');
+}
+
+export function findNearestPoint(
+  points: HistoryPoint[],
+  { getX }: ChartScale,
+  x: number,
+): HistoryPoint | undefined {
+  const distances = points.map(({ at }) => Math.abs(getX(Date.parse(at)) - x));
+  return points[distances.indexOf(Math.min(...distances))];
+}
+
+/** Returns null when `points` is empty. */
+export function sumPoints(points: HistoryPoint[]): number | null {
+  return points.length > 0 ? points.reduce((total, { value }) => total + value, 0) : null;
 }

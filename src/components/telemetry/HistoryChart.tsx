@@ -1,13 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Path, Rect, Svg } from 'react-native-svg';
+import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { DAY_MS } from '../../../contracts/calendar';
 import type { History } from '../../../contracts/schemas/telemetry';
 import { CRITICAL_TEMP_C, LOW_CHARGE_PCT, WARNING_TEMP_C } from '../../../contracts/telemetryRules';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Tone } from '../../theme/colors';
-import { buildBarPath, buildLinePath, createChartScale } from '../../utils/chartGeometry';
-import { formatDate, formatNumber } from '../../utils/format';
+import {
+  buildBarPath,
+  buildLinePath,
+  createChartScale,
+  findNearestPoint,
+  sumPoints,
+} from '../../utils/chartGeometry';
+import { formatDate, formatNumber, joinCaption } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
@@ -39,27 +46,27 @@ const CHARTS: Record<SeriesName, ChartDefinition> = {
   distanceKm: { unit: 'km' },
   runHours: { unit: 'hours' },
 };
-const AXIS_DATE_STYLES = {
-  day: 'time',
-  week: 'dayMonth',
-  month: 'dayMonth',
-  year: 'month',
-} as const;
+/** A longer time axis is labelled with months. */
+const MAX_DAY_LABEL_SPAN_MS = 90 * DAY_MS;
 const AXIS_LABEL_WIDTH_PX = 84;
 const SPARSE_POINT_COUNT = 3;
 const HEIGHT_PX = 140;
 const AXIS_WIDTH_PX = 34;
+const MARKER_RADIUS_PX = 4;
+/** Keeps a marker on the plot's edge inside the canvas. */
+const PADDING_PX = MARKER_RADIUS_PX + 1;
+const CANVAS_HEIGHT_PX = HEIGHT_PX + 2 * PADDING_PX;
 
-export function HistoryChart({
-  history,
-  seriesName,
-}: {
+interface HistoryChartProps {
   history: History;
   seriesName: SeriesName;
-}): ReactNode {
+}
+
+export function HistoryChart({ history, seriesName }: HistoryChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors, textScale } = useTheme();
   const [width, setWidth] = useState(0);
+  const [selectedAt, setSelectedAt] = useState<string>();
   const { unit, ticks: lineTicks, bands = [] } = CHARTS[seriesName];
   const points = history.series[seriesName] ?? [];
   const values = points.map((point) => point.value);
@@ -68,15 +75,21 @@ export function HistoryChart({
   const maxValue = Math.max(...ticks, ...values);
   const scale = createChartScale(
     history,
+    points,
     [Math.min(...ticks, ...values), maxValue],
     width,
     HEIGHT_PX,
   );
-  const [fromMs, toMs] = [Date.parse(history.from), Date.parse(history.to)];
+  const { fromMs, toMs } = scale;
+  const isIntraday = history.period === 'day';
+  const axisDateStyle = toMs - fromMs > MAX_DAY_LABEL_SPAN_MS ? 'month' : 'dayMonth';
+  const selectedPoint = points.find(({ at }) => at === selectedAt) ?? points[points.length - 1];
+  const selectPoint = (x: number): void => setSelectedAt(findNearestPoint(points, scale, x)?.at);
   const axisTimes =
     width >= 3 * AXIS_LABEL_WIDTH_PX * textScale
       ? [fromMs, (fromMs + toMs) / 2, toMs]
       : [fromMs, toMs];
+  const canvasWidth = width + 2 * PADDING_PX;
   const lineWidth = points.length <= SPARSE_POINT_COUNT ? 6 : 2;
   const formatValue = (value: number): string =>
     `${formatNumber(value)}${unit === 'percent' ? '' : ' '}${t(`units.${unit}`)}`;
@@ -86,7 +99,7 @@ export function HistoryChart({
         highest: formatValue(Math.max(...values)),
       })
     : t('history.total', {
-        total: formatValue(Math.round(values.reduce((total, value) => total + value, 0))),
+        total: formatValue(Math.round(sumPoints(points) ?? 0)),
       });
 
   return (
@@ -97,12 +110,25 @@ export function HistoryChart({
         </AppText>
         <AppText variant="small">{points.length > 0 ? summary : t('history.empty')}</AppText>
       </View>
+      {selectedPoint && (
+        <AppText variant="label" tone="brand">
+          {joinCaption(
+            formatDate(t, selectedPoint.at, isIntraday ? 'dateTime' : 'date'),
+            formatValue(selectedPoint.value),
+          )}
+        </AppText>
+      )}
       <View
         aria-hidden
         style={styles.plot}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        <Svg width={width} height={HEIGHT_PX + 2} viewBox={`0 -1 ${width} ${HEIGHT_PX + 2}`}>
+        <Svg
+          width={canvasWidth}
+          height={CANVAS_HEIGHT_PX}
+          viewBox={`${-PADDING_PX} ${-PADDING_PX} ${canvasWidth} ${CANVAS_HEIGHT_PX}`}
+          style={styles.canvas}
+        >
           {bands.map(([from, to, tone]) => {
             const top = scale.getY(Math.min(to, maxValue));
             return (
@@ -127,6 +153,16 @@ export function HistoryChart({
             strokeLinecap={lineTicks ? 'round' : 'butt'}
             strokeLinejoin="round"
           />
+          {selectedPoint && (
+            <Circle
+              cx={scale.getX(Date.parse(selectedPoint.at))}
+              cy={scale.getY(selectedPoint.value)}
+              r={MARKER_RADIUS_PX}
+              fill={colors.card}
+              stroke={colors.tones.brand.text}
+              strokeWidth={2}
+            />
+          )}
         </Svg>
         {ticks.map((tick) => (
           <AppText
@@ -140,10 +176,17 @@ export function HistoryChart({
         <Row style={styles.timeAxis}>
           {axisTimes.map((timeMs) => (
             <AppText key={timeMs} variant="caption" isCentered>
-              {formatDate(t, timeMs, AXIS_DATE_STYLES[history.period])}
+              {formatDate(t, timeMs, isIntraday ? 'time' : axisDateStyle)}
             </AppText>
           ))}
         </Row>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({ nativeEvent }) => selectPoint(nativeEvent.locationX)}
+          onResponderMove={({ nativeEvent }) => selectPoint(nativeEvent.locationX)}
+          onPointerMove={({ nativeEvent }) => selectPoint(nativeEvent.offsetX)}
+        />
       </View>
     </Card>
   );
@@ -151,6 +194,7 @@ export function HistoryChart({
 
 const styles = StyleSheet.create({
   plot: { marginLeft: AXIS_WIDTH_PX, marginTop: 8 },
+  canvas: { margin: -PADDING_PX },
   tick: {
     position: 'absolute',
     left: -AXIS_WIDTH_PX - 10,

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HISTORY_PERIODS } from '../../../contracts/enums';
 import { HistoryChart, type SeriesName } from '../../components/telemetry/HistoryChart';
+import { WeekChart } from '../../components/telemetry/WeekChart';
+import { AppText } from '../../components/ui/AppText';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
@@ -26,16 +28,23 @@ export function HistoryScreen(): ReactNode {
           onSelect={(value) => router.setParams({ period: value })}
         />
         <QueryView query={query}>
-          {(history) =>
-            (Object.keys(history.series) as SeriesName[])
-              .sort(
-                (first, second) =>
-                  Number(second === params.metric) - Number(first === params.metric),
-              )
-              .map((seriesName) => (
-                <HistoryChart key={seriesName} history={history} seriesName={seriesName} />
-              ))
-          }
+          {(history) => (
+            <>
+              <AppText variant="title">{history.registrationNo}</AppText>
+              {history.period === 'week' ? (
+                <WeekChart history={history} />
+              ) : (
+                (Object.keys(history.series) as SeriesName[])
+                  .sort(
+                    (first, second) =>
+                      Number(second === params.metric) - Number(first === params.metric),
+                  )
+                  .map((seriesName) => (
+                    <HistoryChart key={seriesName} history={history} seriesName={seriesName} />
+                  ))
+              )}
+            </>
+          )}
         </QueryView>
       </ScrollBody>
     </Screen>

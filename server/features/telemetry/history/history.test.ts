@@ -53,6 +53,22 @@ it('sums distance and hours per Indian day, past a reboot and a silent day', asy
   expect(runHours.map((point) => point.value)).toEqual([4, 1, 17]);
 });
 
+it('limits a week to today and the six days before', async () => {
+  const vehicle = await server.createVehicle();
+  await server.sendReports(
+    vehicle,
+    ...[8, 7, 6, 0].map((daysAgo, index) => ({
+      reportedAt: getDayTime(daysAgo),
+      odometerKm: 1000 + 50 * index,
+      runHours: 50 + 4 * index,
+    })),
+  );
+  expect(await getSeries(vehicle, 'week')).toEqual({
+    distanceKm: [6, 0].map((daysAgo) => ({ at: getDayTime(daysAgo), value: 50 })),
+    runHours: [6, 0].map((daysAgo) => ({ at: getDayTime(daysAgo), value: 4 })),
+  });
+});
+
 it('moves buckets into new partitions, expires them after 35 days and keeps the daily rows', async () => {
   const vehicle = await server.createVehicle();
   const countBuckets = async () =>

@@ -70,7 +70,7 @@ export async function getHistory(
   period: HistoryPeriod,
   visibleFromMs: number,
   nowMs: number,
-): Promise<History> {
+): Promise<Omit<History, 'registrationNo'>> {
   const to = toTimestamp(nowMs);
   if (period === 'day') {
     const fromMs = getBucketStartMs(nowMs - DAY_MS);

@@ -75,9 +75,14 @@ export function registerTelemetryRoutes(api: Api, { database, clock }: Dependenc
       },
     },
     async ({ actor, params, query }) => {
-      const { linkedAtMs } = requireReadable(actor, await findSnapshot(database, params.id));
+      const { linkedAtMs, registrationNo } = requireReadable(
+        actor,
+        await findSnapshot(database, params.id),
+      );
       const visibleFromMs = actor.role === 'driver' ? linkedAtMs : 0;
-      return getHistory(database, params.id, query.period ?? 'day', visibleFromMs, clock.now());
+      const period = query.period ?? 'day';
+      const history = await getHistory(database, params.id, period, visibleFromMs, clock.now());
+      return { registrationNo, ...history };
     },
   );
 }

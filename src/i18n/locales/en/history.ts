@@ -16,6 +16,8 @@ export const history = {
     },
     lowestHighest: 'Lowest {{lowest}} · highest {{highest}}',
     total: 'Total {{total}}',
+    weekTotal: 'Driven in 7 days',
+    noData: 'No data',
     empty: 'The vehicle sent no data in this period.',
   },
 };

@@ -18,6 +18,8 @@ export const history: typeof english.history = {
     },
     lowestHighest: 'सबसे कम {{lowest}} · सबसे ज़्यादा {{highest}}',
     total: 'कुल {{total}}',
+    weekTotal: '7 दिन में चली',
+    noData: 'जानकारी नहीं आई',
     empty: 'इस दौरान गाड़ी से जानकारी नहीं आई।',
   },
 };

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DAY_MS } from '../../../contracts/calendar';
+import type { History, HistoryPoint } from '../../../contracts/schemas/telemetry';
+import { sumPoints } from '../../utils/chartGeometry';
+import { formatDate, formatNumber } from '../../utils/format';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+
+const DAYS_PER_WEEK = 7;
+
+function findValue(points: HistoryPoint[], timeMs: number): number | null {
+  return points.find(({ at }) => Date.parse(at) === timeMs)?.value ?? null;
+}
+
+interface TotalsProps {
+  distanceKm: number | null;
+  runHours: number | null;
+  variant: 'strong' | 'value';
+}
+
+function Totals({ distanceKm, runHours, variant }: TotalsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wraps style={styles.spread}>
+      <AppText variant={variant}>{`${formatNumber(distanceKm)} ${t('units.km')}`}</AppText>
+      <Row gap="xs">
+        <Icon name="time-outline" size={18} />
+        <AppText>{`${formatNumber(runHours)} ${t('units.hours')}`}</AppText>
+      </Row>
+    </Row>
+  );
+}
+
+interface WeekChartProps {
+  history: History;
+}
+
+/** One bar per day, newest first, each labelled with its distance and hours. */
+export function WeekChart({ history }: WeekChartProps): ReactNode {
+  const { t } = useTranslation();
+  const { distanceKm: distances = [], runHours: hours = [] } = history.series;
+  const maxDistanceKm = Math.max(1, ...distances.map((point) => point.value));
+  const days = Array.from({ length: DAYS_PER_WEEK }, (_item, index) => {
+    const startMs = Date.parse(history.from) + index * DAY_MS;
+    const [distanceKm, runHours] = [findValue(distances, startMs), findValue(hours, startMs)];
+    return { startMs, distanceKm, runHours, hasData: (distanceKm ?? runHours) !== null };
+  });
+  const firstIndex = days.findIndex((day) => day.hasData);
+  if (firstIndex < 0)
+    return (
+      <Card>
+        <AppText>{t('history.empty')}</AppText>
+      </Card>
+    );
+
+  return (
+    <>
+      <Card>
+        <AppText variant="strong" role="heading" aria-level={2}>
+          {t('history.weekTotal')}
+        </AppText>
+        <Totals variant="value" distanceKm={sumPoints(distances)} runHours={sumPoints(hours)} />
+      </Card>
+      <Card>
+        <Column role="list">
+          {days
+            .slice(firstIndex)
+            .reverse()
+            .map(({ startMs, distanceKm, runHours, hasData }) => (
+              <View key={startMs} role="listitem">
+                <AppText variant="small">{formatDate(t, startMs, 'weekday')}</AppText>
+                {hasData ? (
+                  <>
+                    <Totals variant="strong" distanceKm={distanceKm} runHours={runHours} />
+                    <View aria-hidden>
+                      <ProgressBar
+                        label={t('history.series.distanceKm')}
+                        fraction={(distanceKm ?? 0) / maxDistanceKm}
+                      />
+                    </View>
+                  </>
+                ) : (
+                  <AppText>{t('history.noData')}</AppText>
+                )}
+              </View>
+            ))}
+        </Column>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between' },
+});
