@@ -7,6 +7,7 @@ export const TEST_LOGINS = {
 export const VEHICLE_COMMANDS = {
   drive: 'Drive normally',
   charge: 'Start a charge',
+  powerCut: 'Power cut at night',
   lowCharge: 'Charge 15%',
   warm: '48 °C',
   critical: '57 °C',

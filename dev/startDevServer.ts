@@ -79,7 +79,7 @@ export async function startDevServer({
     await storage.markSeeded();
   }
   const simulator = await startSimulator(
-    database,
+    dependencies,
     new ApiClient(loopbackUrl, await replaceSimulatorKey(database)),
   );
   return () => {

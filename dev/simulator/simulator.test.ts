@@ -2,9 +2,11 @@ import { afterAll, expect, it } from 'vitest';
 import { startSuiteServer } from '../harness/suiteServer';
 import { startSimulator } from './startSimulator';
 
-const { database, tracker, staff, createVehicle } = await startSuiteServer();
-const { id } = await createVehicle({ trackerDeviceId: 'demo-1' });
-const simulator = await startSimulator(database, tracker);
+const server = await startSuiteServer();
+const { tracker, staff, createUser, createVehicle } = server;
+const driver = await createUser();
+const { id } = await createVehicle({ trackerDeviceId: 'demo-1', assignedUserId: driver.id });
+const simulator = await startSimulator(server, tracker);
 afterAll(simulator.stopSimulator);
 
 async function getTelemetryAfter(command) {
@@ -27,6 +29,13 @@ it('switches between GPS only and all sensors', async () => {
     packVoltage: expect.closeTo(53.6, 0),
   });
   expect(await getTelemetryAfter('allSensors')).toMatchObject({ tempC: 34 });
+});
+
+it('notifies the driver of a power cut at any time of day', async () => {
+  expect(await getTelemetryAfter('powerCut')).toMatchObject({ socPct: 55, isCharging: false });
+  expect((await driver.get('/notifications')).body.items).toMatchObject([
+    { kind: 'charging_stopped' },
+  ]);
 });
 
 it('raises an alert for each critical command', async () => {

@@ -1,6 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '../../contracts/calendar';
+import type { Dependencies } from '../../server/config/dependencies';
 import type { Database } from '../../server/database/database';
 import { findUserByPhone } from '../../server/features/registry/users/repository';
+import { notifyChargingStops } from '../../server/features/telemetry/chargingAlerts/service';
 import { requireSuccess, type ApiClient } from '../apiClient';
 import { TEST_LOGINS, type SimulatorCommand } from '../demoFleet';
 import { overrideTracking } from './overrideTracking';
@@ -17,6 +19,7 @@ const LIVE_DEVICE_IDS = [...ALL_SENSOR_DEVICE_IDS, GPS_ONLY_DEVICE_ID];
 const COMMAND_CHANGES: Record<SimulatorCommand, Partial<Rickshaw>> = {
   drive: { mode: 'driving', targetTempC: undefined, tempC: 34, hasLostGps: false },
   charge: { mode: 'charging', isGpsOnly: false },
+  powerCut: { mode: 'parked', socPct: 55, isGpsOnly: false },
   lowCharge: { mode: 'driving', socPct: 15, isGpsOnly: false },
   warm: { tempC: 48, targetTempC: 48, isGpsOnly: false },
   critical: { tempC: 57, targetTempC: 57, isGpsOnly: false },
@@ -60,7 +63,11 @@ async function resumeRickshaws(database: Database): Promise<RegisteredRickshaw[]
 }
 
 /** Drives the demo vehicles on from their stored state, reporting through the real ingestion route. */
-export async function startSimulator(database: Database, tracker: ApiClient): Promise<Simulator> {
+export async function startSimulator(
+  dependencies: Pick<Dependencies, 'database' | 'config' | 'clock'>,
+  tracker: ApiClient,
+): Promise<Simulator> {
+  const { database } = dependencies;
   const rickshaws = await resumeRickshaws(database);
   let lastRequest: Promise<unknown> | undefined;
   /** Runs one request at a time, so that no report in flight undoes `applyChange`. */
@@ -101,6 +108,17 @@ export async function startSimulator(database: Database, tracker: ApiClient): Pr
           .set({ assignedUserId: command === 'unlink' ? null : driver?.id })
           .where('id', '=', rickshaw.vehicleId)
           .execute();
+      }
+      // The reducer emits this event only at night, and 15 minutes after the stop.
+      if (command === 'powerCut') {
+        const { vehicleId, socPct } = rickshaw;
+        await database
+          .transaction()
+          .execute((transaction) =>
+            notifyChargingStops(transaction, dependencies, [
+              { kind: 'charging_stopped', vehicleId, socPct },
+            ]),
+          );
       }
     },
   };

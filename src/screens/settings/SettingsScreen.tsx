@@ -19,6 +19,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useDeletionRequest, useProfileActions, useProfileSync } from '../../hooks/useProfile';
 import { formatPhone, joinCaption } from '../../utils/format';
+import { ChargingAlertSetting } from './ChargingAlertSetting';
 import { PreferenceSections } from './PreferenceSections';
 
 const OWN_DRIVER_SCREENS: Destination = {
@@ -71,6 +72,7 @@ export function SettingsScreen(): ReactNode {
           </Section>
         )}
         <PreferenceSections />
+        {user.vehicleId !== null && <ChargingAlertSetting />}
         <InstallPrompt />
         <Section title={t('settings.information')}>
           <DestinationRows destinations={INFO_PAGES} />

@@ -9,9 +9,8 @@ import type { Database, Executor } from '../../../database/database';
 import type { Clock } from '../../../config/dependencies';
 import { generateToken, hashToken } from '../../../utils/secrets';
 
-/** Selects the user of each valid session. `$1` is the token hashes and `$2` the current time. */
-export const SELECT_ACTORS_SQL = `
-  select input.ordinality, users.id, users.role
+/** Joins each valid session to its user. `$1` is the token hashes and `$2` the current time. */
+export const FROM_SESSION_USERS_SQL = `
   from unnest((select $1::bytea[])) with ordinality as input(token_hash)
   join sessions using (token_hash)
   join users on users.id = sessions.user_id
@@ -19,7 +18,7 @@ export const SELECT_ACTORS_SQL = `
 
 const selectActors = prepareStatement<Actor & { ordinality: number }>(
   'load_actors',
-  SELECT_ACTORS_SQL,
+  `select input.ordinality, users.id, users.role ${FROM_SESSION_USERS_SQL}`,
 );
 
 export function createSessionLoader(

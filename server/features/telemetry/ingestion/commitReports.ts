@@ -2,6 +2,7 @@ import type { ReportRejectionCode } from '../../../../contracts/enums';
 import type { Dependencies } from '../../../config/dependencies';
 import { groupBy } from '../../../utils/groupBy';
 import { raiseAlerts } from '../alerts/service';
+import { notifyChargingStops } from '../chargingAlerts/service';
 import { deleteSamples } from '../history/repository';
 import { lockVehiclesByDevice, type LockedVehicle } from '../snapshots/lockVehicles';
 import {
@@ -84,6 +85,10 @@ export function commitReports(dependencies: Dependencies, reports: QueuedReport[
     await saveVehicles(transaction, vehicles);
     for (const [vehicleId, range] of misdatedRanges)
       await deleteSamples(transaction, vehicleId, range);
-    if (events.length > 0) await raiseAlerts(transaction, dependencies, events);
+    const alertEvents = events.filter((event) => event.kind !== 'charging_stopped');
+    const chargingStops = events.filter((event) => event.kind === 'charging_stopped');
+    if (alertEvents.length > 0) await raiseAlerts(transaction, dependencies, alertEvents);
+    if (chargingStops.length > 0)
+      await notifyChargingStops(transaction, dependencies, chargingStops);
   });
 }

@@ -64,5 +64,6 @@ export function presentSnapshot(
       isCharging && socPct !== null && chargePctPerMinute
         ? Math.ceil((100 - socPct) / chargePctPerMinute)
         : null,
+    inboxRevision: snapshot.inboxRevision,
   };
 }

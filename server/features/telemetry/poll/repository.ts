@@ -6,7 +6,7 @@ import type { Database } from '../../../database/database';
 import { prepareStatement } from '../../../database/preparedStatements';
 import type { Tables } from '../../../database/tables';
 import type { Actor } from '../../../utils/authorization';
-import { SELECT_ACTORS_SQL } from '../../registry/sessions/repository';
+import { FROM_SESSION_USERS_SQL } from '../../registry/sessions/repository';
 
 const SNAPSHOT_COLUMNS = [
   'vehicleId',
@@ -38,21 +38,23 @@ const SNAPSHOT_COLUMNS = [
   'linkedAtMs',
 ] as const;
 
-const EMPTY_SNAPSHOT = Object.fromEntries(SNAPSHOT_COLUMNS.map((column) => [column, null]));
+/** `inboxRevision` is the polling user's column. */
+const OWN_SNAPSHOT_COLUMNS = [...SNAPSHOT_COLUMNS, 'inboxRevision'];
+const EMPTY_SNAPSHOT = Object.fromEntries(OWN_SNAPSHOT_COLUMNS.map((column) => [column, null]));
 
 export type Snapshot = Pick<
   Selectable<Tables['telemetrySnapshots'] & Tables['vehicles']>,
   (typeof SNAPSHOT_COLUMNS)[number]
->;
+> & { inboxRevision?: number };
 
 function unpackSnapshot(values: unknown[]): Snapshot {
   const snapshot: Record<string, unknown> = { ...EMPTY_SNAPSHOT };
-  SNAPSHOT_COLUMNS.forEach((column, index) => (snapshot[column] = values[index]));
+  OWN_SNAPSHOT_COLUMNS.forEach((column, index) => (snapshot[column] = values[index]));
   return snapshot as Snapshot;
 }
 
 /** One JSON array per row is parsed faster than a text column per value. */
-const PACKED_SNAPSHOT = sql`json_build_array(${sql.join(SNAPSHOT_COLUMNS.map((column) => sql.ref(column)))}) as "values"`;
+const PACKED_SNAPSHOT = sql`json_build_array(${sql.join(OWN_SNAPSHOT_COLUMNS.map((column) => sql.ref(column)))}) as "values"`;
 
 export function findSnapshot(database: Database, vehicleId: string): Promise<Snapshot | undefined> {
   return database
@@ -71,10 +73,10 @@ export function createPollLoader(
   const selectRows = prepareStatement<Actor & { ordinality: number; values: unknown[] | null }>(
     'load_polls',
     sql`
-      select actor.*, (
+      select input.ordinality, users.id, users.role, (
         select ${PACKED_SNAPSHOT} from vehicles join telemetry_snapshots on vehicle_id = vehicles.id
-        where assigned_user_id = actor.id
-      ) from (${sql.raw(SELECT_ACTORS_SQL)}) as actor`.compile(database).sql,
+        where assigned_user_id = users.id
+      ) ${sql.raw(FROM_SESSION_USERS_SQL)}`.compile(database).sql,
   );
   return createBatchLoader(async (tokenHashes) => {
     const rows = await selectRows(database, [tokenHashes, toTimestamp(clock.now())]);

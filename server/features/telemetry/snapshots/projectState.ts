@@ -5,7 +5,8 @@ import { TRACKER_CORRECTIONS, type TrackerCorrection } from '../../../../contrac
 import type { Tables } from '../../../database/tables';
 import type { DailySummary } from '../history/repository';
 import type { Analysis } from '../state/analyseSample';
-import { getChargeRate, isChargeRising } from '../state/charging';
+import { getChargeRate } from '../state/charging';
+import { getChargingStatus } from '../state/chargingStatus';
 import { getCounterTime, getDisplayedTotal } from '../state/counters';
 import { getMeanHealth } from '../state/dailyTotals';
 import { getKmPerPct } from '../state/range';
@@ -18,23 +19,6 @@ export type SnapshotValues = Required<
     'vehicleId' | 'state' | 'replayFromMs' | 'recentStartMs' | 'recentSamples'
   >
 >;
-
-const MAX_FLAG_LAG_MS = 2 * MINUTE_MS;
-
-/**
- * The tracker's own flag wins while it is as recent as the charge; otherwise the state is inferred.
- * Driving away ends either.
- */
-function getChargingState({
-  tracking: { battery, motion },
-  analysis,
-}: VehicleState): boolean | null {
-  const readingAtMs = Math.max(battery.socAtMs, battery.chargingAtMs);
-  if (readingAtMs > 0 && motion.hasMoved && motion.atMs > readingAtMs) return false;
-  return battery.socAtMs - battery.chargingAtMs <= MAX_FLAG_LAG_MS
-    ? battery.isCharging
-    : isChargeRising(analysis.charging, battery.socAtMs);
-}
 
 function getCorrectionFlags({ clock, odometer, runHours }: Tracking): number {
   const corrections: Record<TrackerCorrection, boolean> = {
@@ -69,7 +53,7 @@ export function projectSnapshot(state: VehicleState): SnapshotValues {
     lat: position.lat || null,
     lng: position.lng || null,
     fixAtMs: position.atMs || null,
-    isCharging: getChargingState(state),
+    isCharging: getChargingStatus(state),
     chargePctPerMinute: getChargeRate(charging),
     kmPerPct: getKmPerPct(range),
     reportedAtMs: receipt.reportedAtMs || null,

@@ -1,6 +1,7 @@
 /** The one pass of a report. It is pure: it reads no clock, no database and no history. */
 import { analyseSample, type Analysis } from './analyseSample';
 import { readBatteryValues, reduceBattery } from './battery';
+import { INITIAL_CHARGING_STOP, reduceChargingStop, type ChargingStopEvent } from './chargingStop';
 import {
   correctFixTime,
   correctReportTime,
@@ -19,7 +20,7 @@ import { createSample, type Sample } from './sample';
 import { reduceTemperature } from './temperature';
 import type { Tracking, VehicleState } from './vehicleState';
 
-export type VehicleEvent = HeatEvent;
+export type VehicleEvent = HeatEvent | ChargingStopEvent;
 
 export interface ReportOutcome {
   state: VehicleState;
@@ -56,6 +57,7 @@ function applyContext(
     ...tracking,
     receipt: { ...tracking.receipt, linkedAtMs },
     heat: endEpisode(tracking.heat),
+    chargingStop: INITIAL_CHARGING_STOP,
   };
 }
 
@@ -115,6 +117,7 @@ function reduceTracking(
       battery: reduceBattery(state.battery, batteryValues, atMs),
       temperature: temperature.state,
       heat: heat.state,
+      chargingStop: state.chargingStop,
     },
     values,
     events: heat.event ? [heat.event] : [],
@@ -122,10 +125,11 @@ function reduceTracking(
 }
 
 export function applyReport(
-  { tracking: previous, analysis }: VehicleState,
+  previousState: VehicleState,
   report: TelemetryReport,
   receipt: Receipt,
 ): ReportOutcome {
+  const { tracking: previous, analysis } = previousState;
   const { receivedAtMs, isNewestOfRequest, linkedAtMs } = receipt;
   let current = applyContext(previous, receipt);
   const previousClock = current.clock;
@@ -140,8 +144,16 @@ export function applyReport(
   const isLate = sample !== undefined && sample.atMs < analysis.day.lastSampleAtMs;
   const nextAnalysis = sample && !isLate ? analyseSample(analysis, sample, linkedAtMs) : analysis;
   const hasClosedDay = analysis.day.startMs > 0 && nextAnalysis.day.startMs > analysis.day.startMs;
+  const state = { tracking, analysis: nextAnalysis };
+  const chargingStop =
+    atMs < tracking.receipt.reportedAtMs
+      ? undefined
+      : reduceChargingStop(tracking.chargingStop, previousState, state, atMs, receipt);
+  // `tracking` was created by this call, so the assignment mutates no argument.
+  if (chargingStop) tracking.chargingStop = chargingStop.state;
+  if (chargingStop?.event) events.push(chargingStop.event);
   return {
-    state: { tracking, analysis: nextAnalysis },
+    state,
     isAccepted: true,
     events,
     sample,

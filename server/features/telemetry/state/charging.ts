@@ -3,14 +3,14 @@ import { MINUTE_MS } from '../../../../contracts/calendar';
 import { isBatterySwap } from './batterySwap';
 import { MAX_REPORT_GAP_MS, SIGNIFICANT_CHANGE_PCT, type ChargeReading } from './chargeReading';
 
-const MAX_STATIONARY_DRIFT_KM = 0.3;
+export const MAX_STATIONARY_DRIFT_KM = 0.3;
 /** A slower rise is a resting pack's recovery. */
-const MAX_MS_PER_PCT = 15 * MINUTE_MS;
+export const MAX_MS_PER_PCT = 15 * MINUTE_MS;
 const RATE_WINDOW_MS = 40 * MINUTE_MS;
 /** A step is missing once it has taken this many times its usual duration, plus the margin. */
 const STEP_TIMEOUT_FACTOR = 2;
 const STEP_TIMEOUT_MARGIN_MS = MINUTE_MS;
-const MIN_STEP_PCT = 0.5;
+export const MIN_STEP_PCT = 0.5;
 
 export interface ChargingState {
   /** The highest charge since the vehicle stopped. */

@@ -19,6 +19,7 @@ it('keeps the stored order of reducers and fields, to which a change may only ap
         "battery: socPct socAtMs sohPct sohAtMs packVoltage packVoltageAtMs isCharging chargingAtMs",
         "temperature: tempC atMs isOverRange invalidProbeCount unconfirmedAtMs",
         "heat: recentTemps level lastHotAtMs coolSinceMs pendingSpikeAtMs",
+        "chargingStop: startedAtMs startOdometerKm peakPct deadlineMs lastEventAtMs",
       ],
       [
         "day: startMs lastSampleAtMs sampleCount sohSum sohCount dischargeKm dischargePct distanceBeforeLinkKm",

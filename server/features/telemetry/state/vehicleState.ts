@@ -1,5 +1,6 @@
 import { INITIAL_ANALYSIS, type Analysis } from './analyseSample';
 import { INITIAL_BATTERY } from './battery';
+import { INITIAL_CHARGING_STOP } from './chargingStop';
 import { INITIAL_CLOCK } from './clock';
 import { INITIAL_COUNTER } from './counters';
 import { INITIAL_HEAT } from './heat';
@@ -18,6 +19,7 @@ export const INITIAL_TRACKING = {
   battery: INITIAL_BATTERY,
   temperature: INITIAL_TEMPERATURE,
   heat: INITIAL_HEAT,
+  chargingStop: INITIAL_CHARGING_STOP,
 };
 export type Tracking = typeof INITIAL_TRACKING;
 

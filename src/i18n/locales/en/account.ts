@@ -43,6 +43,14 @@ export const account = {
       light: 'Light',
       dark: 'Dark',
     },
+    chargingAlert: {
+      title: 'Night charging alert',
+      description: 'An SMS if charging stops below {{percent}}% between 10 pm and 6 am.',
+      on: 'On',
+      off: 'Off',
+      enable: 'Switch alert on',
+      disable: 'Switch alert off',
+    },
     textSize: 'Text size',
     textSizes: {
       normal: 'Normal',

@@ -44,6 +44,14 @@ export const account: typeof english.account = {
       light: 'हल्का',
       dark: 'गहरा',
     },
+    chargingAlert: {
+      title: 'रात की चार्जिंग का अलर्ट',
+      description: 'रात 10 से सुबह 6 बजे के बीच चार्जिंग {{percent}}% से पहले रुकने पर SMS।',
+      on: 'चालू',
+      off: 'बंद',
+      enable: 'अलर्ट चालू करें',
+      disable: 'अलर्ट बंद करें',
+    },
     textSize: 'अक्षरों का साइज़',
     textSizes: {
       normal: 'सामान्य',

@@ -18,8 +18,12 @@ export class VirtualTracker {
   nowMs = Date.parse('2027-01-07T06:00:00+05:30');
   context = { trackerAssignedAtMs: 0, linkedAtMs: 0 };
   state = INITIAL_STATE;
-  alertKinds = [];
+  events = [];
   closedDays = [];
+
+  get alertKinds() {
+    return this.events.map((event) => event.kind);
+  }
 
   get snapshot() {
     return projectSnapshot(this.state);
@@ -40,7 +44,7 @@ export class VirtualTracker {
       const receipt = { ...this.context, receivedAtMs: this.nowMs, isNewestOfRequest: true };
       const { state, events, closedDay } = applyReport(this.state, report, receipt);
       this.state = decodeState(encodeState(state));
-      this.alertKinds.push(...events.map((event) => event.kind));
+      this.events.push(...events);
       if (closedDay) this.closedDays.push(projectDailySummary('', closedDay));
     }
     return this;
@@ -56,11 +60,11 @@ export function buildSeries(length, buildItem) {
 }
 
 /** Expands phases of linear change into one report a minute; a silent phase gives only its last. */
-export function buildPhaseReports(phases, { socPct = 100, flickerSeed } = {}) {
+export function buildPhaseReports(phases, { socPct = 100, flickerSeed, hasChargingFlag } = {}) {
   const getRandom = createRandom(flickerSeed);
   let [chargePct, odometerKm] = [socPct, 5000];
   const reports = [{ afterMs: 0, socPct, odometerKm }];
-  for (const { minutes, pct = 0, km = 0, isSilent } of phases) {
+  for (const { minutes, pct = 0, km = 0, isSilent, isCharging = false } of phases) {
     const stepCount = isSilent ? 1 : minutes;
     for (let step = 0; step < stepCount; step += 1) {
       chargePct += pct / stepCount;
@@ -70,6 +74,7 @@ export function buildPhaseReports(phases, { socPct = 100, flickerSeed } = {}) {
         afterMs: (minutes / stepCount) * MINUTE_MS,
         socPct: Math.round(chargePct + noise),
         odometerKm: odometerKm + (km ? noise / 3 : 0),
+        ...(hasChargingFlag && { isCharging }),
       });
     }
   }

@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test';
+import { DAY_MS, getDayStartMs, toTimestamp } from '../contracts/calendar';
+import { findButton, findText } from './support/actions';
+import { test } from './support/fixtures';
+
+let driver;
+let vehicle;
+test.beforeEach(async ({ server }) => {
+  driver = await server.createUser();
+  vehicle = await server.createVehicle({ assignedUserId: driver.id });
+  await server.sendReports(
+    vehicle,
+    ...[
+      [8, 1000, 50],
+      [3, 1082, 56.5],
+      [1, 1122, 60],
+      [0, 1134, 61.5],
+    ].map(([daysAgo, odometerKm, runHours]) => ({
+      reportedAt: toTimestamp(getDayStartMs(Date.now()) - daysAgo * DAY_MS),
+      odometerKm,
+      runHours,
+    })),
+  );
+});
+
+test("the week shows each day's distance and hours", async ({ openApp }) => {
+  const page = await openApp(driver, `history/${vehicle.id}?period=week`);
+  await expect(page.getByRole('listitem')).toContainText([
+    /12 km.*1\.5 h/,
+    /40 km.*3\.5 h/,
+    /No data/,
+    /82 km.*6\.5 h/,
+  ]);
+  await expect(findText(page, '134 km')).toBeVisible();
+  await expect(findText(page, vehicle.registrationNo)).toBeVisible();
+});
+
+test("a chart shows a point's value on tap and on hover", async ({ openApp }) => {
+  const page = await openApp(driver, `history/${vehicle.id}?period=month`, { hasTouch: true });
+  await expect(page.getByText(/ · 12 km$/)).toBeVisible();
+  const bars = page.locator('path[stroke-linecap="butt"]').first();
+  await expect(bars).toBeVisible();
+  const { x, y, width } = await bars.boundingBox();
+  await page.touchscreen.tap(x, y + 20);
+  await expect(page.getByText(/ · 82 km$/)).toBeVisible();
+  await page.mouse.move(x + width * 0.65, y + 20);
+  await expect(page.getByText(/ · 40 km$/)).toBeVisible();
+});
+
+test('the driver switches the charging alert off and on', async ({ openApp }) => {
+  const page = await openApp(driver, 'settings');
+  await findButton(page, 'Switch alert off').click();
+  await expect(findButton(page, 'Switch alert on')).toBeVisible();
+  expect((await driver.get('/me')).body.isChargingAlertEnabled).toBe(false);
+  await findButton(page, 'Switch alert on').click();
+  await expect(findButton(page, 'Switch alert off')).toBeVisible();
+});
