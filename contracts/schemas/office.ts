@@ -30,6 +30,7 @@ const AuditDetails = Type.Object({
   docType: Type.Optional(StringEnum(DOCUMENT_TYPES)),
   keyName: Type.Optional(Type.String()),
   rowCount: Type.Optional(Type.Integer()),
+  recipientCount: Type.Optional(Type.Integer()),
 });
 export type AuditDetails = Static<typeof AuditDetails>;
 

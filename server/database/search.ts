@@ -59,6 +59,14 @@ export function buildSearchConditions(
   return conditions;
 }
 
+/** The query must join `users` and `vehicles`. */
+export function matchAnyCondition(conditions: SearchCondition[]): RawBuilder<boolean> {
+  return sql`(${sql.join(
+    conditions.map(([, condition]) => condition),
+    sql` or `,
+  )})`;
+}
+
 /** Returns the ids in `table` of all matches as an array literal, or null when there are too many. */
 async function findCandidateIds(
   executor: Executor,
@@ -102,10 +110,7 @@ export async function fetchSearchPage<
   const candidateIds = await findCandidateIds(executor, table, conditions);
   const isMatch = candidateIds
     ? sql<boolean>`${idColumn} = any((select ${candidateIds}::uuid[])::uuid[])`
-    : sql<boolean>`(${sql.join(
-        conditions.map(([, condition]) => condition),
-        sql` or `,
-      )})`;
+    : matchAnyCondition(conditions);
   const rows = await (lastId ? query.where(idColumn, '>', lastId) : query)
     .where(isMatch)
     .orderBy(idColumn)

@@ -62,6 +62,8 @@ const EXPECTATIONS = new Map(
         'GET /queue-counts',
         'GET /status',
         'GET /audit-events',
+        'GET /broadcasts/preview',
+        'POST /broadcasts',
         'GET /users',
         'POST /users',
         'GET /users/{id}',

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { toTimestamp } from '../../../contracts/calendar';
-import { SMS_GATEWAY_TIMEOUT_MS, type SmsMessage } from '../../adapters/smsGateway';
+import { getSmsFailure, SMS_GATEWAY_TIMEOUT_MS, type SmsMessage } from '../../adapters/smsGateway';
 import type { Dependencies } from '../../config/dependencies';
-import { callGateway } from './callGateway';
+import { callGateway, THROTTLE_PAUSE_MS } from './callGateway';
 
 const RESERVATION_POLL_INTERVAL_MS = 100;
 
@@ -21,6 +21,11 @@ export async function sendDirectSms(
     .returning('id')
     .executeTakeFirstOrThrow();
   try {
+    await callGateway(dependencies, message);
+  } catch (error) {
+    if (getSmsFailure(error) !== 'throttled') throw error;
+    // A bulk send may have exhausted the gateway's rate limit. The reservation suspends it.
+    await sleep(THROTTLE_PAUSE_MS);
     await callGateway(dependencies, message);
   } finally {
     // The reservation expires by itself, so this error must not replace the gateway's result.

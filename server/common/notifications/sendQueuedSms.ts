@@ -8,7 +8,7 @@ import { MINUTE_MS, SECOND_MS, toTimestamp } from '../../../contracts/calendar';
 import { getSmsFailure, SMS_GATEWAY_TIMEOUT_MS, type SmsFailure } from '../../adapters/smsGateway';
 import type { Dependencies, ServerConfig } from '../../config/dependencies';
 import { listSendableTemplateNames } from '../../config/smsTemplates';
-import { callGateway } from './callGateway';
+import { callGateway, THROTTLE_PAUSE_MS } from './callGateway';
 import {
   addressMigratedMessages,
   closeUndeliverableMessages,
@@ -20,13 +20,13 @@ import {
   type QueuedSms,
 } from './deliveryRepository';
 import { waitForDirectSms } from './directSms';
+import { SMS_PRIORITIES } from './smsOutbox';
 import { renderSmsMessage } from './templates';
 import { mergeExcessMessage } from './topicLimit';
 import { mergeRepeatedMessage } from './userLimit';
 
 const MAX_BATCH_SIZE = 8;
 const TARGET_BATCH_DURATION_MS = 3 * SECOND_MS;
-const THROTTLE_PAUSE_MS = SECOND_MS;
 const LEASE_DURATION_MS = SMS_GATEWAY_TIMEOUT_MS + 5 * SECOND_MS;
 /** The first attempt and two retries. */
 const MAX_SEND_COUNT = 3;
@@ -100,6 +100,7 @@ async function deliverMessage(
     await callGateway(
       dependencies,
       renderSmsMessage(config, templateName, message, templateValues),
+      { isBulk: message.priority === SMS_PRIORITIES.bulk },
     );
   } catch (error) {
     failure = getSmsFailure(error);
@@ -141,6 +142,8 @@ export async function sendQueuedSms(
     );
     const durationMs = clock.now() - startedAtMs;
     batchSize = failures.some(Boolean) ? 1 : getNextBatchSize(batch.length, durationMs);
-    if (failures.includes('throttled')) await sleep(THROTTLE_PAUSE_MS);
+    // Without the pause, a gateway that is down would get one request per queued bulk message.
+    const isBulkFailing = failures.every(Boolean) && batch[0]?.priority === SMS_PRIORITIES.bulk;
+    if (isBulkFailing || failures.includes('throttled')) await sleep(THROTTLE_PAUSE_MS);
   }
 }

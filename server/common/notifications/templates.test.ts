@@ -1,22 +1,37 @@
 import { expect, it } from 'vitest';
+import { DOCUMENT_TYPES } from '../../../contracts/enums';
+import { SMS_TEMPLATE_NAMES } from '../../../contracts/notificationKinds';
 import { renderSmsMessage } from './templates';
 
 const recipient = { phone: '9000000001', language: 'hi' };
 
-it.each(['signInCode', 'heatCritical', 'heatSpike', 'alertCount'])(
-  'fits the Hindi %s text into one segment',
-  (name) => {
-    const { text } = renderSmsMessage({ smsTemplates: {} }, name, recipient, {
-      code: '042917',
-      registrationNo: 'UP14ABC12345',
-      tempC: '110',
-      time: '23:59',
-      count: '100000',
-    });
-    expect(text.length).toBeLessThanOrEqual(70);
-    expect(text).not.toContain('{');
-  },
-);
+const LONGEST_VALUES = {
+  code: '042917',
+  registrationNo: 'UP14ABC12345',
+  tempC: '110',
+  socPct: '100',
+  time: '23:59',
+  count: '100000',
+  kind: 'Battery heating up fast',
+  reason: 'battery empty',
+  phone: '9000000001',
+  coins: String(2 ** 31 - 1),
+  url: 'https://fleet.example/'.padEnd(40, 'a'),
+};
+
+it.each(SMS_TEMPLATE_NAMES)('fits the default %s text into one segment', (name) => {
+  for (const docType of DOCUMENT_TYPES) {
+    const renderText = (language) =>
+      renderSmsMessage(
+        { smsTemplates: {} },
+        name,
+        { ...recipient, language },
+        { ...LONGEST_VALUES, docType },
+      ).text;
+    expect(renderText('en')).toMatch(/^[ -Z_a-z]{1,160}$/);
+    expect(renderText('hi')).toMatch(/^[^{]{1,70}$/);
+  }
+});
 
 it('uses the configured text and templateId', () => {
   const smsTemplates = { signInCode: { hi: { text: 'कोड {code}', templateId: '1107' } } };

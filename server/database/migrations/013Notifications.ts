@@ -21,6 +21,23 @@ create index sms_messages_by_user on sms_messages (user_id) where user_id is not
 -- The accounts that have ever had a session.
 create table activated_users (user_id uuid primary key);
 
+-- A session is deleted when it ends, so this also reads what only a signed-in user can cause.
+-- An account that staff created or imported has the timestamp of that transaction's audit event.
+insert into activated_users
+select user_id from sessions
+union select user_id from revoked_sessions
+union select user_id from idempotency_keys
+union select referrer_id from referrals
+union select actor_id from audit_events where actor_id is not null
+union select id from users where language <> 'hi'
+union select id from users where not exists (
+  select from audit_events
+  where action in ('user_created', 'staff_added', 'vehicles_imported') and created_at = users.created_at
+)
+union select user_id from documents where not exists (
+  select from audit_events where action = 'document_uploaded' and record_id = documents.id
+);
+
 create function record_activation() returns trigger language plpgsql as $$
 begin
   insert into activated_users select user_id from inserted_sessions on conflict do nothing;

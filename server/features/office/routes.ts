@@ -1,5 +1,6 @@
 import { registerUserRoutes } from './accounts/routes';
 import { registerAuditRoutes } from './audit/routes';
+import { registerBroadcastRoutes } from './broadcasts/routes';
 import { registerDeletionRoutes } from './deletion/routes';
 import { registerVehicleRoutes } from './fleet/routes';
 import { registerImportRoutes } from './imports/routes';
@@ -10,6 +11,7 @@ import { registerSystemRoutes } from './system/routes';
 
 export const OFFICE_ROUTES = [
   registerAuditRoutes,
+  registerBroadcastRoutes,
   registerDeletionRoutes,
   registerImportRoutes,
   registerInboxRoutes,

@@ -11,7 +11,7 @@ import { formatDate, formatNumber, formatPerson, joinCaption } from '../../utils
 
 function AuditRow({ event }: { event: AuditEvent }): ReactNode {
   const { t } = useTranslation();
-  const { coins, emiMonth, docType, rowCount } = event.details;
+  const { coins, emiMonth, docType, rowCount, recipientCount } = event.details;
   const actor = event.actorId
     ? formatPerson(t, event.actorName, event.actorPhone)
     : t('audit.administrator');
@@ -27,6 +27,9 @@ function AuditRow({ event }: { event: AuditEvent }): ReactNode {
         coins !== undefined && `₹${formatNumber(coins)}`,
         emiMonth && formatDate(t, emiMonth, 'month'),
         rowCount !== undefined && t('audit.rowCount', { count: rowCount }),
+        !event.userId &&
+          recipientCount !== undefined &&
+          t('audit.recipients', { total: formatNumber(recipientCount) }),
       )}
       chips={
         <AppText variant="caption">

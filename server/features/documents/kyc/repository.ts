@@ -1,10 +1,24 @@
-import type { Insertable, Updateable } from 'kysely';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { DOCUMENT_TYPES } from '../../../../contracts/enums';
 import type { Page } from '../../../../contracts/schemas/common';
 import type { DocumentQuery, KycDocument } from '../../../../contracts/schemas/documents';
 import type { Executor } from '../../../database/database';
 import { fetchSequencePage } from '../../../database/pagination';
 import type { Tables } from '../../../database/tables';
 import { requireFound } from '../../../utils/errors';
+
+/** Matches the `users` with a type whose `getDocumentTypeStatus` is null, `rejected` or `front_missing`. */
+export const HAS_MISSING_DOCUMENTS = sql<boolean>`(
+  users.approved_type_count < ${DOCUMENT_TYPES.length} and (
+    select count(*) from (
+      select from documents where user_id = users.id group by doc_type
+      having bool_or(document_side = 'front' and status <> 'rejected') and (
+        bool_and(document_side = 'front')
+        or bool_or(status <> 'rejected' and (document_side = 'back' or mime_type = 'application/pdf'))
+      )
+    ) as submitted_types
+  ) < ${DOCUMENT_TYPES.length}
+)`;
 
 function selectDocuments(executor: Executor) {
   return executor

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DAY_MS, toTimestamp } from '../../../../contracts/calendar';
 import type { SystemStatus } from '../../../../contracts/schemas/status';
+import { SMS_PRIORITIES } from '../../../common/notifications/smsOutbox';
 import type { Executor } from '../../../database/database';
 
 /**
@@ -14,14 +15,19 @@ export type Activity = Omit<
   'problems' | 'missingTemplateNames' | 'freeStorageBytes' | 'signUpQuota'
 >;
 
-/** Jobs are compared with the database's clock, by which the queue runs them. */
+/**
+ * Jobs are compared with the database's clock, by which the queue runs them. A bulk send takes
+ * hours, so its messages count as waiting only since the gateway's last success.
+ */
 export async function getActivity(executor: Executor, nowMs: number): Promise<Activity> {
   const { rows } = await sql<Activity>`
     select
       (select occurred_at from sms_gateway_outcomes where outcome = 'success') as last_gateway_success_at,
       (select occurred_at from sms_gateway_outcomes where outcome = 'failure') as last_gateway_failure_at,
       (
-        select min(created_at) from sms_messages
+        select min(case when priority < ${SMS_PRIORITIES.bulk} then created_at else greatest(
+          created_at, (select occurred_at from sms_gateway_outcomes where outcome = 'success')
+        ) end) from sms_messages
         where status = 'queued' and created_at <= ${toTimestamp(nowMs)}
       ) as oldest_unsent_sms_at,
       (

@@ -106,7 +106,18 @@ it('names the texts without a registered template and counts their messages', as
   await sendQueuedSms(dependencies);
   expect(await getSystemStatus(dependencies)).toMatchObject({
     problems: ['templates_missing'],
-    missingTemplateNames: ['heatCritical', 'heatSpike', 'alertCount'],
+    missingTemplateNames: [
+      'heatCritical',
+      'heatSpike',
+      'alertCount',
+      'helpRequest',
+      'documentRejected',
+      'documentsMissing',
+      'agreementSent',
+      'referralJoined',
+      'redemptionConverted',
+      'chargingStopped',
+    ],
     droppedSmsCount: 1,
   });
 });

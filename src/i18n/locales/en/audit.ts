@@ -6,6 +6,7 @@ export const audit = {
     actor: 'By {{actor}}',
     rowCount_one: '{{count}} row',
     rowCount_other: '{{count}} rows',
+    recipients: 'To {{total}} people',
     actions: {
       user_created: 'Driver added',
       user_renamed: 'Name changed',

@@ -8,6 +8,7 @@ export const audit: typeof english.audit = {
     actor: 'करने वाले: {{actor}}',
     rowCount_one: '{{count}} लाइन',
     rowCount_other: '{{count}} लाइनें',
+    recipients: '{{total}} लोगों को',
     actions: {
       user_created: 'ड्राइवर जोड़ा',
       user_renamed: 'नाम बदला',
