@@ -15,6 +15,7 @@ import { sql } from 'kysely';
 import { requireSuccess } from '../dev/apiClient';
 import { listRoutes } from '../dev/harness/routeTable';
 import { ACCOUNT_ACTIONS } from './staffActions/accounts';
+import { BROADCAST_ACTIONS } from './staffActions/broadcasts';
 import { DOCUMENT_ACTIONS } from './staffActions/documents';
 import { FLEET_ACTIONS } from './staffActions/fleet';
 import { REWARD_ACTIONS } from './staffActions/rewards';
@@ -26,6 +27,7 @@ const STAFF_ACTIONS = [
   ...FLEET_ACTIONS,
   ...REWARD_ACTIONS,
   ...DOCUMENT_ACTIONS,
+  ...BROADCAST_ACTIONS,
 ];
 /** No button sends these: one marks a document as opened, the other serves scripts. */
 const UNLISTED_ROUTES = ['POST /documents/{id}/start-review', 'POST /coins/convert'];

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getCalendarMonth } from '../../contracts/calendar';
 import { requireSuccess } from '../../dev/apiClient';
+import { en } from '../../src/i18n/locales/en';
 import { findButton, openTab } from '../support/actions';
 import { describeConflict, openConfirmation, openForm, openQueue } from './steps';
 
@@ -57,6 +58,21 @@ export const REWARD_ACTIONS = [
         expectedRows: ['referrals', { id, status: 'rejected', rejectReason: REASON }],
       };
     },
+  },
+  {
+    name: 'Add loan details',
+    route: 'PATCH /users/{id}',
+    auditAction: 'user_loan_changed',
+    createCase: ({ colleague, driver: { id } }) => ({
+      screen: `driver/${id}`,
+      async openAction(page) {
+        await openTab(page, 'Coins');
+        return openForm(page, 'Add loan details', { [en.fields.emiAmount]: '6,500' });
+      },
+      actAsColleague: () => colleague.patch(`/users/${id}`, { emiAmount: 7000 }),
+      conflictText: describeConflict('Loan details changed'),
+      expectedRows: ['users', { id, emiAmount: 6500 }],
+    }),
   },
   {
     name: 'Redeem coins',

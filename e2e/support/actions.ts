@@ -53,3 +53,8 @@ export function listStoredFiles(page) {
       return database?.stores[0].records.map(({ key }) => key) ?? [];
     });
 }
+
+export async function openBroadcast(page, actionName) {
+  await findButton(page, 'Message').click();
+  await findRow(page.getByRole('dialog'), actionName).click();
+}

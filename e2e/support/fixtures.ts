@@ -9,6 +9,7 @@ export const APP_DIRECTORY = path.join(TEST_BUILD_DIRECTORY, 'app');
 export const FLEET_CONFIG = {
   fleetName: null,
   officePhone: '01100000000',
+  publicUrl: 'https://fleet.example/app/',
   mapTileUrl: null,
   mapAttribution: null,
 };

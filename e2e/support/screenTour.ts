@@ -1,7 +1,9 @@
-import { ApiClient } from '../../dev/apiClient';
+import { NOTIFICATION_KINDS } from '../../contracts/notificationKinds';
+import { ApiClient, requireSuccess } from '../../dev/apiClient';
 import { TEST_LOGINS } from '../../dev/demoFleet';
 import { seedDemoFleet } from '../../dev/seedDemoFleet';
 import { drawSpecimenCard } from '../../dev/specimens';
+import { notifyUsers } from '../../server/common/notifications/notifyUsers';
 import { createSession } from '../../server/features/registry/sessions/repository';
 import { findUserByPhone } from '../../server/features/registry/users/repository';
 import { en } from '../../src/i18n/locales/en';
@@ -31,17 +33,18 @@ function listStops(text, server, { vehicleId, id: driverId }) {
       ['home-no-vehicle', 'home'],
       ['map-denied', 'map'],
       ['rewards-empty', 'rewards'],
+      ['inbox-empty', 'inbox'],
     ],
     driver: [
-      ...['home', 'map', 'rewards', 'documents', 'agreements', 'settings'].map((route) => [
-        route,
-        route,
-      ]),
-      ...['day', 'month', 'year'].map((period) => [
+      ...['home', 'map', 'rewards', 'documents', 'agreements', 'settings', 'inbox', 'help'].map(
+        (route) => [route, route],
+      ),
+      ...['day', 'week', 'month', 'year'].map((period) => [
         `history-${period}`,
         `history/${vehicleId}?period=${period}`,
       ]),
       ['rewards-referrals', 'rewards?segment=referrals'],
+      ['rewards-invitation', 'rewards?segment=referrals&invite=1'],
       ['refer-errors', 'refer', pressButton(text.referrals.submit)],
       ['document-aadhaar', 'document/aadhaar'],
       ['document-rejected', 'document/address_proof'],
@@ -60,6 +63,11 @@ function listStops(text, server, { vehicleId, id: driverId }) {
       ['deletion-dialog', 'settings', pressButton(text.deletion.request)],
     ],
     voltageDriver: [['home-voltage', 'home']],
+    strandedDriver: [
+      ['home-help-request', 'home'],
+      ['help-sent', 'help'],
+      ['inbox-every-kind', 'inbox'],
+    ],
     staff: [
       ...['staff', 'fleet', 'drivers', 'month-end', 'audit', 'trackers', 'status'].map((route) => [
         route,
@@ -105,6 +113,20 @@ function listStops(text, server, { vehicleId, id: driverId }) {
       ['vehicle-odometer', `vehicle/${vehicleId}`, pressButton(text.vehicle.setOdometer)],
       ['driver', `driver/${driverId}`],
       ['driver-account', `driver/${driverId}`, selectTab(text.driver.sections.account)],
+      ['driver-coins', `driver/${driverId}`, selectTab(text.driver.sections.coins)],
+      [
+        'driver-loan',
+        `driver/${driverId}`,
+        selectTab(text.driver.sections.coins),
+        pressButton(text.emi.editLoan),
+      ],
+      ['broadcast', 'drivers', pressButton(text.broadcast.open)],
+      ...Object.entries(text.broadcast.actions).map(([kind, label]) => [
+        `broadcast-${kind}`,
+        'drivers',
+        pressButton(text.broadcast.open),
+        pressRow(label),
+      ]),
       [
         'import-preview',
         'import',
@@ -122,6 +144,39 @@ function listStops(text, server, { vehicleId, id: driverId }) {
   };
 }
 
+/** Returns a driver with an almost empty battery, a help request and each kind of notification. */
+async function seedStrandedDriver(server) {
+  const driver = await server.createUser({ name: 'Demo Driver 49' });
+  const registrationNo = 'DL1ER0049';
+  const vehicle = await server.createVehicle({
+    registrationNo,
+    trackerDeviceId: 'demo-49',
+    assignedUserId: driver.id,
+  });
+  await server.sendReports(vehicle, { socPct: 9, tempC: 31, lat: 28.6, lng: 77.2 });
+  await requireSuccess(driver.post('/help-requests', { reason: 'battery_empty' }));
+  const valuesByPrefix = {
+    document: { docType: 'driving_licence', reasonCode: 'expired' },
+    agreement: { title: 'Vehicle loan (specimen)' },
+    referral: { coins: 500, refereeName: 'Referee 49' },
+    credit: { coins: 500 },
+    redemption: { coins: 1500, emiMonth: '2027-02' },
+    heat: { registrationNo, tempC: 57 },
+    charging: { socPct: 62 },
+    notice: { text: 'रविवार को ऑफ़िस बंद रहेगा। सोमवार सुबह 9 बजे आएँ।' },
+  };
+  await notifyUsers(
+    server.database,
+    { config: { smsNotificationKinds: [] }, clock: server.clock },
+    NOTIFICATION_KINDS.map((kind) => ({
+      userId: driver.id,
+      kind,
+      values: valuesByPrefix[kind.split('_')[0]] ?? {},
+    })),
+  );
+  return driver;
+}
+
 export async function seedTour(server) {
   await seedDemoFleet(server);
   await server.sendReports({ trackerDeviceId: 'demo-2' }, { tempC: 57 });
@@ -137,12 +192,14 @@ export async function seedTour(server) {
     assignedUserId: voltageDriver.id,
   });
   await sendSkewedReports(server, voltageVehicle, -330, { packVoltage: 51.2 });
+  const strandedDriver = await seedStrandedDriver(server);
   await postponeJobs(server);
   return {
     visitor: { baseUrl: server.url },
     newDriver: await server.createUser({ name: '' }),
     driver,
     voltageDriver,
+    strandedDriver,
     staff: server.staff,
   };
 }

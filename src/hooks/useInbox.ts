@@ -76,38 +76,33 @@ export function useInboxActions(): InboxActions {
   };
 }
 
-/** Fetches the inbox again when the telemetry poll or the profile brings a new `inboxRevision`. */
+/** The resources whose changes increment `inboxRevision`. */
+const REVISED_RESOURCES: Resource[] = [
+  'notifications',
+  'documents',
+  'agreements',
+  'ledger',
+  'referrals',
+  'helpRequests',
+];
+
+/** Fetches them again when the telemetry poll or the profile brings a new `inboxRevision`. */
 export function useInboxRevisionSync(): void {
-  const { vehicleId } = useAccount().user;
+  const { vehicleId, inboxRevision = 0 } = useAccount().user;
   const queryClient = useQueryClient();
   const { data: telemetry } = useApiQuery(
     ['telemetry', vehicleId],
     (http) => fetchTelemetry(http, vehicleId ?? ''),
     { enabled: false, isPersisted: true },
   );
-  const revision = telemetry?.inboxRevision ?? 0;
+  const revision = Math.max(inboxRevision, telemetry?.inboxRevision ?? 0);
   const lastRevisionRef = useRef(revision);
   useEffect(() => {
-    if (revision !== lastRevisionRef.current)
-      void queryClient.invalidateQueries({ queryKey: ['notifications'] });
+    if (revision === lastRevisionRef.current) return;
     lastRevisionRef.current = revision;
+    // Invalidation does not restart a first fetch, whose response may predate the revision.
+    void queryClient
+      .cancelQueries({ queryKey: ['notifications'] })
+      .then(() => invalidateResources(queryClient, REVISED_RESOURCES));
   }, [queryClient, revision]);
-}
-
-/** Fetches again the resources of each notification that appears in `notifications`. */
-export function useNotifiedResourceSync(
-  notifications: Notification[] | undefined,
-  getDefinition: (kind: Notification['kind']) => { resources: Resource[] },
-): void {
-  const queryClient = useQueryClient();
-  const knownIdsRef = useRef<Set<string>>(null);
-  useEffect(() => {
-    if (!notifications) return;
-    const knownIds = knownIdsRef.current;
-    knownIdsRef.current = new Set(notifications.map(({ id }) => id));
-    const resources = notifications
-      .filter(({ id }) => knownIds && !knownIds.has(id))
-      .flatMap(({ kind }) => getDefinition(kind).resources);
-    if (resources.length > 0) void invalidateResources(queryClient, resources);
-  }, [queryClient, notifications, getDefinition]);
 }

@@ -1,12 +1,7 @@
 import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
-import {
-  useInbox,
-  useInboxActions,
-  useInboxRevisionSync,
-  useNotifiedResourceSync,
-} from '../../hooks/useInbox';
+import { useInbox, useInboxActions, useInboxRevisionSync } from '../../hooks/useInbox';
 import { getKindDefinition, getNotificationRoute } from './notificationKinds';
 
 /** Returns the open screen in the form of a notification's route, or null for another user's. */
@@ -26,7 +21,6 @@ export function InboxSync(): ReactNode {
   const { data: notifications } = useInbox({ enabled: true });
   const { markAsRead } = useInboxActions();
   useInboxRevisionSync();
-  useNotifiedResourceSync(notifications, getKindDefinition);
 
   const route = useCurrentRoute();
   const lastRouteRef = useRef(route);

@@ -1,11 +1,8 @@
 import type { NotificationKind } from '../../../contracts/notificationKinds';
 import type { Notification } from '../../../contracts/schemas/notifications';
-import type { Resource } from '../../services/queryKeys';
 import type { StatusAppearance } from '../ui/Chip';
 
 interface NotificationKindDefinition extends StatusAppearance {
-  /** What the cause of the notification has changed. */
-  resources: Resource[];
   /** The screen that it opens. */
   route?: string;
   /** The tab whose badge counts it until `route` is visited. */
@@ -17,25 +14,20 @@ type Target = Omit<NotificationKindDefinition, keyof StatusAppearance>;
 const DOCUMENTS: Target = {
   route: '/documents',
   tabPath: '/documents',
-  resources: ['documents', 'profile'],
 };
 const AGREEMENTS: Target = {
   route: '/agreements',
   tabPath: '/documents',
-  resources: ['agreements', 'profile'],
 };
 const LEDGER: Target = {
   route: '/rewards?segment=ledger',
   tabPath: '/rewards',
-  resources: ['ledger'],
 };
-const CREDIT: Target = { ...LEDGER, resources: ['ledger', 'referrals'] };
 const REFERRALS: Target = {
   route: '/rewards?segment=referrals',
   tabPath: '/rewards',
-  resources: ['referrals'],
 };
-const HOME: Target = { route: '/home', resources: [] };
+const HOME: Target = { route: '/home' };
 
 const DEFINITIONS: Record<NotificationKind, NotificationKindDefinition> = {
   document_rejected: { ...DOCUMENTS, icon: 'close-circle-outline', tone: 'danger' },
@@ -43,9 +35,9 @@ const DEFINITIONS: Record<NotificationKind, NotificationKindDefinition> = {
   kyc_completed: { ...DOCUMENTS, icon: 'shield-checkmark-outline', tone: 'success' },
   agreement_sent: { ...AGREEMENTS, icon: 'create-outline', tone: 'warning' },
   agreement_signed: { ...AGREEMENTS, icon: 'ribbon-outline', tone: 'success' },
-  referral_joined: { ...CREDIT, icon: 'gift-outline', tone: 'success' },
+  referral_joined: { ...LEDGER, icon: 'gift-outline', tone: 'success' },
   referral_rejected: { ...REFERRALS, icon: 'person-remove-outline', tone: 'danger' },
-  credit_reversed: { ...CREDIT, icon: 'remove-circle-outline', tone: 'danger' },
+  credit_reversed: { ...LEDGER, icon: 'remove-circle-outline', tone: 'danger' },
   redemption_created: { ...LEDGER, icon: 'wallet-outline', tone: 'brand' },
   redemption_converted: { ...LEDGER, icon: 'cash-outline', tone: 'success' },
   redemption_reversed: { ...LEDGER, icon: 'arrow-undo-outline', tone: 'warning' },
@@ -53,7 +45,7 @@ const DEFINITIONS: Record<NotificationKind, NotificationKindDefinition> = {
   heat_spike: { ...HOME, icon: 'thermometer-outline', tone: 'danger' },
   charging_stopped: { ...HOME, icon: 'flash-off-outline', tone: 'warning' },
   help_acknowledged: { ...HOME, icon: 'headset-outline', tone: 'success' },
-  notice: { resources: [], icon: 'megaphone-outline', tone: 'brand' },
+  notice: { icon: 'megaphone-outline', tone: 'brand' },
 };
 
 /** A newer server may send a `kind` that this app does not know. */
