@@ -1,3 +1,4 @@
+import { claimDirectory } from '../server/adapters/claimDirectory';
 import { createDirectoryFileStore } from '../server/adapters/directoryFileStore';
 import { readFeatureConfig } from '../server/config/settings';
 import { SettingsReader } from '../server/config/settingsReader';
@@ -61,7 +62,11 @@ export async function startDevServer({
     config: { ...readFeatureConfig(new SettingsReader({})), secretKey: DEV_SECRET_KEY, fleet },
     logger,
   };
-  await migrateDatabase(database, DEV_SECRET_KEY);
+  await claimDirectory(
+    storage.filesDirectory,
+    await migrateDatabase(database, DEV_SECRET_KEY),
+    false,
+  );
   const api = await createServer(dependencies);
   registerDevRoutes(api, {
     appOrigins,

@@ -165,7 +165,7 @@ test('another account on the phone neither sees nor sends a paused outbox', asyn
   await submitReferral(page, '9876543210');
   await openTab(page, 'Settings');
   await findButton(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('1 item has not been sent');
+  await expect(page.getByRole('dialog')).toContainText('1 item may not have reached the office');
   await pressDialogButton(page, 'Cancel');
   await driver.post('/auth/sign-out');
   await page.context().setOffline(false);

@@ -1,3 +1,4 @@
+import { claimDirectory } from '../../server/adapters/claimDirectory';
 import { createDirectoryFileStore } from '../../server/adapters/directoryFileStore';
 import { readFeatureConfig } from '../../server/config/settings';
 import { SettingsReader } from '../../server/config/settingsReader';
@@ -29,7 +30,7 @@ export async function startInProcessServer(
   clockOffsetMs = 0,
 ): Promise<InProcessServer> {
   const { database, filesDirectory, secretKey } = storage;
-  await migrateDatabase(database, secretKey);
+  await claimDirectory(filesDirectory, await migrateDatabase(database, secretKey), false);
   const logLines: string[] = [];
   const clock = { offsetMs: clockOffsetMs, now: (): number => Date.now() + clock.offsetMs };
   const dependencies = {

@@ -1,8 +1,6 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { SHARD_NAME } from './directoryFileStore';
-
-const MARKER_PREFIX = 'database-';
+import { MARKER_PREFIX, SHARD_NAME } from './directoryFileStore';
 
 /**
  * Ties `filesDirectory` to one database. Beside any other database all of its files would look

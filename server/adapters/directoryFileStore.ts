@@ -18,6 +18,7 @@ import { deriveKey } from '../utils/secrets';
 import { readDecrypted, writeEncrypted } from './fileEncryption';
 
 const PARTIAL_SUFFIX = '.partial';
+export const MARKER_PREFIX = 'database-';
 export const SHARD_NAME = /^[0-9a-f]{2}$/;
 const FILE_NAME = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:\.partial)?$/;
 
@@ -32,8 +33,20 @@ export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffe
     path.join(rootDirectory, fileKey.slice(0, 2), fileKey);
   const getEncryptionKey = (fileKey: string): Buffer => deriveKey(secretKey, `file:${fileKey}`);
 
+  /** Without the marker of `claimDirectory` the volume is not mounted, and a new file would be lost. */
+  async function assertMounted(): Promise<void> {
+    const names = await readdir(rootDirectory).catch(() => []);
+    if (!names.some((name) => name.startsWith(MARKER_PREFIX)))
+      throw new AppError(
+        'SERVICE_UNAVAILABLE',
+        {},
+        { cause: new Error('FILES_DIRECTORY is unreadable or lacks its marker') },
+      );
+  }
+
   async function writeDurably(fileKey: string, content: AsyncIterable<Buffer>): Promise<void> {
     const filePath = getFilePath(fileKey);
+    await assertMounted();
     await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
     const file = await open(filePath + PARTIAL_SUFFIX, 'ax', 0o600);
     try {
@@ -74,6 +87,7 @@ export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffe
         file = await open(getFilePath(fileKey), 'r');
         yield* readDecrypted(file, getEncryptionKey(fileKey));
       } catch (error) {
+        await assertMounted();
         throw new AppError('FILE_DAMAGED', {}, { cause: error });
       } finally {
         await file?.close();
@@ -81,6 +95,7 @@ export function createDirectoryFileStore(rootDirectory: string, secretKey: Buffe
     },
 
     async getFreeBytes() {
+      await assertMounted();
       await access(rootDirectory, constants.W_OK);
       const { bavail, bsize } = await statfs(rootDirectory);
       return bavail * bsize;

@@ -39,6 +39,7 @@ export function useOutboxDiscard(): (item: OutboxItem) => Promise<boolean> {
 interface OutboxActions {
   /** Resolves with the item's id once it is stored. */
   enqueueItem(fields: Record<string, string>, file?: LocalFile): Promise<string>;
+  retryItem(itemId: string): Promise<void>;
   /** Also waits briefly for the answer. A refusal is thrown, for the form to show, and not kept. */
   submitItem(fields: Record<string, string>): Promise<'sent' | 'queued'>;
 }
@@ -66,5 +67,5 @@ export function useOutboxActions(resource: OutboxItem['resource']): OutboxAction
     await outbox.discardItem(itemId);
     throw new ClientError(item.errorCode);
   }
-  return { enqueueItem, submitItem };
+  return { enqueueItem, submitItem, retryItem: (itemId) => outbox.retryItem(itemId) };
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUploadProgress } from '../../hooks/useOutbox';
+import { useOutboxActions, useUploadProgress } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../services/outbox/outboxStorage';
+import type { ClientErrorCode } from '../../utils/clientError';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { DialogButton } from '../ui/ConfirmDialog';
@@ -9,7 +10,15 @@ import { Row } from '../ui/Layout';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
+import { TaskButton } from '../ui/TaskButton';
 import { DiscardDialog } from './DiscardDialog';
+
+/** Refusals that end once the driver or the office makes room. */
+const RETRYABLE_CODES: ClientErrorCode[] = [
+  'STORAGE_LIMIT_REACHED',
+  'DOCUMENT_LIMIT_REACHED',
+  'REFERRAL_LIMIT_REACHED',
+];
 
 interface OutboxChipProps {
   item: OutboxItem;
@@ -40,6 +49,7 @@ export function OutboxChip({ item }: OutboxChipProps): ReactNode {
 export function OutboxRow({ item, onEdit, ...rowProps }: OutboxRowProps): ReactNode {
   const { t } = useTranslation();
   const fraction = useUploadProgress(item.id);
+  const { retryItem } = useOutboxActions(item.resource);
   const label = t(fraction ? 'outbox.cancelUpload' : 'common.discard');
   // A pressable row cannot contain a button.
   const isInline = !item.errorCode && !rowProps.onPress;
@@ -62,6 +72,14 @@ export function OutboxRow({ item, onEdit, ...rowProps }: OutboxRowProps): ReactN
           {fraction !== undefined && <ProgressBar label={rowProps.title} fraction={fraction} />}
           <Row wraps>
             {discardButton}
+            {item.errorCode && RETRYABLE_CODES.includes(item.errorCode) && (
+              <TaskButton
+                variant="secondary"
+                icon="refresh-outline"
+                label={t('common.retry')}
+                onPress={() => retryItem(item.id)}
+              />
+            )}
             {onEdit && (
               <Button
                 variant="secondary"

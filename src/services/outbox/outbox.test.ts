@@ -133,3 +133,17 @@ it('aborts the request of a discarded item and sends the next', async () => {
   await outbox.waitForFlush();
   expect([post.mock.calls.length, await outbox.discardItem('b')]).toEqual([2, undefined]);
 });
+
+it('sends a refused item again on request', async () => {
+  const post = vi
+    .fn()
+    .mockRejectedValueOnce(new ClientError('REFERRAL_LIMIT_REACHED', 422))
+    .mockResolvedValue({ id: 'a' });
+  const entries = new Map();
+  const outbox = startOutbox(entries, post);
+  await enqueueItems(outbox, ['a']);
+  await vi.runAllTimersAsync();
+  await outbox.retryItem('a');
+  await vi.runAllTimersAsync();
+  expect([post.mock.calls.length, entries.size]).toEqual([2, 0]);
+});

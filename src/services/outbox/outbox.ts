@@ -68,6 +68,12 @@ export class Outbox {
     return discardedItem;
   }
 
+  /** Queues a refused item again. The server stores no refusal under its key. */
+  async retryItem(itemId: string): Promise<void> {
+    await this.updateItem(itemId, { errorCode: undefined });
+    void this.flushItems();
+  }
+
   async copyItemFile(itemId: string): Promise<string> {
     const item = (await this.reloadItems()).find(({ id }) => id === itemId);
     if (!item) throw new ClientError('NOT_FOUND');

@@ -103,6 +103,6 @@ export const signInErrors: typeof english.signInErrors = {
   CODE_EXPIRED: 'यह OTP पुराना हो गया है। नया OTP माँगें।',
   SIGN_IN_LOCKED: 'कई बार गलत OTP डाला गया। 10 मिनट रुकें।',
   RESEND_TOO_SOON: 'OTP अभी भेजा गया है। वही डालें।',
-  CODE_LIMIT_REACHED: 'बहुत बार OTP माँगा गया है। बाद में कोशिश करें।',
+  CODE_LIMIT_REACHED: 'बहुत बार OTP माँगा गया है। दूसरे नेट से या बाद में कोशिश करें।',
   SMS_FAILED: 'SMS नहीं जा पाया। फिर से कोशिश करें।',
 };
