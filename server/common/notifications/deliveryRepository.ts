@@ -4,7 +4,7 @@ import { toTimestamp } from '../../../contracts/calendar';
 import type { Language } from '../../../contracts/enums';
 import type { SmsTemplateName } from '../../../contracts/notificationKinds';
 import type { Executor } from '../../database/database';
-import { acquireTransactionLock } from '../../database/queryHelpers';
+import { acquireTransactionLock, matchAnyId } from '../../database/queryHelpers';
 import type { Tables } from '../../database/tables';
 
 export interface QueuedSms {
@@ -66,9 +66,22 @@ export async function addressMigratedMessages(transaction: Executor, phone: stri
     .execute();
 }
 
-/** Gives each queued message that fails `criteria` its final status. */
+/** Reads every queued message. */
+export async function listUndeliverableIds(
+  executor: Executor,
+  criteria: DeliveryCriteria,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from sms_messages where status = 'queued' and not ${matchDeliverable(criteria)}`.execute(
+    executor,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Gives each of `messageIds` that is queued and fails `criteria` its final status. */
 export async function closeUndeliverableMessages(
   transaction: Executor,
+  messageIds: string[],
   criteria: DeliveryCriteria,
 ): Promise<void> {
   await sql`
@@ -77,7 +90,7 @@ export async function closeUndeliverableMessages(
       when template_name = any(${criteria.sendableTemplateNames}) then 'expired'
       else 'template_missing'
     end
-    where status = 'queued' and not ${matchDeliverable(criteria)}
+    where ${matchAnyId('id', messageIds)} and status = 'queued' and not ${matchDeliverable(criteria)}
       and (leased_until is null or leased_until <= ${toTimestamp(criteria.nowMs)})`.execute(
     transaction,
   );

@@ -14,6 +14,7 @@ import {
   closeUndeliverableMessages,
   findNextMessage,
   hasLeasedMessages,
+  listUndeliverableIds,
   lockOutbox,
   updateMessage,
   type DeliveryCriteria,
@@ -43,12 +44,15 @@ function getDeliveryCriteria(config: ServerConfig, nowMs: number): DeliveryCrite
   };
 }
 
-/** Reads every queued message, so it runs once per call and not per batch. */
-function prepareOutbox({ database, config, clock }: Dependencies): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+/** Scans the queue once per call and without the outbox lock, which would stall the active sender. */
+async function prepareOutbox({ database, config, clock }: Dependencies): Promise<void> {
+  const criteria = getDeliveryCriteria(config, clock.now());
+  const messageIds = await listUndeliverableIds(database, criteria);
+  if (messageIds.length === 0) return;
+  await database.transaction().execute(async (transaction) => {
     await lockOutbox(transaction);
     if (config.alertPhones[0]) await addressMigratedMessages(transaction, config.alertPhones[0]);
-    await closeUndeliverableMessages(transaction, getDeliveryCriteria(config, clock.now()));
+    await closeUndeliverableMessages(transaction, messageIds, criteria);
   });
 }
 
