@@ -32,6 +32,8 @@ const EXPECTATIONS = new Map(
         'DELETE /me/deletion-request',
         'GET /notifications',
         'POST /notifications/read',
+        'POST /help-requests',
+        'GET /help-requests',
         'GET /coins',
         'POST /referrals',
         'GET /referrals',
