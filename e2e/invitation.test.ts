@@ -5,6 +5,8 @@ import { FLEET_CONFIG, test } from './support/fixtures';
 const REFERRAL = { Name: 'New Driver', 'Mobile number': '9876543210', City: 'Agra' };
 const findField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
+test.use({ serverConfig: { fleet: { ...FLEET_CONFIG, publicUrl: null } } });
+
 async function submitReferral(page) {
   await fillFields(page, REFERRAL);
   await findButton(page, 'Send referral').click();
