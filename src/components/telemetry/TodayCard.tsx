@@ -20,7 +20,7 @@ export function TodayCard({ telemetry, nowMs, onPress }: TelemetryCardProps): Re
             <AppText variant="label">{t('home.today')}</AppText>
             <AppText variant="caption">{t('home.openWeek')}</AppText>
           </Column>
-          <AppText variant="value">
+          <AppText variant="heading">
             {distanceKm === null ? MISSING_VALUE : `${formatNumber(distanceKm)} ${t('units.km')}`}
           </AppText>
         </Row>
