@@ -3,6 +3,7 @@ import type { Role } from '../../../../contracts/enums';
 import { parseName, parsePhone } from '../../../../contracts/fields';
 import type { ConditionalUserUpdate } from '../../../../contracts/schemas/changes';
 import type { ProfileUpdate, User, UserCreation } from '../../../../contracts/schemas/users';
+import { eraseNotifications } from '../../../common/notifications/inboxRepository';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Actor } from '../../../utils/authorization';
@@ -102,6 +103,7 @@ async function releasePhone(
     !(await hasAnyRecords(transaction, holder.id));
   if (!isReplaceable || !isConfirmed) throw new AppError('PHONE_IN_USE', { isReplaceable });
   await eraseIdentity(transaction, holder.id);
+  await eraseNotifications(transaction, holder.id, []);
   await eraseStoredResponses(transaction, holder.id, []);
   await recordAuditEvents(transaction, actorId, 'user_replaced', { userId: holder.id });
 }
