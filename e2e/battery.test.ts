@@ -40,10 +40,10 @@ test("a chart shows a point's value on tap and on hover", async ({ openApp }) =>
   await expect(page.getByText(/ · 12 km$/)).toBeVisible();
   const bars = page.locator('path[stroke-linecap="butt"]').first();
   await expect(bars).toBeVisible();
-  const { x, y, width } = await bars.boundingBox();
-  await page.touchscreen.tap(x, y + 20);
+  const { x, y, width, height } = await bars.boundingBox();
+  await page.touchscreen.tap(x + width * 0.55, y + height / 2);
   await expect(page.getByText(/ · 82 km$/)).toBeVisible();
-  await page.mouse.move(x + width * 0.65, y + 20);
+  await page.mouse.move(x + width * 0.8, y + height / 2);
   await expect(page.getByText(/ · 40 km$/)).toBeVisible();
 });
 
