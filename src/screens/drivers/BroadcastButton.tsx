@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BroadcastAudience, BroadcastKind } from '../../../contracts/schemas/broadcasts';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
+import { Button, type ButtonProps } from '../../components/ui/Button';
 import { DialogButton } from '../../components/ui/ConfirmDialog';
 import { Dialog } from '../../components/ui/Dialog';
 import { useOpenDialog } from '../../components/ui/DialogHost';
@@ -16,13 +16,13 @@ const BROADCAST_OPTIONS: { kind: BroadcastKind; icon: IconName }[] = [
   { kind: 'invitation', icon: 'phone-portrait-outline' },
 ];
 
-interface BroadcastButtonProps {
+interface BroadcastButtonProps extends Pick<ButtonProps, 'grows'> {
   filter: Omit<BroadcastAudience, 'kind'>;
   /** Names the person or the list that `filter` selects. */
   audienceName: string;
 }
 
-export function BroadcastButton({ filter, audienceName }: BroadcastButtonProps): ReactNode {
+export function BroadcastButton({ filter, audienceName, grows }: BroadcastButtonProps): ReactNode {
   const { t } = useTranslation();
   const openDialog = useOpenDialog();
   const [draftText, setDraftText] = useState('');
@@ -41,6 +41,7 @@ export function BroadcastButton({ filter, audienceName }: BroadcastButtonProps):
 
   return (
     <DialogButton
+      grows={grows}
       variant="secondary"
       icon="megaphone-outline"
       label={t('broadcast.open')}

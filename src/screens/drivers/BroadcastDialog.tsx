@@ -90,6 +90,9 @@ export function BroadcastDialog({
         <AppText variant="strong">{audienceName}</AppText>
         <AppText variant="small">{t(`broadcast.audiences.${kind}`)}</AppText>
       </Column>
+      <QueryView query={preview}>
+        {(data) => <RecipientSummary kind={kind} preview={data} />}
+      </QueryView>
       {kind === 'notice' && (
         <TextField
           multiline
@@ -104,9 +107,6 @@ export function BroadcastDialog({
           }}
         />
       )}
-      <QueryView query={preview}>
-        {(data) => <RecipientSummary kind={kind} preview={data} />}
-      </QueryView>
     </ConfirmDialog>
   );
 }

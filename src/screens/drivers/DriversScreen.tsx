@@ -85,6 +85,7 @@ export function DriversScreen(): ReactNode {
           )}
         />
         <BroadcastButton
+          grows
           filter={userFilter}
           audienceName={joinCaption(
             filter === 'all' ? !query && t('broadcast.allDrivers') : t(`drivers.filters.${filter}`),
