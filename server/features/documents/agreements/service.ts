@@ -6,6 +6,7 @@ import type {
   AgreementCreation,
   AgreementPrecondition,
 } from '../../../../contracts/schemas/agreements';
+import { incrementInboxRevisions } from '../../../common/notifications/inboxRevisions';
 import { assertNotOwnRecord, assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
@@ -144,6 +145,7 @@ export async function deleteAgreement(
     assertNotOwnRecord(actor, agreement.userId);
     assertPrecondition(expectedStatus, agreement.status, ['agreement_sent', 'agreement_signed']);
     await deleteAgreementRow(transaction, agreementId);
+    await incrementInboxRevisions(transaction, [agreement.userId]);
     await recordChange(transaction, actor, 'agreement_deleted', agreement);
     return agreement;
   });

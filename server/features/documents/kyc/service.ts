@@ -14,6 +14,7 @@ import type {
   DocumentUploadFields,
   KycDocument,
 } from '../../../../contracts/schemas/documents';
+import { incrementInboxRevisions } from '../../../common/notifications/inboxRevisions';
 import { assertNotOwnRecord, assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
@@ -49,6 +50,17 @@ async function auditStaffAction(
       recordId: id,
       details: { docType },
     });
+}
+
+/** Also makes the owner's open app fetch its documents again. */
+async function recordStaffChange(
+  transaction: Executor,
+  actor: Actor,
+  action: AuditAction,
+  document: KycDocument,
+): Promise<void> {
+  await auditStaffAction(transaction, actor, action, document);
+  if (actor.id !== document.userId) await incrementInboxRevisions(transaction, [document.userId]);
 }
 
 /** True for a row without a file once its side has an approval or a newer rejection. */
@@ -135,7 +147,7 @@ export function createDocument(
       );
       await assertWithinStorageLimit(transaction, owner);
       await reconcileUserDocuments(transaction, dependencies, owner);
-      await auditStaffAction(transaction, actor, 'document_uploaded', document);
+      await recordStaffChange(transaction, actor, 'document_uploaded', document);
       return document;
     },
     { input },
@@ -193,7 +205,7 @@ export function reviewDocument(
   return changeDocument(dependencies, actor, documentId, async (transaction, document) => {
     assertReviewable(actor, document);
     await updateDocument(transaction, documentId, changes);
-    await auditStaffAction(transaction, actor, `document_${changes.status}`, document);
+    await recordStaffChange(transaction, actor, `document_${changes.status}`, document);
     if (changes.status === 'rejected')
       await notifyUsers(transaction, dependencies, {
         userId: document.userId,
@@ -233,7 +245,7 @@ export async function deleteDocument(
       if (isOwner && document.status === 'rejected' && document.documentSide === 'back')
         await updateDocument(transaction, documentId, { isFileDeleted: true });
       else await deleteDocumentRow(transaction, documentId);
-      await auditStaffAction(transaction, actor, 'document_deleted', document);
+      await recordStaffChange(transaction, actor, 'document_deleted', document);
       return document.fileKey;
     },
   );

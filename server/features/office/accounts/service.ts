@@ -4,6 +4,7 @@ import { parseName, parsePhone } from '../../../../contracts/fields';
 import type { ConditionalUserUpdate } from '../../../../contracts/schemas/changes';
 import type { ProfileUpdate, User, UserCreation } from '../../../../contracts/schemas/users';
 import { eraseNotifications } from '../../../common/notifications/inboxRepository';
+import { incrementInboxRevisions } from '../../../common/notifications/inboxRevisions';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
 import type { Actor } from '../../../utils/authorization';
@@ -160,8 +161,10 @@ export function editUser(
       await changeRole(transaction, actorId, user, role, dependencies.clock.now());
     if (name && name !== user.name)
       await recordAuditEvents(transaction, actorId, 'user_renamed', { userId });
-    if (hasLoanChanges(user, loan))
+    if (hasLoanChanges(user, loan)) {
       await recordAuditEvents(transaction, actorId, 'user_loan_changed', { userId });
+      await incrementInboxRevisions(transaction, [userId]);
+    }
     await updateUser(transaction, userId, { phone, name, role, ...loan });
     return getUser(transaction, userId);
   });
