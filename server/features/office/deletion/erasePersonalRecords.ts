@@ -8,6 +8,7 @@ import type { UserRow } from '../../registry/users/repository';
 import { unlinkDriver } from '../../registry/vehicles/repository';
 import { eraseLedgerNotes } from '../../rewards/coins/repository';
 import { eraseReferrals } from '../../rewards/referrals/repository';
+import { eraseHelpRequests } from '../../telemetry/alerts/helpService';
 
 /** Has each feature erase its records of `user`, and returns the keys of the files to delete. */
 export async function erasePersonalRecords(
@@ -17,6 +18,7 @@ export async function erasePersonalRecords(
 ): Promise<(string | null)[]> {
   await unlinkDriver(transaction, user.id);
   await deleteUserSms(transaction, user.id, [user.phone, ...(user.previousPhones ?? [])]);
+  await eraseHelpRequests(transaction, user.id);
   await eraseLedgerNotes(transaction, user.id);
   const referralIds = await eraseReferrals(transaction, user, erasedAt);
   await eraseStoredResponses(transaction, user.id, referralIds);
