@@ -20,3 +20,15 @@ it('refuses requests beyond the queue limit and recovers', async () => {
   );
   expect(await submitItems([1])).toBe('committed');
 });
+
+it('defers large producers behind small requests, and refuses those beyond the limit', async () => {
+  const order = [];
+  const { submitItems, deferProducer } = createBatchQueue(1, async (items) => order.push(items[0]));
+  const accepted = Array.from({ length: 203 }, (_item, index) =>
+    deferProducer(() => submitItems(Array(500).fill(index))),
+  );
+  await submitItems(['small']);
+  expect(accepted.indexOf(false)).toBe(202);
+  expect(order.slice(0, 3)).toEqual([0, 1, 'small']);
+  await expect.poll(() => order.at(-1)).toBe(201);
+});

@@ -5,6 +5,7 @@ const MIN_OVERLAPPING_BATCH_ITEMS = 24;
 const MAX_BATCH_ITEMS = 500;
 const MAX_QUEUED_ITEMS = 100_000;
 const MAX_QUEUED_REQUESTS = 2000;
+const MAX_DEFERRED_PRODUCERS = 200;
 
 interface QueuedRequest<Item, Result> {
   items: Item[];
@@ -14,8 +15,11 @@ interface QueuedRequest<Item, Result> {
 interface BatchQueue<Item, Result> {
   /** Resolves with the result of the batch that held `items`. */
   submitItems(items: Item[]): Promise<Result>;
-  /** Throws SERVICE_UNAVAILABLE while the queue is full. */
-  assertCapacity(): void;
+  /**
+   * Calls `produceItems` once less than a batch is waiting, so that a large producer's items neither
+   * age in the heap nor delay small requests. Returns false when too many producers wait already.
+   */
+  deferProducer(produceItems: () => void): boolean;
 }
 
 /** Requests that arrive while earlier batches are in flight share one query or commit. */
@@ -24,12 +28,26 @@ export function createBatchQueue<Item, Result>(
   runBatch: (items: Item[]) => Promise<Result>,
 ): BatchQueue<Item, Result> {
   const queue: QueuedRequest<Item, Result>[] = [];
+  const deferredProducers: (() => void)[] = [];
   let queuedItemCount = 0;
   let inFlightCount = 0;
 
   function finishBatch(): void {
     inFlightCount -= 1;
     startBatches();
+    runDeferredProducers();
+  }
+
+  function runDeferredProducers(): void {
+    while (deferredProducers.length > 0 && queuedItemCount < MAX_BATCH_ITEMS)
+      deferredProducers.shift()?.();
+  }
+
+  function deferProducer(produceItems: () => void): boolean {
+    if (deferredProducers.length >= MAX_DEFERRED_PRODUCERS) return false;
+    deferredProducers.push(produceItems);
+    runDeferredProducers();
+    return true;
   }
 
   function canStartBatch(): boolean {
@@ -68,5 +86,5 @@ export function createBatchQueue<Item, Result>(
     });
   }
 
-  return { submitItems, assertCapacity };
+  return { submitItems, deferProducer };
 }

@@ -1,9 +1,8 @@
-import type { FastifySchemaCompiler } from 'fastify';
+import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
 import type { Static, TSchema } from 'typebox';
 import { Compile } from 'typebox/compile';
 import Value from 'typebox/value';
 import { AppError, createValidationError } from '../utils/errors';
-import type { Api } from './api';
 
 function describeFirstError(schema: TSchema, value: unknown): AppError {
   const [error] = Value.Errors(schema, value);
@@ -34,13 +33,26 @@ export const compileValidator: FastifySchemaCompiler<TSchema> = ({ schema, httpP
   };
 };
 
-/** Accepts an empty body, which many clients send with a JSON Content-Type to routes that take none. */
-export function registerJsonParser(api: Api): void {
+const LARGE_BODY_LENGTH = 16_384;
+
+/**
+ * Accepts an empty body, which many clients send with a JSON Content-Type to routes that take none.
+ * `deferParsing` decides when a large body is parsed, and refuses it with 503 by returning false.
+ */
+export function registerJsonParser(
+  api: FastifyInstance,
+  deferParsing?: (parseBody: () => void) => boolean,
+): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeContentTypeParser(['application/json', 'text/plain']);
   api.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+    (request, body, done) => {
+      const parseBody = (): unknown => parseJson(request, body, done);
+      if (body === '') done(null, undefined);
+      else if (!deferParsing || body.length < LARGE_BODY_LENGTH) parseBody();
+      else if (!deferParsing(parseBody)) done(new AppError('SERVICE_UNAVAILABLE'));
+    },
   );
 }

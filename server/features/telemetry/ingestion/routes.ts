@@ -4,6 +4,7 @@ import { Timestamp } from '../../../../contracts/schemas/common';
 import { IngestResult } from '../../../../contracts/schemas/trackers';
 import { METRICS } from '../../../../contracts/telemetryRules';
 import type { Dependencies } from '../../../config/dependencies';
+import { registerJsonParser } from '../../../http/validation';
 import { createValidationError } from '../../../utils/errors';
 import type { Api } from '../../../http/api';
 import { decodeNativeReport, decodeOsmAndRequest, decodeTraccarMessage } from './decoders/decoders';
@@ -39,28 +40,32 @@ function parseTrackerBody(body: unknown): Attributes {
 }
 
 export function registerIngestionRoutes(api: Api, dependencies: Dependencies): void {
-  const { ingestReports, assertCapacity } = createReportIngester(dependencies);
+  const { ingestReports, deferProducer } = createReportIngester(dependencies);
   const { fieldMap } = dependencies.config;
   const config = { access: 'ingest', isHighVolume: true } as const;
 
-  api.post(
-    '/ingest/reports',
-    {
-      config: { ...config, documentedBody: NativeReports },
-      // Under overload, refusing before the body is parsed leaves the processor to accepted batches.
-      onRequest: async () => assertCapacity(),
-      schema: { summary: 'Store one report, or up to 1,000', response: { 200: IngestResult } },
-    },
-    (request) => {
-      const { body, allowedDeviceId } = request;
-      // The parsed body would otherwise stay in memory, beside its decoded reports, until the commit.
-      request.body = undefined;
-      const reports = Array.isArray(body) ? body : [body];
-      if (reports.length > MAX_REPORTS_PER_REQUEST)
-        throw createValidationError('body', `must hold at most ${MAX_REPORTS_PER_REQUEST} reports`);
-      return ingestReports(reports.map(decodeNativeReport), allowedDeviceId);
-    },
-  );
+  api.register(async (batchApi) => {
+    registerJsonParser(batchApi, deferProducer);
+    batchApi.post(
+      '/ingest/reports',
+      {
+        config: { ...config, documentedBody: NativeReports },
+        schema: { summary: 'Store one report, or up to 1,000', response: { 200: IngestResult } },
+      },
+      (request) => {
+        const { body, allowedDeviceId } = request;
+        // The parsed body would otherwise stay in memory, beside its decoded reports, until the commit.
+        request.body = undefined;
+        const reports = Array.isArray(body) ? body : [body];
+        if (reports.length > MAX_REPORTS_PER_REQUEST)
+          throw createValidationError(
+            'body',
+            `must hold at most ${MAX_REPORTS_PER_REQUEST} reports`,
+          );
+        return ingestReports(reports.map(decodeNativeReport), allowedDeviceId);
+      },
+    );
+  });
 
   // These senders retry every status but 2xx without limit, so no body or Content-Type is refused.
   api.register(async (trackerApi) => {

@@ -9,7 +9,7 @@ const COMMIT_CONCURRENCY = 5;
 
 interface ReportIngester {
   ingestReports(reports: DecodedReport[], allowedDeviceId: string | null): Promise<IngestResult>;
-  assertCapacity(): void;
+  deferProducer(produceReports: () => void): boolean;
 }
 
 /** The one path from decoded reports to storage. It resolves only after the commit. */
@@ -43,5 +43,5 @@ export function createReportIngester(dependencies: Dependencies): ReportIngester
     return { acceptedCount: reports.length - rejectedReports.length, rejectedReports };
   };
 
-  return { ingestReports, assertCapacity: reportQueue.assertCapacity };
+  return { ingestReports, deferProducer: reportQueue.deferProducer };
 }
