@@ -34,7 +34,7 @@ export function computeNextEmi(
   if (!emiAmount) return null;
   const dayOfMonth = Number(getCalendarDate(nowMs).slice(-2));
   const emiMonth = getCalendarMonth(nowMs, emiDueDay && dayOfMonth > emiDueDay ? 1 : 0);
-  // emiAmount may have been lowered after the coins were redeemed.
+  // emiAmount may have been lowered after the coins were converted.
   const discountAmount = Math.min(emiAmount, getRedeemedCoins(emiMonths, emiMonth));
   return {
     emiMonth,

@@ -8,7 +8,7 @@ const { query, role, onboarding, deletionRequested } = UserQuery.properties;
  * The query of `GET /broadcasts/preview`. `userId` and the filters of `GET /users` narrow the
  * recipients; `role` defaults to `driver` without `userId`.
  * - `invitation`: an SMS with `PUBLIC_URL` to those who never signed in.
- * - `document_reminder`: `documents_missing`, by SMS too, to those with a paper missing or rejected.
+ * - `document_reminder`: `documents_missing`, by SMS too, to app users with a paper missing or rejected.
  * - `notice`: a text for the inbox.
  */
 export const BroadcastAudience = Type.Object({

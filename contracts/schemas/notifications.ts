@@ -16,6 +16,7 @@ export const NotificationValues = Type.Object({
   registrationNo: Type.Optional(Type.String()),
   tempC: Type.Optional(Type.Number()),
   socPct: Type.Optional(Type.Number()),
+  odometerKm: Type.Optional(Type.Number({ description: 'When charging stopped' })),
   text: Type.Optional(Type.String({ description: "The notice's text" })),
 });
 export type NotificationValues = Static<typeof NotificationValues>;

@@ -97,6 +97,18 @@ export async function markNotificationsRead(
     .execute();
 }
 
+export async function deleteRecordNotifications(
+  transaction: Executor,
+  userId: string,
+  recordId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where('recordId', '=', recordId)
+    .execute();
+}
+
 /** Deletes the inbox of `userId`, and the referee's name from the notifications of `referralIds`. */
 export async function eraseNotifications(
   transaction: Executor,

@@ -7,9 +7,13 @@ import type {
 import type { Dependencies, ServerConfig } from '../../config/dependencies';
 import { findSmsTemplateName } from '../../config/notificationSms';
 import type { Executor } from '../../database/database';
-import { insertNotifications, type NotificationGroup } from './inboxRepository';
+import {
+  deleteRecordNotifications,
+  insertNotifications,
+  type NotificationGroup,
+} from './inboxRepository';
 import { incrementInboxRevisions } from './inboxRevisions';
-import { enqueueSms, SMS_PRIORITIES, type NewSms } from './smsOutbox';
+import { cancelQueuedSms, enqueueSms, SMS_PRIORITIES, type NewSms } from './smsOutbox';
 
 type NotificationContent = {
   [Kind in NotificationKind]: {
@@ -58,20 +62,25 @@ function formatSmsValues({ docType, coins, socPct }: NotificationValues): Record
 function buildMessages(config: ServerConfig, groups: NotificationGroup[], nowMs: number): NewSms[] {
   const drafts = new Map<
     string,
-    { userId: string; templateName: NewSms['templateName']; values: NotificationValues }
+    Pick<NewSms, 'templateName' | 'sourceId'> & { userId: string; values: NotificationValues }
   >();
-  for (const { userIds, kind, values } of groups) {
+  for (const { userIds, kind, values, recordId: sourceId } of groups) {
     const templateName = findSmsTemplateName(config, kind);
     if (!templateName) continue;
     for (const userId of userIds) {
       const draft = drafts.get(kind + userId);
-      if (!draft) drafts.set(kind + userId, { userId, templateName, values: { ...values } });
-      else if (values.coins) draft.values.coins = (draft.values.coins ?? 0) + values.coins;
+      if (!draft) {
+        drafts.set(kind + userId, { userId, templateName, sourceId, values: { ...values } });
+        continue;
+      }
+      draft.sourceId = undefined;
+      if (values.coins) draft.values.coins = (draft.values.coins ?? 0) + values.coins;
     }
   }
-  return Array.from(drafts.values(), ({ userId, templateName, values }) => ({
+  return Array.from(drafts.values(), ({ userId, templateName, sourceId, values }) => ({
     userId,
     templateName,
+    sourceId,
     templateValues: formatSmsValues(values),
     ...getSmsSchedule(templateName, drafts.size, nowMs),
   }));
@@ -100,4 +109,15 @@ export async function notifyUsers(
   await incrementInboxRevisions(transaction, [
     ...new Set(groups.flatMap(({ userIds }) => userIds)),
   ]);
+}
+
+/** Removes the inbox items and queued SMS of `recordId`, in the `transaction` that deletes it. */
+export async function withdrawNotifications(
+  transaction: Executor,
+  userId: string,
+  recordId: string,
+): Promise<void> {
+  await deleteRecordNotifications(transaction, userId, recordId);
+  await cancelQueuedSms(transaction, recordId);
+  await incrementInboxRevisions(transaction, [userId]);
 }

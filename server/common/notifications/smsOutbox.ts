@@ -27,7 +27,7 @@ export type NewSms = SmsRecipient & {
   templateName: Exclude<SmsTemplateName, 'signInCode'>;
   templateValues: Record<string, string>;
   priority: (typeof SMS_PRIORITIES)[keyof typeof SMS_PRIORITIES];
-  /** The alert that caused the message. */
+  /** The record that caused the message; absent when several did. */
   sourceId?: string;
   expiresAt: string;
 };
@@ -56,12 +56,12 @@ export async function enqueueSms(
     select 1 from graphile_worker.add_job('sendQueuedSms', priority => -1)`.execute(transaction);
 }
 
-/** Selects the status of the message that `sourceIdColumn` caused: an account's, or else the first. */
+/** Selects the status of the alert message of `sourceIdColumn`: an account's, or else the first. */
 export function selectSmsStatus(sourceIdColumn: string): RawBuilder<SmsStatus | null> {
   return sql`(
     select coalesce(count_message.status, message.status) from sms_messages as message
     left join sms_messages as count_message on count_message.id = message.merged_into_id
-    where message.source_id = ${sql.ref(sourceIdColumn)}
+    where message.source_id = ${sql.ref(sourceIdColumn)} and message.priority < ${SMS_PRIORITIES.notification}
     order by message.user_id is null, message.sequence_no limit 1
   )`;
 }
@@ -69,6 +69,15 @@ export function selectSmsStatus(sourceIdColumn: string): RawBuilder<SmsStatus | 
 /** Deletes the messages that `sourceIds` caused, so that the queued ones are not sent. */
 export async function deleteSourceSms(transaction: Executor, sourceIds: string[]): Promise<void> {
   await transaction.deleteFrom('smsMessages').where(matchAnyId('sourceId', sourceIds)).execute();
+}
+
+/** Keeps the sent messages of `sourceId`, which count towards their recipient's limit. */
+export async function cancelQueuedSms(transaction: Executor, sourceId: string): Promise<void> {
+  await transaction
+    .deleteFrom('smsMessages')
+    .where('sourceId', '=', sourceId)
+    .where('status', '=', 'queued')
+    .execute();
 }
 
 /** Deletes the messages to the account `userId` and to each of its `phones`. */

@@ -6,7 +6,6 @@ import type {
   AgreementCreation,
   AgreementPrecondition,
 } from '../../../../contracts/schemas/agreements';
-import { incrementInboxRevisions } from '../../../common/notifications/inboxRevisions';
 import { assertNotOwnRecord, assertOwnerOrStaff, type Actor } from '../../../utils/authorization';
 import type { Executor } from '../../../database/database';
 import type { Dependencies } from '../../../config/dependencies';
@@ -19,7 +18,7 @@ import {
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { deleteFiles, type StoredFile } from '../../../common/files/service';
 import { runChange } from '../../../common/idempotency/runChange';
-import { notifyUsers } from '../../../common/notifications/notifyUsers';
+import { notifyUsers, withdrawNotifications } from '../../../common/notifications/notifyUsers';
 import { lockUser } from '../../registry/users/repository';
 import {
   deleteAgreementRow,
@@ -145,7 +144,7 @@ export async function deleteAgreement(
     assertNotOwnRecord(actor, agreement.userId);
     assertPrecondition(expectedStatus, agreement.status, ['agreement_sent', 'agreement_signed']);
     await deleteAgreementRow(transaction, agreementId);
-    await incrementInboxRevisions(transaction, [agreement.userId]);
+    await withdrawNotifications(transaction, agreement.userId, agreementId);
     await recordChange(transaction, actor, 'agreement_deleted', agreement);
     return agreement;
   });

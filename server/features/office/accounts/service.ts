@@ -18,6 +18,7 @@ import { recordAuditEvents } from '../../../common/audit/repository';
 import { eraseStoredResponses } from '../../../common/idempotency/repository';
 import { runChange } from '../../../common/idempotency/runChange';
 import { applyStaffSessionLifetime, deleteUserSessions } from '../../registry/sessions/repository';
+import { hasExceededEmi } from '../../rewards/coins/repository';
 import { linkRefereeAccount } from '../../rewards/referrals/repository';
 import {
   findUserByPhone,
@@ -162,6 +163,9 @@ export function editUser(
     if (name && name !== user.name)
       await recordAuditEvents(transaction, actorId, 'user_renamed', { userId });
     if (hasLoanChanges(user, loan)) {
+      const { emiAmount } = loan;
+      if (await hasExceededEmi(transaction, [{ id: userId, emiAmount }]))
+        throw new AppError('EMI_EXCEEDED', { emiAmount });
       await recordAuditEvents(transaction, actorId, 'user_loan_changed', { userId });
       await incrementInboxRevisions(transaction, [userId]);
     }

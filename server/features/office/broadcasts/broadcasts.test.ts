@@ -87,6 +87,12 @@ it('reminds a driver of missing documents in the inbox and by SMS', async () => 
   ]);
 });
 
+it('leaves a driver who never signed in to the invitation', async () => {
+  const { id: userId } = await addDriver('Never Signed In');
+  expect((await getPreview({ kind: 'document_reminder', userId })).recipientCount).toBe(0);
+  expect((await getPreview({ kind: 'invitation', userId })).recipientCount).toBe(1);
+});
+
 it('agrees with getDocumentTypeStatus on who has a missing document', async () => {
   const { id: userId } = await createUser();
   const photo = { documentSide: 'front', mimeType: 'image/png' };

@@ -6,7 +6,12 @@ import { buildSearchConditions, matchAnyCondition } from '../../../database/sear
 import { HAS_MISSING_DOCUMENTS } from '../../documents/kyc/repository';
 import { selectFilteredUsers } from '../../registry/users/userFilter';
 
-const NEVER_SIGNED_IN = sql<boolean>`not exists (select from activated_users where user_id = users.id)`;
+const HAS_SIGNED_IN = sql<boolean>`exists (select from activated_users where user_id = users.id)`;
+/** A reminder has no link to the app, so a driver who never signed in gets only the invitation. */
+const AUDIENCE_CONDITIONS = {
+  invitation: sql<boolean>`not ${HAS_SIGNED_IN}`,
+  document_reminder: sql<boolean>`${HAS_SIGNED_IN} and (${HAS_MISSING_DOCUMENTS})`,
+};
 
 function matchSkippedUser(kind: BroadcastKind, nowMs: number): RawBuilder<boolean> {
   if (kind === 'notice') return sql`false`;
@@ -24,9 +29,7 @@ function selectAudience(
   if (userId) query = query.where('users.id', '=', userId);
   if (searchConditions.length > 0) query = query.where(matchAnyCondition(searchConditions));
   if (kind !== 'notice')
-    query = query
-      .where('deletionRequestedAt', 'is', null)
-      .where(kind === 'invitation' ? NEVER_SIGNED_IN : HAS_MISSING_DOCUMENTS);
+    query = query.where('deletionRequestedAt', 'is', null).where(AUDIENCE_CONDITIONS[kind]);
   return query.select(['users.id', matchSkippedUser(kind, nowMs).as('isSkipped')]).as('audience');
 }
 

@@ -117,6 +117,8 @@ function findValueFault(
     (!linkedDriver || isLinkedDriverListed)
   )
     return { columnName: 'driverPhone', code: 'VALUE_MISSING' };
+  if (row.emiAmount && Number(row.emiAmount) < (namedDriver?.minEmiAmount ?? 0))
+    return { columnName: 'emiAmount', code: 'EMI_EXCEEDED' };
   return (
     findNumericIdFault(row, 'trackerDeviceId', vehicle?.trackerDeviceId) ??
     findNumericIdFault(row, 'loanNumber', namedDriver?.loanNumber)

@@ -14,6 +14,8 @@ export interface StoredDriver extends DriverRecord {
   role: Role;
   /** Numbers that the account has moved away from, as after a lost SIM. */
   previousPhones: string[] | null;
+  /** The lowest EMI that covers the pending redemptions; null without any. */
+  minEmiAmount: number | null;
 }
 
 export interface VehicleRecord {

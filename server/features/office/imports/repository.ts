@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { ImportColumn } from '../../../../contracts/importRules';
 import type { Executor } from '../../../database/database';
+import { MIN_EMI_AMOUNT } from '../../rewards/coins/repository';
 import type { FleetState, StoredDriver, VehicleRecord } from './fleetState';
 import type { ImportRow } from './parseRows';
 
@@ -8,7 +9,7 @@ import type { ImportRow } from './parseRows';
 const ANALYZE_THRESHOLD_ROWS = 500;
 const LOAN_COLUMNS = sql`loan_number, emi_amount, emi_due_day`;
 const LOAN_INPUT_COLUMNS = sql`"loanNumber" text, "emiAmount" integer, "emiDueDay" smallint`;
-const DRIVER_COLUMNS = sql`id, phone, name, vehicle_id, role, previous_phones, ${LOAN_COLUMNS}`;
+const DRIVER_COLUMNS = sql`id, phone, name, vehicle_id, role, previous_phones, ${LOAN_COLUMNS}, ${MIN_EMI_AMOUNT} as min_emi_amount`;
 const VEHICLE_COLUMNS = sql`vehicles.id, registration_no, tracker_device_id, assigned_user_id`;
 
 interface SerializedPlan {

@@ -1,6 +1,7 @@
 import { subtle } from 'node:crypto';
 import { hasLoanChanges } from '../../../../contracts/emiRules';
 import type { ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
+import { incrementInboxRevisions } from '../../../common/notifications/inboxRevisions';
 import type { Dependencies } from '../../../config/dependencies';
 import { recordAuditEvents } from '../../../common/audit/repository';
 import { runChange } from '../../../common/idempotency/runChange';
@@ -8,6 +9,7 @@ import type { Executor } from '../../../database/database';
 import type { Actor } from '../../../utils/authorization';
 import { auditVehicleEdits } from '../../registry/vehicles/auditVehicleEdits';
 import { lockFleet } from '../../registry/vehicles/repository';
+import { hasExceededEmi } from '../../rewards/coins/repository';
 import { createPlanConflict } from './importErrors';
 import type { BatchedLists } from './importSession';
 import {
@@ -29,19 +31,34 @@ async function sendFleetState(transaction: Executor, worker: ImportWorker): Prom
   });
 }
 
-async function auditDriverEdits(
+/** Locks the edited drivers, audits their changes and has their apps refetch a changed loan. */
+async function prepareDriverEdits(
   transaction: Executor,
   actorId: string,
   edits: BatchedLists['driverEdits'],
 ): Promise<void> {
-  const editsByAction = [
-    ['user_renamed', edits.filter(([before, after]) => before.name !== after.name)],
-    ['user_loan_changed', edits.filter(([before, after]) => hasLoanChanges(before, after))],
-  ] as const;
-  for (const [action, matchingEdits] of editsByAction) {
-    const subjects = matchingEdits.map(([before]) => ({ userId: before.id }));
+  const storedDrivers = edits.map(([before]) => before);
+  const nameEdits = edits.flatMap(([before, after]) => (before.name === after.name ? [] : after));
+  const loanEdits = edits.flatMap(([before, after]) =>
+    hasLoanChanges(before, after) ? after : [],
+  );
+  // Account edits and redemptions do not take the fleet lock, so one may have committed since the plan.
+  if (
+    (await lockUnchangedDrivers(transaction, storedDrivers)) < storedDrivers.length ||
+    (await hasExceededEmi(transaction, loanEdits))
+  )
+    throw createPlanConflict();
+  for (const [action, drivers] of [
+    ['user_renamed', nameEdits],
+    ['user_loan_changed', loanEdits],
+  ] as const) {
+    const subjects = drivers.map(({ id }) => ({ userId: id }));
     await recordAuditEvents(transaction, actorId, action, subjects);
   }
+  await incrementInboxRevisions(
+    transaction,
+    loanEdits.map(({ id }) => id),
+  );
 }
 
 /** Writes the plan, and audits each change to a stored record as an edit on its own page would. */
@@ -51,13 +68,8 @@ async function savePlan(
   worker: ImportWorker,
   rowCount: number,
 ): Promise<void> {
-  for await (const edits of readBatches(worker, 'driverEdits')) {
-    const drivers = edits.map(([before]) => before);
-    // Account edits do not take the fleet lock, so one may have committed since `drivers` was read.
-    if ((await lockUnchangedDrivers(transaction, drivers)) < drivers.length)
-      throw createPlanConflict();
-    await auditDriverEdits(transaction, actorId, edits);
-  }
+  for await (const edits of readBatches(worker, 'driverEdits'))
+    await prepareDriverEdits(transaction, actorId, edits);
   await applyImportPlan(transaction, {
     rowCount,
     driversJson: await worker.callMethod('serializeRecords', 'drivers'),

@@ -11,6 +11,11 @@ beforeEach(async () => {
 });
 
 const updateDriver = (update) => staff.patch(`/users/${driver.id}`, update);
+const importEmi = (emiAmount) =>
+  staff.uploadFile(
+    '/imports/vehicles',
+    `registrationNo,driverPhone,emiAmount\n,${driver.phone},${emiAmount}`,
+  );
 const getNextEmi = async () => (await driver.get('/coins')).body.nextEmi;
 const redeemCoins = (coins, emiMonth = '2027-02', clerk = staff) =>
   clerk.post('/redemptions', { userId: driver.id, emiMonth, coins });
@@ -51,6 +56,34 @@ it('holds the limit when two clerks redeem at once', async () => {
     Array(4).fill('EMI_EXCEEDED'),
   );
   expect((await driver.get('/coins')).body.totalRedeemed).toBeLessThanOrEqual(400);
+});
+
+it("refuses an EMI below a month's pending coins, in an edit and an import, until they are undone", async () => {
+  const { body: entry } = await redeemCoins(300);
+  await redeemCoins(100, '2027-03');
+  expect(await updateDriver({ emiAmount: 299 })).toMatchObject({
+    status: 422,
+    body: { code: 'EMI_EXCEEDED' },
+  });
+  expect((await importEmi(299)).body.errors).toMatchObject([
+    { rowNumber: 2, columnName: 'emiAmount', code: 'EMI_EXCEEDED' },
+  ]);
+  expect((await driver.get('/me')).body).toMatchObject(LOAN);
+  expect((await importEmi(300)).status).toBe(200);
+  await staff.delete(`/redemptions/${entry.id}`);
+  expect((await updateDriver({ emiAmount: 100 })).status).toBe(200);
+});
+
+it('accepts an EMI below the coins of a converted month', async () => {
+  const { body: entry } = await redeemCoins(400, (await getNextEmi()).emiMonth);
+  await staff.post(`/coins/${entry.id}/convert`);
+  expect((await updateDriver({ emiAmount: 100 })).status).toBe(200);
+  expect(await getNextEmi()).toMatchObject({ payableAmount: 0 });
+});
+
+it('accepts only one of a redemption and a concurrent lower EMI', async () => {
+  const responses = await Promise.all([redeemCoins(400), updateDriver({ emiAmount: 100 })]);
+  expect(responses.map(({ body }) => body.code).filter(Boolean)).toEqual(['EMI_EXCEEDED']);
 });
 
 it('returns the loan of a new account, in lists too', async () => {

@@ -76,7 +76,7 @@ export function markEntryReversed(
 }
 
 /** Sums the redemptions of `userId` that are not reversed, by month. */
-export function listEmiMonths(
+function listEmiMonths(
   executor: Executor,
   userId: string,
 ): Promise<{ emiMonth: string; coins: number; pendingCoins: number }[]> {
@@ -94,6 +94,24 @@ export function listEmiMonths(
     .orderBy('emiMonth', 'desc')
     .$narrowType<{ emiMonth: NotNull }>()
     .execute();
+}
+
+/** For a row of `users`: the most coins of any month that has a pending redemption, else null. */
+export const MIN_EMI_AMOUNT = sql<number | null>`(
+  select sum(coins)::integer from coin_entries
+  where user_id = users.id and type = 'redeem' and reversed_at is null
+  group by emi_month having bool_or(status = 'pending') order by 1 desc limit 1
+)`;
+
+/** True when the `emiAmount` of any of `users` is below their `MIN_EMI_AMOUNT`. They must be locked. */
+export async function hasExceededEmi(
+  transaction: Executor,
+  users: { id: string; emiAmount?: number | null }[],
+): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 from json_to_recordset(${JSON.stringify(users, ['id', 'emiAmount'])}) as users(id uuid, "emiAmount" integer)
+    where "emiAmount" < ${MIN_EMI_AMOUNT} limit 1`.execute(transaction);
+  return rows.length > 0;
 }
 
 async function getLoan(executor: Executor, userId: string): Promise<Loan> {

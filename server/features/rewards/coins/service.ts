@@ -1,4 +1,3 @@
-import { getRedeemedCoins } from '../../../../contracts/emiRules';
 import { parseCoins, parseEmiMonth, parseNote } from '../../../../contracts/fields';
 import type {
   CoinEntry,
@@ -12,10 +11,10 @@ import { AppError, ConflictError, parseOptionalField, requireValid } from '../..
 import { recordAuditEvents, type AuditSubject } from '../../../common/audit/repository';
 import { assertRepeatAllowed, runChange } from '../../../common/idempotency/runChange';
 import { notifyUsers, type NewNotification } from '../../../common/notifications/notifyUsers';
-import { lockUser, type UserRow } from '../../registry/users/repository';
+import { lockUser } from '../../registry/users/repository';
 import {
+  hasExceededEmi,
   insertCoinEntry,
-  listEmiMonths,
   listUserEntries,
   lockCoinEntries,
   markEntriesConverted,
@@ -35,17 +34,6 @@ export function toNotification(
 
 export function normaliseFilter<Filter extends RedemptionFilter>(filter: Filter): Filter {
   return { ...filter, emiMonth: parseOptionalField('emiMonth', filter.emiMonth, parseEmiMonth) };
-}
-
-/** Throws when the stored redemptions of `emiMonth` exceed a known EMI. `user` must be locked. */
-async function assertWithinEmi(
-  transaction: Executor,
-  user: UserRow,
-  emiMonth: string,
-): Promise<void> {
-  const { id, emiAmount } = user;
-  if (emiAmount && getRedeemedCoins(await listEmiMonths(transaction, id), emiMonth) > emiAmount)
-    throw new AppError('EMI_EXCEEDED', { emiAmount });
 }
 
 export function createRedemption(
@@ -71,7 +59,8 @@ export function createRedemption(
         status: 'pending',
         createdBy: actor.id,
       });
-      await assertWithinEmi(transaction, user, input.emiMonth);
+      if (await hasExceededEmi(transaction, [user]))
+        throw new AppError('EMI_EXCEEDED', { emiAmount: user.emiAmount });
       await recordAuditEvents(transaction, actor.id, 'redemption_created', toAuditSubject(entry));
       await notifyUsers(transaction, dependencies, toNotification('redemption_created', entry));
       return entry;

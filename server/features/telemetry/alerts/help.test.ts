@@ -2,7 +2,6 @@ import { beforeEach, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../../../contracts/calendar';
 import { startSuiteServer } from '../../../../dev/harness/suiteServer';
 import { sendQueuedSms } from '../../../common/notifications/sendQueuedSms';
-import { eraseHelpRequests } from './helpService';
 
 const ALERT_PHONE = '9000000099';
 const server = await startSuiteServer();
@@ -107,9 +106,10 @@ it('keeps a request without its position when the telemetry is discarded', async
   expect(await listItems(staff, '/alerts')).toMatchObject([{ id, lat: null, fixAt: null }]);
 });
 
-it("erases a driver's requests with the messages that hold their number", async () => {
+it("erases a deleted driver's requests with the messages that hold their number", async () => {
   await requestHelp('theft');
-  await eraseHelpRequests(database, driver.id);
+  await staff.post(`/users/${driver.id}/deletion-request`);
+  expect((await staff.delete(`/users/${driver.id}`)).status).toBe(204);
   expect([await listItems(staff, '/alerts'), await deliverMessages()]).toEqual([[], []]);
 });
 

@@ -21,6 +21,7 @@ async function sendFlags(...flags) {
     ...flags.map((isCharging, index) => ({
       reportedAt: toTimestamp(clock.now() - (flags.length - 1 - index) * 10 * MINUTE_MS),
       socPct: 47,
+      odometerKm: 1000,
       isCharging,
     })),
   );
@@ -35,7 +36,7 @@ it("notifies the driver's inbox, poll and phone", async () => {
   await sendFlags(true, false, false, false);
   await sendFlags(false);
   expect(await listNotifications()).toMatchObject([
-    { kind: 'charging_stopped', values: { socPct: 47 } },
+    { kind: 'charging_stopped', values: { socPct: 47, odometerKm: 1000 } },
   ]);
   expect(smsGateway.messages).toMatchObject([
     { phone: driver.phone, text: expect.stringMatching(/चार्जिंग/) },

@@ -55,6 +55,12 @@ export const common = {
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },
+  spokenDuration: {
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+  },
   duration: {
     hours_one: '{{count}} h',
     hours_other: '{{count}} h',

@@ -17,6 +17,7 @@ export const history = {
     lowestHighest: 'Lowest {{lowest}} · highest {{highest}}',
     total: 'Total {{total}}',
     weekTotal: 'Driven in 7 days',
+    spokenDistance: '{{km}} kilometres',
     noData: 'No data',
     empty: 'The vehicle sent no data in this period.',
   },

@@ -72,6 +72,8 @@ export const imports = {
       NAME_INVALID: 'A name needs 2 to 60 characters.',
       LOAN_NUMBER_INVALID: 'Use up to 40 English letters and digits, as on the loan papers.',
       EMI_AMOUNT_INVALID: 'Use whole rupees from 1 to 10,00,000, such as 6,500.',
+      EMI_EXCEEDED:
+        'A month has more coins pending than this EMI. Undo or reverse that redemption first.',
       DUE_DAY_INVALID:
         'Use only the day of the month, from 1 to 31, such as 7 or 7th. If this column is not about the EMI, rename it.',
       TRACKER_IN_USE: 'Vehicle {{otherRegistrationNo}} uses this tracker.',

@@ -37,7 +37,8 @@ export const inbox = {
     },
     audiences: {
       invitation: 'For those who have never opened the app.',
-      document_reminder: 'For those with a document missing or rejected.',
+      document_reminder:
+        'For those who use the app and have a document missing or rejected. Invite the others.',
       notice: 'It appears in the inbox as you type it, without translation.',
     },
     recipients_one: 'Goes to {{number}} person',

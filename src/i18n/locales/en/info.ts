@@ -64,7 +64,7 @@ export const info = {
       },
       vehicle: {
         title: 'What is kept about the vehicle',
-        body: 'Its latest location only, never its route. Battery readings stay for 35 days; daily totals and alerts for 400 days. When you ask for help, the office sees your name, your number and where the vehicle was, and that alert keeps the place.',
+        body: 'Its latest location only, never its route. Battery readings stay for 35 days; daily totals and alerts for 400 days. When you ask for help, the office sees your name, your number and where the vehicle was, and that alert keeps the place. It is erased with your account.',
       },
       inbox: {
         title: 'Your inbox',

@@ -3,6 +3,7 @@ export const rewards = {
     title: 'Rewards',
     balance: 'Coin balance',
     rupeeValue: 'Worth ₹{{rupees}} off a later instalment',
+    coinValue: 'Each coin takes ₹1 off an instalment',
     totalEarned: 'Total earned',
     totalRedeemed: 'Total redeemed',
     pendingCoins: '{{coins}} awaiting conversion',
@@ -35,9 +36,9 @@ export const rewards = {
     spokenDiscount: 'Your coins take {{discount}} rupees off the instalment of {{amount}} rupees.',
     addLoan: 'Add loan details',
     editLoan: 'Edit loan details',
+    belowRedemptions:
+      'A month has more coins pending than this EMI. Undo or reverse that redemption first.',
     loanHint: 'Leave empty what you do not know. Day 31 means the last day of every month.',
-    excess:
-      'The coins redeemed for {{month}} are {{amount}} more than the EMI. Reverse an entry to return them.',
   },
   invitation: {
     prompt: 'Now send the app to your friend.',

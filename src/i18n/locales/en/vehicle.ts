@@ -21,6 +21,7 @@ export const vehicle = {
     charging: 'Charging',
     full: 'Fully charged',
     chargingUntilFull: 'Charging · full in about {{duration}}',
+    chargingStopped: 'Charging has stopped. Check the charger and the power.',
     chargeAdvice: {
       low: 'Low charge. Charge soon.',
       critical: 'Almost empty. Charge now.',

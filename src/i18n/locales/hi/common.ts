@@ -56,6 +56,12 @@ export const common: typeof english.common = {
     days_one: '{{count}} दिन पहले',
     days_other: '{{count}} दिन पहले',
   },
+  spokenDuration: {
+    hours_one: '{{count}} घंटा',
+    hours_other: '{{count}} घंटे',
+    minutes_one: '{{count}} मिनट',
+    minutes_other: '{{count}} मिनट',
+  },
   duration: {
     hours_one: '{{count}} घंटा',
     hours_other: '{{count}} घंटे',

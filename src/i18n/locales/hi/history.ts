@@ -19,6 +19,7 @@ export const history: typeof english.history = {
     lowestHighest: 'सबसे कम {{lowest}} · सबसे ज़्यादा {{highest}}',
     total: 'कुल {{total}}',
     weekTotal: '7 दिन में चली',
+    spokenDistance: '{{km}} किलोमीटर',
     noData: 'जानकारी नहीं आई',
     empty: 'इस दौरान गाड़ी से जानकारी नहीं आई।',
   },

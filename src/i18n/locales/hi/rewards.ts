@@ -5,6 +5,7 @@ export const rewards: typeof english.rewards = {
     title: 'इनाम',
     balance: 'बचे हुए कॉइन',
     rupeeValue: 'आगे की किस्त में ₹{{rupees}} कम हो सकते हैं',
+    coinValue: 'हर कॉइन से किस्त ₹1 कम होती है',
     totalEarned: 'कुल कमाए',
     totalRedeemed: 'किस्त में लगाए',
     pendingCoins: '{{coins}} कॉइन किस्त में लगना बाकी',
@@ -37,8 +38,8 @@ export const rewards: typeof english.rewards = {
     spokenDiscount: '{{amount}} रुपये की किस्त में कॉइन से {{discount}} रुपये कम हुए।',
     addLoan: 'लोन की जानकारी डालें',
     editLoan: 'लोन की जानकारी बदलें',
+    belowRedemptions: 'एक महीने में इस किस्त से ज़्यादा कॉइन लगने बाकी हैं। पहले वह एंट्री रद्द करें।',
     loanHint: 'जो पता नहीं, उसे खाली छोड़ दें। 31 का मतलब है हर महीने की आखिरी तारीख।',
-    excess: '{{month}} में किस्त से {{amount}} ज़्यादा के कॉइन लगे हैं। लौटाने के लिए एंट्री रद्द करें।',
   },
   invitation: {
     prompt: 'अब अपने दोस्त को ऐप भेजें।',

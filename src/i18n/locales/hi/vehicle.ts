@@ -22,6 +22,7 @@ export const vehicle: typeof english.vehicle = {
     charging: 'चार्ज हो रही है',
     full: 'पूरी चार्ज हो गई',
     chargingUntilFull: 'चार्ज हो रही है · लगभग {{duration}} में फ़ुल',
+    chargingStopped: 'चार्जिंग रुक गई है। चार्जर और बिजली देखें।',
     chargeAdvice: {
       low: 'चार्ज कम है। जल्दी चार्ज करें।',
       critical: 'बहुत कम है। अभी चार्ज करें।',
