@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { DAY_MS, getDayStartMs, toTimestamp } from '../contracts/calendar';
 import { findButton, findText } from './support/actions';
 import { test } from './support/fixtures';
+import { expectSpokenText, installVoice } from './support/speech';
 
 let driver;
 let vehicle;
@@ -23,15 +24,21 @@ test.beforeEach(async ({ server }) => {
   );
 });
 
-test("the week shows each day's distance and hours", async ({ openApp }) => {
-  const page = await openApp(driver, `history/${vehicle.id}?period=week`);
+test("the week shows and speaks each day's distance and hours", async ({ openApp }) => {
+  const page = await openApp(driver, `history/${vehicle.id}?period=week`, {
+    initScript: installVoice,
+  });
   await expect(page.getByRole('listitem')).toContainText([
-    /12 km.*1\.5 h/,
-    /40 km.*3\.5 h/,
+    /12 km.*1 h 30 min/,
+    /40 km.*3 h 30 min/,
     /No data/,
-    /82 km.*6\.5 h/,
+    /82 km.*6 h 30 min/,
   ]);
   await expect(findText(page, '134 km')).toBeVisible();
+  await expectSpokenText(
+    page,
+    /7 days: 134 kilometres, 11 hours 30 minutes\..*12 kilometres, 1 hour 30 minutes\./,
+  );
   await expect(findText(page, vehicle.registrationNo)).toBeVisible();
 });
 

@@ -37,6 +37,9 @@ test('an EMI of 6,500 due on the 31st less 300 coins is 6,200 by the end of Febr
   await pressDialogButton(office, 'Confirm redemption');
 
   await findButton(office, 'Edit loan details').click();
+  await fillFields(office, { 'EMI (₹)': '100' });
+  await pressDialogButton(office, 'Save');
+  await expect(office.getByRole('alert')).toContainText('Undo or reverse that redemption first');
   await fillFields(office, { 'EMI (₹)': '₹6,500/-', 'Due day of the month': '31st' });
   await pressDialogButton(office, 'Save');
   await expect(findText(office, '₹6,250')).toBeVisible();

@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import { DAY_MS, getCalendarDate } from '../contracts/calendar';
 import { createSpecimenPdf } from '../dev/specimens';
+import { notifyChargingStops } from '../server/features/telemetry/chargingAlerts/service';
 import { findButton, findRow, findText } from './support/actions';
 import { test } from './support/fixtures';
 import { listClippedTexts } from './support/listClippedTexts';
+import { dropFirstReply } from './support/networkFaults';
 import { expectSpokenText, installVoice } from './support/speech';
 
 let driver;
@@ -75,6 +77,10 @@ test('Home shows and speaks the safe range, and the gauge turns amber at 30% and
     await expect(card.locator('[role="progressbar"] > div')).toHaveCSS('background-color', color);
   }
   await expectSpokenText(page, /15 percent.*14 kilometres left.*Charge now.*today: 42 kilometres/);
+  await overrideTelemetry(page, { socPct: 10, safeRangeKm: 0, todayDistanceKm: 42.2 });
+  await expect(card).toContainText(/10%.*Charge now/);
+  await expect(card).not.toContainText('km left');
+  await expectSpokenText(page, /10 percent\. Almost empty\. Charge now\./);
   await findRow(page, /Driven today.*42 km/).click();
   await expect(page).toHaveURL(/period=week/);
 });
@@ -136,6 +142,53 @@ test('one tap raises an alert, and Home shows when staff have taken it', async (
   await expect(findRow(page, 'Temperature')).toBeInViewport({ ratio: 1 });
 });
 
+test('Home lists each request, the emergency first, and the Staff tab leads to the alerts', async ({
+  server,
+  openApp,
+}) => {
+  for (const reason of ['accident', 'breakdown']) await driver.post('/help-requests', { reason });
+  const page = await openApp(driver, '', { initScript: installVoice });
+  const expectedText = /Accident: waiting.*Breakdown: waiting/;
+  await expect(page.getByRole('main')).toContainText(expectedText);
+  await expectSpokenText(page, expectedText);
+
+  const staffPage = await openApp(server.staff, 'staff');
+  await expect(staffPage.getByRole('alert')).toContainText('2 alerts are open');
+  await findButton(staffPage, 'See the alerts').click();
+  await expect(findText(staffPage, 'Needs help: Accident')).toBeVisible();
+  for (const { id } of (await server.staff.get('/alerts')).body.items)
+    await server.staff.post(`/alerts/${id}/acknowledge`);
+  await staffPage.getByRole('tab', { name: 'Staff' }).click();
+  await findButton(staffPage, 'Refresh').click();
+  await expect(findButton(staffPage, 'See the alerts')).toBeHidden();
+});
+
+test('a request whose reply is lost is confirmed once the server lists it', async ({ openApp }) => {
+  const page = await openApp(driver, 'help');
+  await dropFirstReply(page, '/help-requests');
+  await findButton(page, 'Accident').click();
+  await expect(findRow(page, /Accident.*Sent/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('Home shows and speaks a charging stop until charging resumes', async ({
+  server,
+  openApp,
+}) => {
+  await notifyChargingStops(
+    server.database,
+    { config: { smsNotificationKinds: [] }, clock: server.clock },
+    [{ kind: 'charging_stopped', vehicleId: vehicle.id, socPct: 23 }],
+  );
+  const page = await openApp(driver, '', { initScript: installVoice });
+  const notice = findText(page, 'Charging has stopped. Check the charger and the power.');
+  await expect(notice).toBeVisible();
+  await expectSpokenText(page, /Charging has stopped/);
+  await server.sendReports(vehicle, { socPct: 23, isCharging: true });
+  await findButton(page, 'Refresh').click();
+  await expect(notice).toBeHidden();
+});
+
 test('offline, Help offers the calls and queues nothing', async ({ server, openApp }) => {
   const page = await openApp(driver, 'help');
   await expect(findButton(page, 'Call the office')).toBeVisible();
@@ -144,6 +197,8 @@ test('offline, Help offers the calls and queues nothing', async ({ server, openA
   );
   await findButton(page, 'Accident').click();
   await expect(page.getByRole('dialog')).toContainText('Please call');
+  for (const name of ['Call the office', 'Emergency: call 112'])
+    await expect(page.getByRole('dialog').getByRole('button', { name })).toBeVisible();
   await findButton(page, 'Close').click();
   await page.unrouteAll();
 

@@ -70,6 +70,18 @@ test("a tab's badge counts notifications until their screen is visited", async (
   await expect.poll(() => fetchUnreadCount(driver)).toBe(1);
 });
 
+test("loading or reloading a screen clears its tab's badge", async ({ server, openApp }) => {
+  const driver = await server.createUser();
+  await server.creditReferral(driver);
+  const page = await openApp(driver, 'rewards');
+  await expect.poll(() => fetchUnreadCount(driver)).toBe(0);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('referral_joined'));
+  await server.creditReferral(driver);
+  await page.reload();
+  await expect.poll(() => fetchUnreadCount(driver)).toBe(0);
+  await expect(findTab(page, 'Rewards')).toHaveAccessibleName('Rewards');
+});
+
 test('offline the inbox opens, follows the language and keeps read marks for the server', async ({
   server,
   openApp,

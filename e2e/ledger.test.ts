@@ -50,7 +50,7 @@ async function downloadCsv(page, buttonName) {
 test("a reversal on the driver's page reaches an open Rewards screen", async ({ openApp }) => {
   const entry = await redeemCoins(300);
   const page = await openApp(driver, 'rewards', { hasFakeClock: true });
-  await expect(findText(page, 'Worth ₹200 off an EMI')).toBeVisible();
+  await expect(findText(page, 'Worth ₹200 off a later instalment')).toBeVisible();
   const office = await openApp(staff, `driver/${driver.id}`);
   await openTab(office, 'Coins');
   await submitReason(office, 'Reverse entry', 'Never joined');
@@ -60,7 +60,7 @@ test("a reversal on the driver's page reaches an open Rewards screen", async ({ 
   await expect(findText(office, 'Reversed')).toHaveCount(2);
 
   await page.clock.fastForward(31_000);
-  await expect(findText(page, 'Worth ₹0 off an EMI')).toBeVisible();
+  await expect(findText(page, 'Each coin takes ₹1 off an instalment')).toBeVisible();
   await expect(page.getByRole('main')).toContainText('Never joined');
   for (const amount of ['+500', '−300'])
     await expect(findText(page, amount)).toHaveCSS('text-decoration-line', 'line-through');
@@ -115,7 +115,7 @@ test('a redemption cannot be cancelled while its request runs', async ({ openApp
   await office.keyboard.press('Escape');
   await expect(office.getByRole('dialog')).toBeVisible();
   releaseWrites();
-  await expect(findText(office, 'Worth ₹400 off an EMI')).toBeVisible();
+  await expect(findText(office, 'Worth ₹400 off a later instalment')).toBeVisible();
 });
 
 test('month end lists months, repeats a download and exports a reversal', async ({ openApp }) => {

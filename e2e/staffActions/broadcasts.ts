@@ -10,7 +10,11 @@ function buildBroadcast(name, auditAction, table, columns, valuesByLabel = {}) {
     async createCase({ server, colleague, driver }) {
       const recipientName = `Recruit ${driver.name}`;
       const addRecipient = () =>
-        colleague.post('/users', { name: recipientName, phone: server.generatePhone() });
+        auditAction === 'invitation_sent'
+          ? colleague.post('/users', { name: recipientName, phone: server.generatePhone() })
+          : server
+              .createUser()
+              .then(({ id }) => colleague.patch(`/users/${id}`, { name: recipientName }));
       const { id: userId } = await requireSuccess(addRecipient());
       return {
         screen: 'drivers',

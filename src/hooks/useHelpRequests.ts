@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../contracts/calendar';
 import type { HelpReason } from '../../contracts/enums';
-import { isCurrentHelpRequest } from '../../contracts/helpRules';
+import { isCurrentHelpRequest, isEmergency } from '../../contracts/helpRules';
 import type { HelpRequest } from '../../contracts/schemas/alerts';
 import { useAccount } from '../contexts/AccountContext';
 import { fetchHelpRequests, requestHelp } from '../services/api/alerts';
@@ -14,14 +14,19 @@ declare module '../services/queryKeys' {
   }
 }
 
-/** Returns the user's current help requests, newest first. */
+/** Returns the user's newest current request of each reason: emergencies first, then newest first. */
 export function useHelpRequests({ isPolled }: { isPolled: boolean }): HelpRequest[] {
   const nowMs = useServerTime(MINUTE_MS);
   const { data } = useApiQuery(['helpRequests'], fetchHelpRequests, {
     isPersisted: true,
     isPolled,
   });
-  return data?.items.filter((request) => isCurrentHelpRequest(request, nowMs)) ?? [];
+  const requests = data?.items.filter((request) => isCurrentHelpRequest(request, nowMs)) ?? [];
+  return requests
+    .filter((request) => request === requests.find(({ reason }) => reason === request.reason))
+    .sort(
+      (first, second) => Number(isEmergency(second.reason)) - Number(isEmergency(first.reason)),
+    );
 }
 
 /**

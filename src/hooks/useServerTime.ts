@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '../../contracts/calendar';
 import { getServerTimeMs } from '../services/api/serverClock';
@@ -23,4 +23,14 @@ export function useServerTime(resolutionMs = 5 * SECOND_MS): number {
 export function useCountdownSeconds(endTime: string | undefined): number {
   const nowMs = useServerTime(SECOND_MS);
   return endTime ? Math.max(0, Math.floor((Date.parse(endTime) - nowMs) / SECOND_MS)) : 0;
+}
+
+/** Returns a getter for the server time of the mount or of the last change of `value`. */
+export function useLastChangeTime(value: unknown): () => number {
+  // Stored as device time, because the clock's offset may be corrected afterwards.
+  const changedAtRef = useRef(0);
+  useEffect(() => {
+    changedAtRef.current = Date.now();
+  }, [value]);
+  return useCallback(() => getServerTimeMs() - (Date.now() - changedAtRef.current), []);
 }

@@ -1,9 +1,12 @@
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
 export interface Failure {
   /** Names the action that failed. */
   title: string;
   error: Error;
+  /** Controls that offer an alternative to a retry. */
+  content?: ReactNode;
   retryTask?(): Promise<unknown>;
 }
 
@@ -17,9 +20,9 @@ export function showFailure(failure: Failure): void {
   useFailures.setState(({ failures }) => ({ failures: [...failures, failure] }));
 }
 
-export function dismissFailure(): void {
+export function dismissFailure(failure: Failure): void {
   useFailures.setState(({ failures, dismissedCount }) => ({
-    failures: failures.slice(1),
-    dismissedCount: dismissedCount + 1,
+    failures: failures.filter((candidate) => candidate !== failure),
+    dismissedCount: dismissedCount + Number(failures[0] === failure),
   }));
 }

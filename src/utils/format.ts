@@ -64,14 +64,25 @@ export function formatAge(t: TFunction, time: string, nowMs: number): string {
     : t('age.days', { count: Math.floor(hours / 24) });
 }
 
-export function formatDuration(t: TFunction, totalMinutes: number): string {
+type DurationStyle = 'duration' | 'spokenDuration';
+
+export function formatDuration(
+  t: TFunction,
+  totalMinutes: number,
+  style: DurationStyle = 'duration',
+): string {
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
   return [
-    hours > 0 && t('duration.hours', { count: hours }),
-    minutes > 0 && t('duration.minutes', { count: minutes }),
+    hours > 0 && t(`${style}.hours`, { count: hours }),
+    (minutes > 0 || hours === 0) && t(`${style}.minutes`, { count: minutes }),
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Formats decimal `hours` as hours and minutes. */
+export function formatHours(t: TFunction, hours: number | null, style?: DurationStyle): string {
+  return hours === null ? MISSING_VALUE : formatDuration(t, Math.round(hours * 60), style);
 }
 
 /** Names a person by name, else by number; an erased account has neither. */

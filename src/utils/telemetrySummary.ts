@@ -64,9 +64,9 @@ export function getChargeState(telemetry: Telemetry, nowMs: number): ChargeLevel
   return isCharging ? 'charging' : getChargeLevel(telemetry);
 }
 
-/** A cache written by 1.0.0 lacks `safeRangeKm`. */
+/** Null within the reserve, where the advice to charge now replaces it, and in a cache of 1.0.0. */
 function getSafeRangeKm({ safeRangeKm }: Telemetry): number | null {
-  return safeRangeKm ?? null;
+  return safeRangeKm || null;
 }
 
 export function describeRange(t: TFunction, telemetry: Telemetry): string | null {

@@ -21,6 +21,8 @@ interface FieldDefinition {
   isOptional?: boolean;
   /** Server refusals that are shown at this field. */
   errorCodes?: ClientErrorCode[];
+  /** Replaces the general text of `errorCodes`. */
+  errorKey?: ParseKeys;
 }
 
 export interface FieldFormOptions<Name extends string> {
@@ -76,7 +78,7 @@ export function useFieldForm<Name extends string>({
         message:
           code === 'VALIDATION_FAILED'
             ? (FIELD_KINDS[field.kind].refusalKey ?? `fieldErrors.${field.kind}`)
-            : `errors.${code}`,
+            : (field.errorKey ?? `errors.${code}`),
       });
   });
 

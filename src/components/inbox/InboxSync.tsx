@@ -1,8 +1,13 @@
 import { useGlobalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { SECOND_MS } from '../../../contracts/calendar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useInbox, useInboxActions, useInboxRevisionSync } from '../../hooks/useInbox';
+import { useLastChangeTime } from '../../hooks/useServerTime';
 import { getKindDefinition, getNotificationRoute } from './notificationKinds';
+
+/** The server's time is estimated from a header with whole seconds. */
+const CLOCK_TOLERANCE_MS = 3 * SECOND_MS;
 
 /** Returns the open screen in the form of a notification's route, or null for another user's. */
 function useCurrentRoute(): string | null {
@@ -23,16 +28,18 @@ export function InboxSync(): ReactNode {
   useInboxRevisionSync();
 
   const route = useCurrentRoute();
-  const lastRouteRef = useRef(route);
+  const getOpenedAtMs = useLastChangeTime(route);
   useEffect(() => {
-    // What arrives on a screen that is already open stays unread: nobody may be looking.
-    if (route === lastRouteRef.current || !notifications) return;
-    lastRouteRef.current = route;
+    // What is created on a screen that is already open stays unread: nobody may be looking.
+    const cutoffMs = getOpenedAtMs() + CLOCK_TOLERANCE_MS;
     markAsRead(
-      notifications.filter(
-        (item) => getKindDefinition(item.kind).tabPath && getNotificationRoute(item) === route,
+      (notifications ?? []).filter(
+        (item) =>
+          getKindDefinition(item.kind).tabPath &&
+          getNotificationRoute(item) === route &&
+          Date.parse(item.createdAt) <= cutoffMs,
       ),
     );
-  }, [route, notifications, markAsRead]);
+  }, [route, notifications, getOpenedAtMs, markAsRead]);
   return null;
 }

@@ -21,7 +21,9 @@ export function BalanceCard({ ledger }: BalanceCardProps): ReactNode {
           <AppText variant="label">{t('rewards.balance')}</AppText>
           <AppText variant="figure">{formatNumber(ledger.balance)}</AppText>
           <AppText variant="small" tone="brand">
-            {t('rewards.rupeeValue', { rupees: formatNumber(ledger.balance) })}
+            {ledger.balance > 0
+              ? t('rewards.rupeeValue', { rupees: formatNumber(ledger.balance) })
+              : t('rewards.coinValue')}
           </AppText>
         </Column>
         <IconTile name="wallet-outline" size={48} />

@@ -30,6 +30,8 @@ export function LoanDialog({ driver, title, onClose }: LoanDialogProps): ReactNo
           label: t('fields.emiAmount'),
           initialValue: driver.emiAmount?.toString(),
           isOptional: true,
+          errorCodes: ['EMI_EXCEEDED'],
+          errorKey: 'emi.belowRedemptions',
         },
         emiDueDay: {
           kind: 'dueDay',

@@ -14,7 +14,7 @@ import {
   findNearestPoint,
   sumPoints,
 } from '../../utils/chartGeometry';
-import { formatDate, formatNumber, joinCaption } from '../../utils/format';
+import { formatDate, formatHours, formatNumber, joinCaption } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
@@ -92,7 +92,9 @@ export function HistoryChart({ history, seriesName }: HistoryChartProps): ReactN
   const canvasWidth = width + 2 * PADDING_PX;
   const lineWidth = points.length <= SPARSE_POINT_COUNT ? 6 : 2;
   const formatValue = (value: number): string =>
-    `${formatNumber(value)}${unit === 'percent' ? '' : ' '}${t(`units.${unit}`)}`;
+    unit === 'hours'
+      ? formatHours(t, value)
+      : `${formatNumber(value)}${unit === 'percent' ? '' : ' '}${t(`units.${unit}`)}`;
   const summary = lineTicks
     ? t('history.lowestHighest', {
         lowest: formatValue(Math.min(...values)),

@@ -4,9 +4,15 @@ import { useTask } from '../../hooks/useTask';
 import { dismissFailure, useFailures, type Failure } from '../../stores/failureStore';
 import { ChangeDialog } from './ChangeDialog';
 
-function FailureDialog({ title, error: firstError, retryTask }: Failure): ReactNode {
+interface FailureDialogProps {
+  failure: Failure;
+}
+
+function FailureDialog({ failure }: FailureDialogProps): ReactNode {
+  const { title, error: firstError, content, retryTask } = failure;
   const { t } = useTranslation();
-  const task = useTask(async () => retryTask?.().then(dismissFailure));
+  const closeDialog = (): void => dismissFailure(failure);
+  const task = useTask(async () => retryTask?.().then(closeDialog));
   return (
     <ChangeDialog
       title={title}
@@ -14,12 +20,14 @@ function FailureDialog({ title, error: firstError, retryTask }: Failure): ReactN
       isPending={task.isPending}
       error={task.error ?? firstError}
       closeLabel={t('common.close')}
-      onClose={dismissFailure}
-    />
+      onClose={closeDialog}
+    >
+      {content}
+    </ChangeDialog>
   );
 }
 
 export function FailureHost(): ReactNode {
   const { failures, dismissedCount } = useFailures();
-  return failures[0] && <FailureDialog key={dismissedCount} {...failures[0]} />;
+  return failures[0] && <FailureDialog key={dismissedCount} failure={failures[0]} />;
 }

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { HELP_REASONS, type HelpReason } from '../../../contracts/enums';
-import { EMERGENCY_PHONE } from '../../../contracts/helpRules';
 import type { HelpRequest } from '../../../contracts/schemas/alerts';
-import { CallButton, CallOfficeButton } from '../../components/account/CallButton';
 import { HelpDrawing } from '../../components/help/HelpDrawing';
 import {
   describeHelpRequest,
@@ -19,27 +17,23 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SpeakButton } from '../../components/ui/SpeakButton';
 import { useAccount } from '../../contexts/AccountContext';
-import { useHelpRequestAction, useHelpRequests } from '../../hooks/useHelpRequests';
+import { useHelpRequests } from '../../hooks/useHelpRequests';
 import { useTask } from '../../hooks/useTask';
 import { useIsOffline } from '../../stores/connectionStore';
-import { showFailure } from '../../stores/failureStore';
-import { showToast } from '../../stores/toastStore';
 import { solidColors } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
+import { HelpCallButtons } from './HelpCallButtons';
+import { useHelpSender } from './useHelpSender';
 
 interface ReasonCardProps {
   reason: HelpReason;
   request: HelpRequest | undefined;
+  onSend(reason: HelpReason): Promise<void>;
 }
 
-function ReasonCard({ reason, request }: ReasonCardProps): ReactNode {
+function ReasonCard({ reason, request, onSend }: ReasonCardProps): ReactNode {
   const { t } = useTranslation();
-  const requestHelp = useHelpRequestAction();
-  const sendRequest = (): Promise<void> =>
-    requestHelp(reason).then(() => showToast(t('help.sent')));
-  const { runTask, isPending } = useTask(sendRequest, (error) =>
-    showFailure({ title: t('help.failed'), error, retryTask: sendRequest }),
-  );
+  const { runTask, isPending } = useTask(() => onSend(reason));
   const appearance = request && HELP_STATUS_APPEARANCES[request.status];
   return (
     <Card tone={appearance?.tone} onPress={() => runTask()} style={styles.card}>
@@ -68,17 +62,13 @@ export function HelpScreen(): ReactNode {
   const { vehicleId } = useAccount().user;
   const isOffline = useIsOffline();
   const requests = useHelpRequests({ isPolled: true });
+  const sendRequest = useHelpSender(requests);
   const instruction = t(isOffline ? 'help.offline' : 'help.instruction');
   const spokenText = [...requests.map((request) => describeHelpRequest(t, request)), instruction];
   return (
     <Screen title={t('help.title')} hasRefreshButton>
       <ScrollBody>
-        <CallOfficeButton variant="primary" />
-        <CallButton
-          variant="danger"
-          phone={EMERGENCY_PHONE}
-          label={t('help.callEmergency', { phone: EMERGENCY_PHONE })}
-        />
+        <HelpCallButtons />
         <Row>
           <Column grows>
             {isOffline ? (
@@ -96,6 +86,7 @@ export function HelpScreen(): ReactNode {
                 key={reason}
                 reason={reason}
                 request={requests.find((request) => request.reason === reason)}
+                onSend={sendRequest}
               />
             ))}
           </Row>

@@ -17,12 +17,18 @@ import { buildSpokenTask } from './TaskSection';
 
 interface HomeHeadingProps {
   telemetry: Telemetry | undefined;
-  helpRequest: HelpRequest | undefined;
+  hasChargingStopped: boolean;
+  helpRequests: HelpRequest[];
   tasks: DriverTask[];
 }
 
 /** Renders without `telemetry` too, so that Help never depends on a request. */
-export function HomeHeading({ telemetry, helpRequest, tasks }: HomeHeadingProps): ReactNode {
+export function HomeHeading({
+  telemetry,
+  hasChargingStopped,
+  helpRequests,
+  tasks,
+}: HomeHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const nowMs = useServerTime();
@@ -30,7 +36,8 @@ export function HomeHeading({ telemetry, helpRequest, tasks }: HomeHeadingProps)
     user.vehicleId
       ? telemetry && buildSpokenSummary(t, telemetry, nowMs)
       : t('speech.sentence', { text: t('home.noVehicle') }),
-    helpRequest && describeHelpRequest(t, helpRequest),
+    hasChargingStopped && t('home.chargingStopped'),
+    ...helpRequests.map((request) => describeHelpRequest(t, request)),
     ...tasks.map((task) => buildSpokenTask(t, task)),
   ];
   return (

@@ -21,9 +21,11 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDriverRecords } from '../../hooks/useDriverRecords';
 import { useHelpRequests } from '../../hooks/useHelpRequests';
+import { useInbox } from '../../hooks/useInbox';
 import { useProfileActions } from '../../hooks/useProfile';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useOwnTelemetry } from '../../hooks/useTelemetry';
+import { isChargingInterrupted } from '../../utils/chargingInterruption';
 import { listDriverTasks } from '../../utils/driverTasks';
 import { HomeHeading } from './HomeHeading';
 import { OnboardingSteps } from './OnboardingSteps';
@@ -37,8 +39,12 @@ export function HomeScreen(): ReactNode {
   const { query } = useOwnTelemetry();
   const { updateProfile } = useProfileActions();
   const records = useDriverRecords();
-  const tasks = listDriverTasks(records, useServerTime(MINUTE_MS));
-  const [helpRequest] = useHelpRequests({ isPolled: false });
+  const nowMs = useServerTime(MINUTE_MS);
+  const tasks = listDriverTasks(records, nowMs);
+  const helpRequests = useHelpRequests({ isPolled: false });
+  const { data: notifications = [] } = useInbox();
+  const hasChargingStopped =
+    query.data !== undefined && isChargingInterrupted(notifications, query.data, nowMs);
   return (
     <Screen
       kind="tab"
@@ -48,8 +54,18 @@ export function HomeScreen(): ReactNode {
       hasFailedPoll={query.isError}
     >
       <ScrollBody>
-        <HomeHeading telemetry={query.data} helpRequest={helpRequest} tasks={tasks} />
-        {helpRequest && <HelpStatusNotice request={helpRequest} />}
+        <HomeHeading
+          telemetry={query.data}
+          hasChargingStopped={hasChargingStopped}
+          helpRequests={helpRequests}
+          tasks={tasks}
+        />
+        {helpRequests.map((request) => (
+          <HelpStatusNotice key={request.id} request={request} />
+        ))}
+        {hasChargingStopped && (
+          <Notice tone="warning" icon="flash-off-outline" message={t('home.chargingStopped')} />
+        )}
         <DeletionNotice />
         {query.data && !BATTERY_FIELDS.some((field) => query.data.measuredAt[field]) && (
           <Notice tone="neutral" icon="radio-outline" message={t('home.neverReported')}>

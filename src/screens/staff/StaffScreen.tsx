@@ -1,6 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionNotice } from '../../components/account/DeletionNotice';
+import { OpenAlertsNotice } from '../../components/alerts/OpenAlertsNotice';
 import { StatusNotice } from '../../components/status/StatusNotice';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
 import { Column } from '../../components/ui/Layout';
@@ -36,6 +37,7 @@ export function StaffScreen(): ReactNode {
   const Queue = QUEUES[queueName];
   const tabs = (
     <>
+      <OpenAlertsNotice />
       <StatusNotice />
       <DeletionNotice />
       <ChoiceGroup
