@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './calendar';
+import { HOUR_MS, MINUTE_MS } from './calendar';
 
 export const METRICS = ['socPct', 'sohPct', 'tempC', 'runHours', 'odometerKm'] as const;
 export type Metric = (typeof METRICS)[number];
@@ -20,6 +20,13 @@ export const CRITICAL_TEMP_C = 55;
 export const LOW_CHARGE_PCT = 20;
 /** Charging that stops below this at night notifies the driver. */
 export const SUFFICIENT_CHARGE_PCT = 80;
+
+/** A change below this many points is flicker of the charge reading. */
+export const SIGNIFICANT_CHANGE_PCT = 3;
+export const MAX_STATIONARY_DRIFT_KM = 0.3;
+/** The night of the charging alert, from midnight in Asia/Kolkata. */
+export const NIGHT_START_OFFSET_MS = 22 * HOUR_MS;
+export const NIGHT_DURATION_MS = 8 * HOUR_MS;
 
 export type TemperatureLevel = 'normal' | 'warning' | 'critical';
 

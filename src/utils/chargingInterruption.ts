@@ -1,12 +1,14 @@
-import { getDayStartMs, HOUR_MS } from '../../contracts/calendar';
+import { getDayStartMs } from '../../contracts/calendar';
 import type { Notification } from '../../contracts/schemas/notifications';
 import type { Telemetry } from '../../contracts/schemas/telemetry';
+import {
+  MAX_STATIONARY_DRIFT_KM,
+  NIGHT_DURATION_MS,
+  NIGHT_START_OFFSET_MS,
+  SIGNIFICANT_CHANGE_PCT,
+} from '../../contracts/telemetryRules';
 
-/** 06:00 in Asia/Kolkata. */
-const NIGHT_END_OFFSET_MS = 6 * HOUR_MS;
-/** Smaller changes are sensor noise. */
-const MIN_RECHARGE_PCT = 3;
-const MIN_TRIP_KM = 0.3;
+const NIGHT_END_OFFSET_MS = NIGHT_START_OFFSET_MS + NIGHT_DURATION_MS;
 
 /** True from a `charging_stopped` notification until charging resumes, the vehicle moves or the night ends. */
 export function isChargingInterrupted(
@@ -18,8 +20,8 @@ export function isChargingInterrupted(
     ({ kind, recordId }) => kind === 'charging_stopped' && recordId === vehicleId,
   );
   if (!stop || isCharging) return false;
-  const hasRecharged = (socPct ?? NaN) - (stop.values.socPct ?? NaN) >= MIN_RECHARGE_PCT;
-  const hasMoved = (odometerKm ?? NaN) - (stop.values.odometerKm ?? NaN) > MIN_TRIP_KM;
+  const hasRecharged = (socPct ?? NaN) - (stop.values.socPct ?? NaN) >= SIGNIFICANT_CHANGE_PCT;
+  const hasMoved = (odometerKm ?? NaN) - (stop.values.odometerKm ?? NaN) > MAX_STATIONARY_DRIFT_KM;
   const isNightOver =
     getDayStartMs(nowMs - NIGHT_END_OFFSET_MS) > Date.parse(stop.createdAt) - NIGHT_END_OFFSET_MS;
   return !hasRecharged && !hasMoved && !isNightOver;

@@ -2,8 +2,6 @@
 import { MINUTE_MS } from '../../../../contracts/calendar';
 import type { Sample } from './sample';
 
-/** A change below this many points is flicker of the charge reading. */
-export const SIGNIFICANT_CHANGE_PCT = 3;
 /** Across a longer silence the vehicle may have been both driven and charged. */
 export const MAX_REPORT_GAP_MS = 30 * MINUTE_MS;
 const MAX_ODOMETER_AGE_MS = 2 * MINUTE_MS;

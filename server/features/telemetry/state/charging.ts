@@ -1,9 +1,12 @@
 /** Infers charging, and its rate, from the steps of a charge that rises while the vehicle stands. */
 import { MINUTE_MS } from '../../../../contracts/calendar';
+import {
+  MAX_STATIONARY_DRIFT_KM,
+  SIGNIFICANT_CHANGE_PCT,
+} from '../../../../contracts/telemetryRules';
 import { isBatterySwap } from './batterySwap';
-import { MAX_REPORT_GAP_MS, SIGNIFICANT_CHANGE_PCT, type ChargeReading } from './chargeReading';
+import { MAX_REPORT_GAP_MS, type ChargeReading } from './chargeReading';
 
-export const MAX_STATIONARY_DRIFT_KM = 0.3;
 /** A slower rise is a resting pack's recovery. */
 export const MAX_MS_PER_PCT = 15 * MINUTE_MS;
 const RATE_WINDOW_MS = 40 * MINUTE_MS;

@@ -1,10 +1,16 @@
 /** Detects a charging session that ends too early at night, while the vehicle stands still. */
-import { getDayStartMs, HOUR_MS, MINUTE_MS } from '../../../../contracts/calendar';
-import { isStale, SUFFICIENT_CHARGE_PCT } from '../../../../contracts/telemetryRules';
+import { getDayStartMs, MINUTE_MS } from '../../../../contracts/calendar';
+import {
+  isStale,
+  MAX_STATIONARY_DRIFT_KM,
+  NIGHT_DURATION_MS,
+  NIGHT_START_OFFSET_MS,
+  SIGNIFICANT_CHANGE_PCT,
+  SUFFICIENT_CHARGE_PCT,
+} from '../../../../contracts/telemetryRules';
 import type { BatteryState } from './battery';
 import { isBatterySwap } from './batterySwap';
-import { SIGNIFICANT_CHANGE_PCT } from './chargeReading';
-import { MAX_MS_PER_PCT, MAX_STATIONARY_DRIFT_KM, MIN_STEP_PCT } from './charging';
+import { MAX_MS_PER_PCT, MIN_STEP_PCT } from './charging';
 import {
   getChargingStatus,
   hasCurrentFlag,
@@ -16,9 +22,6 @@ import type { Receipt } from './report';
 const STOP_TIMEOUT_MS = 15 * MINUTE_MS;
 /** A flag that was set for less than this is flicker. */
 const MIN_SESSION_MS = 2 * MINUTE_MS;
-/** The night is 22:00 to 06:00 in Asia/Kolkata. */
-const NIGHT_START_OFFSET_MS = 22 * HOUR_MS;
-const NIGHT_DURATION_MS = 8 * HOUR_MS;
 
 export interface ChargingStopState {
   /** Start of the open charging session, else 0. The next three fields describe that session. */

@@ -3,8 +3,9 @@
  * and a short average, so it falls within one discharge and recovers over several.
  */
 import { HOUR_MS, MINUTE_MS } from '../../../../contracts/calendar';
+import { SIGNIFICANT_CHANGE_PCT } from '../../../../contracts/telemetryRules';
 import { isBatterySwap } from './batterySwap';
-import { MAX_REPORT_GAP_MS, SIGNIFICANT_CHANGE_PCT, type ChargeReading } from './chargeReading';
+import { MAX_REPORT_GAP_MS, type ChargeReading } from './chargeReading';
 import { isPlausibleStep, ODOMETER_RULES } from './counterRules';
 
 const SEGMENT_PCT = 5;
