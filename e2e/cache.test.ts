@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import {
+  advanceClockUntil,
   fillFields,
   findButton,
   findRow,
@@ -36,9 +37,10 @@ async function editStoredCache(page, editCache) {
 }
 
 const expectAfterPoll = (page, locator) =>
-  expect
-    .poll(() => page.clock.fastForward(30_000).then(() => locator.first().isVisible()))
-    .toBe(true);
+  advanceClockUntil(page, 30_000, async (options) => {
+    await expect(locator.first()).toBeVisible(options);
+    await expect(findText(page, 'Offline')).toBeHidden(options);
+  });
 
 for (const status of [200, 401])
   test(`an HTML page with status ${status} counts as offline for reads and changes`, async ({
@@ -133,7 +135,6 @@ for (const [screen, expectedText] of [
     await expect(findText(page, 'Offline')).toBeVisible();
     await stopPortal();
     await expectAfterPoll(page, page.getByText(expectedText));
-    await expect(findText(page, 'Offline')).toBeHidden();
   });
 
 test('Home does not keep polling the screens that were open before', async ({ openApp }) => {

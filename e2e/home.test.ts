@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { DAY_MS, getCalendarDate } from '../contracts/calendar';
 import { createSpecimenPdf } from '../dev/specimens';
 import { notifyChargingStops } from '../server/features/telemetry/chargingAlerts/service';
-import { findButton, findRow, findText } from './support/actions';
+import { advanceClockUntil, findButton, findRow, findText } from './support/actions';
 import { test } from './support/fixtures';
 import { listClippedTexts } from './support/listClippedTexts';
 import { dropFirstReply } from './support/networkFaults';
@@ -51,9 +51,7 @@ async function overrideTelemetry(page, fields) {
 
 async function expectAfterPoll(page, locator) {
   await expect(findButton(page, 'Refresh')).toBeVisible();
-  await expect
-    .poll(() => page.clock.fastForward(30_000).then(() => locator.isVisible()))
-    .toBe(true);
+  await advanceClockUntil(page, 30_000, (options) => expect(locator).toBeVisible(options));
 }
 
 test('Home shows and speaks the safe range, and the gauge turns amber at 30% and red at 15%', async ({

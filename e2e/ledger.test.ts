@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import {
+  advanceClockUntil,
   confirmAction,
   fillFields,
   findButton,
@@ -59,8 +60,9 @@ test("a reversal on the driver's page reaches an open Rewards screen", async ({ 
   await pressDialogButton(office, 'Reverse entry');
   await expect(findText(office, 'Reversed')).toHaveCount(2);
 
-  await page.clock.fastForward(31_000);
-  await expect(findText(page, 'Each coin takes ₹1 off an instalment')).toBeVisible();
+  await advanceClockUntil(page, 31_000, (options) =>
+    expect(findText(page, 'Each coin takes ₹1 off an instalment')).toBeVisible(options),
+  );
   await expect(page.getByRole('main')).toContainText('Never joined');
   for (const amount of ['+500', '−300'])
     await expect(findText(page, amount)).toHaveCSS('text-decoration-line', 'line-through');

@@ -1,5 +1,13 @@
 import { expect } from '@playwright/test';
-import { confirmAction, findButton, findRow, findText, openTab, signIn } from './support/actions';
+import {
+  advanceClockUntil,
+  confirmAction,
+  findButton,
+  findRow,
+  findText,
+  openTab,
+  signIn,
+} from './support/actions';
 import { test } from './support/fixtures';
 
 async function expectWorkingTabs(page) {
@@ -44,7 +52,9 @@ test('a promoted driver gets the Staff tab on the screen that is open', async ({
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
   await page.waitForLoadState('networkidle');
   await server.staff.patch(`/users/${driver.id}`, { role: 'staff' });
-  await page.clock.fastForward('05:00');
+  await advanceClockUntil(page, 300_000, (options) =>
+    expect(page.getByRole('tab', { name: 'Staff' })).toBeVisible(options),
+  );
   await openTab(page, 'Staff');
   await expect(page.getByRole('heading', { name: 'Staff queue' })).toBeVisible();
   await openTab(page, 'Settings');

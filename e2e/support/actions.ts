@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export const findButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const findText = (scope, text) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
@@ -58,3 +60,13 @@ export async function openBroadcast(page, actionName) {
   await findButton(page, 'Message').click();
   await findRow(page.getByRole('dialog'), actionName).click();
 }
+
+/**
+ * Advances the fake clock by `intervalMs` until `assertState` passes. One jump may not be enough: it
+ * also times out the requests that are in flight. `assertState` gets the options for its assertions.
+ */
+export const advanceClockUntil = (page, intervalMs, assertState) =>
+  expect(async () => {
+    await page.clock.fastForward(intervalMs);
+    await assertState({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
