@@ -5,7 +5,7 @@ import { commitReports, type QueuedReport } from './commitReports';
 import { isRejected, type DecodedReport, type RejectedReport } from './decoders/report';
 import { recordRejections } from './diagnostics/repository';
 
-const COMMIT_CONCURRENCY = 5;
+const COMMIT_CONCURRENCY = 7;
 
 interface ReportIngester {
   ingestReports(reports: DecodedReport[], allowedDeviceId: string | null): Promise<IngestResult>;

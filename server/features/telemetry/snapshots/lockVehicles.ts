@@ -20,16 +20,18 @@ export interface LockedVehicle extends VehicleContext {
 }
 
 interface StoredVehicle extends Omit<LockedVehicle, 'state' | 'recentBucket'> {
-  state: Buffer | null;
+  /** The state, then the recent samples: each binary column costs a conversion. */
+  bytes: Buffer | null;
+  stateLength: number;
   recentStartMs: number | null;
-  recentSamples: Buffer;
   needsRestore: boolean;
 }
 
 const SELECT_STATES_SQL = `
-  select vehicle_id as "vehicleId", tracker_device_id as "deviceId", state, replay_from_ms as "replayFromMs",
+  select vehicle_id as "vehicleId", tracker_device_id as "deviceId", replay_from_ms as "replayFromMs",
     tracker_assigned_at_ms as "trackerAssignedAtMs", linked_at_ms as "linkedAtMs",
-    recent_start_ms as "recentStartMs", recent_samples as "recentSamples",
+    recent_start_ms as "recentStartMs", length(state) as "stateLength",
+    state || coalesce(recent_samples, '') as bytes,
     state is null and reported_at_ms is not null as "needsRestore"
   from vehicles join telemetry_snapshots on vehicle_id = vehicles.id`;
 
@@ -82,12 +84,13 @@ async function createRowDecoder(
   return (row) => ({
     vehicleId: row.vehicleId,
     deviceId: row.deviceId,
-    state: row.state
-      ? decodeState(row.state)
+    state: row.bytes
+      ? decodeState(row.bytes)
       : (restoredStates.get(row.vehicleId) ?? INITIAL_STATE),
-    recentBucket: row.recentStartMs
-      ? { startMs: row.recentStartMs, samples: row.recentSamples }
-      : undefined,
+    recentBucket:
+      row.bytes && row.recentStartMs
+        ? { startMs: row.recentStartMs, samples: row.bytes.subarray(row.stateLength) }
+        : undefined,
     replayFromMs: row.replayFromMs,
     trackerAssignedAtMs: row.trackerAssignedAtMs,
     linkedAtMs: row.linkedAtMs,

@@ -135,7 +135,7 @@ export async function saveVehicles(
     }
   });
   await writeRows(transaction, [
-    vehicles.map((vehicle) => vehicle.vehicleId),
+    `{${vehicles.map((vehicle) => vehicle.vehicleId)}}`,
     bucketVehicleIndexes,
     buckets.map((bucket) => bucket.startMs),
     encodeByteaArray(buckets.map((bucket) => bucket.samples)),

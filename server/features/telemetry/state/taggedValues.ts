@@ -43,7 +43,9 @@ export class TaggedValueCursor {
   }
 
   finishWriting(): Buffer {
-    return Buffer.from(this.bytes.subarray(0, this.offset));
+    const result = Buffer.allocUnsafe(this.offset);
+    result.set(new Uint8Array(this.view.buffer, 0, this.offset));
+    return result;
   }
 
   startReading(source: Buffer): void {
