@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from './calendar';
 import type { HelpReason } from './enums';
-import type { HelpRequest } from './schemas/alerts';
 
 export const EMERGENCY_PHONE = '112';
 
@@ -10,7 +9,7 @@ export function isEmergency(reason: HelpReason): boolean {
 
 /** A driver sees an open request for a day after its last repeat, and an acknowledged one for an hour. */
 export function isCurrentHelpRequest(
-  { lastRequestedAt, acknowledgedAt }: HelpRequest,
+  { lastRequestedAt, acknowledgedAt }: { lastRequestedAt: string; acknowledgedAt: string | null },
   nowMs: number,
 ): boolean {
   return acknowledgedAt
