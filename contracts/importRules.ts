@@ -1,4 +1,4 @@
-import { LOAN_FIELDS } from './emiRules';
+import { LOAN_FIELDS } from './emi/emiRules';
 
 export const IMPORT_COLUMNS = [
   'registrationNo',

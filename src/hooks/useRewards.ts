@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../contracts/calendar';
-import { computeNextEmi } from '../../contracts/emiRules';
+import { computeNextEmi } from '../../contracts/emi/emiRules';
 import type { NextEmi } from '../../contracts/schemas/loans';
 import type {
   Ledger,

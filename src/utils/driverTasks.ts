@@ -1,5 +1,5 @@
 import { getDocumentTypeStatus } from '../../contracts/documentRules';
-import { isEmiDueSoon } from '../../contracts/emiRules';
+import { isEmiDueSoon } from '../../contracts/emi/emiRules';
 import { DOCUMENT_TYPES, type DocumentType } from '../../contracts/enums';
 import type { Agreement } from '../../contracts/schemas/agreements';
 import type { KycDocument } from '../../contracts/schemas/documents';

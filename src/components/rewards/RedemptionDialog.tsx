@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCalendarMonth } from '../../../contracts/calendar';
-import { getRedeemedCoins } from '../../../contracts/emiRules';
+import { getRedeemedCoins } from '../../../contracts/emi/emiRules';
 import type { User } from '../../../contracts/schemas/users';
 import { useLedger, useNextEmi, useRewardActions } from '../../hooks/useRewards';
 import { useServerTime } from '../../hooks/useServerTime';

@@ -1,4 +1,4 @@
-import { EMPTY_LOAN, hasLoanChanges } from '../../../../contracts/emiRules';
+import { EMPTY_LOAN, hasLoanChanges } from '../../../../contracts/emi/emiRules';
 import type { Role } from '../../../../contracts/enums';
 import { parseName, parsePhone } from '../../../../contracts/fields';
 import type { ConditionalUserUpdate } from '../../../../contracts/schemas/changes';

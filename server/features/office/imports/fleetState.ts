@@ -1,4 +1,4 @@
-import { EMPTY_LOAN, hasLoanChanges } from '../../../../contracts/emiRules';
+import { EMPTY_LOAN, hasLoanChanges } from '../../../../contracts/emi/emiRules';
 import type { Role } from '../../../../contracts/enums';
 import type { Loan } from '../../../../contracts/schemas/loans';
 import type { ImportRow } from './parseRows';

@@ -1,5 +1,5 @@
 import { subtle } from 'node:crypto';
-import { hasLoanChanges } from '../../../../contracts/emiRules';
+import { hasLoanChanges } from '../../../../contracts/emi/emiRules';
 import type { ImportQuery, ImportResult } from '../../../../contracts/schemas/imports';
 import { incrementInboxRevisions } from '../../../common/notifications/inboxRevisions';
 import type { Dependencies } from '../../../config/dependencies';

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
-import { EMPTY_LOAN } from '../../../../contracts/emiRules';
+import { EMPTY_LOAN } from '../../../../contracts/emi/emiRules';
 import type { Page, PageQuery } from '../../../../contracts/schemas/common';
 import type { Loan } from '../../../../contracts/schemas/loans';
 import type {

@@ -1,4 +1,4 @@
-import { computeNextEmi } from '../../../../contracts/emiRules';
+import { computeNextEmi } from '../../../../contracts/emi/emiRules';
 import { IdParams, Nullable, PageOf } from '../../../../contracts/schemas/common';
 import {
   BulkConversion,

@@ -1,6 +1,6 @@
-import { DAY_MS, getCalendarDate, getCalendarMonth } from './calendar';
-import type { Loan, NextEmi } from './schemas/loans';
-import type { Ledger } from './schemas/rewards';
+import { DAY_MS, getCalendarDate, getCalendarMonth } from '../calendar';
+import type { Loan, NextEmi } from '../schemas/loans';
+import type { Ledger } from '../schemas/rewards';
 
 const EMI_REMINDER_DAYS = 5;
 
