@@ -92,3 +92,5 @@ export const REJECT_REASON_CODES = [
   'pdf_locked',
 ] as const;
 export type RejectReasonCode = (typeof REJECT_REASON_CODES)[number];
+
+export const LOAN_FIELDS = ['loanNumber', 'emiAmount', 'emiDueDay'] as const;

@@ -1,4 +1,4 @@
-import { LOAN_FIELDS } from './emi/emiRules';
+import { LOAN_FIELDS } from './enums';
 
 export const IMPORT_COLUMNS = [
   'registrationNo',

@@ -1,10 +1,10 @@
 import { DAY_MS, getCalendarDate, getCalendarMonth } from '../calendar';
+import { LOAN_FIELDS } from '../enums';
 import type { Loan, NextEmi } from '../schemas/loans';
 import type { Ledger } from '../schemas/rewards';
 
 const EMI_REMINDER_DAYS = 5;
 
-export const LOAN_FIELDS = ['loanNumber', 'emiAmount', 'emiDueDay'] as const;
 export const EMPTY_LOAN: Loan = { loanNumber: null, emiAmount: null, emiDueDay: null };
 
 /** True when a defined value of `update` differs from that of `loan`. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LOAN_FIELDS } from '../../../contracts/emi/emiRules';
+import { LOAN_FIELDS } from '../../../contracts/enums';
 import type { Ledger } from '../../../contracts/schemas/rewards';
 import type { User } from '../../../contracts/schemas/users';
 import { DialogButton } from '../ui/ConfirmDialog';

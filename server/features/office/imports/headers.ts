@@ -1,4 +1,4 @@
-import { LOAN_FIELDS } from '../../../../contracts/emi/emiRules';
+import { LOAN_FIELDS } from '../../../../contracts/enums';
 import { IMPORT_COLUMNS, type ImportColumn } from '../../../../contracts/importRules';
 import { MAX_HEADER_ROW, type Table } from './readTables';
 
