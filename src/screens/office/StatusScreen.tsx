@@ -136,7 +136,7 @@ export function StatusScreen(): ReactNode {
   const { data, error, refetch } = useSystemStatus();
   return (
     <Screen title={t('systemStatus.title')} hasRefreshButton>
-      <ScrollBody>
+      <ScrollBody variant="text">
         {/* Cached data would show a failing server as healthy. */}
         <QueryView query={{ data: error ? undefined : data, error, refetch }}>
           {(status) => <StatusRows status={status} />}
